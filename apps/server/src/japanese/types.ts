@@ -1,0 +1,82 @@
+import type { Level } from '@core/level';
+import type { Token } from '@core/story';
+
+/** UTF-16 offsets into the annotated text; `end` is exclusive. */
+export interface Range {
+  start: number;
+  end: number;
+}
+
+/** One unit of the tokenizer's analysis after correction, in IPADIC's terms. Morphemes tile the text. */
+export interface Morpheme extends Range {
+  surface: string;
+  /** Dictionary form as spelt here. */
+  lemma: string;
+  /** Hiragana for the surface. */
+  reading: string;
+  /** From general to specific, such as 助詞, 接続助詞. */
+  pos: readonly string[];
+  /** Such as 五段・ラ行; empty where it does not inflect. */
+  conjugationType: string;
+  /** Such as 連用形; empty where it does not inflect. */
+  conjugationForm: string;
+  /** Index of the token that it is part of. */
+  token: number;
+}
+
+/** An author's word on a range, which becomes exactly one token. */
+export interface Hint extends Range {
+  /** Dictionary form, in any of its spellings. */
+  lemma?: string;
+  /** Of the range as inflected. */
+  reading?: string;
+  /** Words of the wanted sense, or a particle's role. */
+  sense?: string;
+  /** A meaning for this place only. */
+  gloss?: string;
+}
+
+/** A person, place or other name that a story declares. */
+export interface DeclaredName {
+  surface: string;
+  reading: string;
+  gloss: string;
+}
+
+/** Something about a token that a daily story must settle. */
+export interface Doubt {
+  token: number;
+  kind: 'unknown-word' | 'no-reading' | 'unsettled-reading' | 'bad-hint';
+  /** Names the cause and lists the choices. */
+  message: string;
+}
+
+export interface GrammarMatch {
+  id: string;
+  pattern: string;
+  level: Level;
+  /** The pattern's own characters, as [start, end]; more than one where it has a gap. */
+  spans: [number, number][];
+  /** One of several uses that the form alone cannot tell apart. */
+  candidate?: true;
+}
+
+export interface WordAnalysis {
+  tokens: Token[];
+  morphemes: Morpheme[];
+  doubts: Doubt[];
+}
+
+export interface Annotation extends WordAnalysis {
+  grammar: GrammarMatch[];
+}
+
+export interface AnnotationContext {
+  translation?: string;
+  hints?: readonly Hint[];
+  names?: readonly DeclaredName[];
+}
+
+export interface Annotator {
+  annotate(text: string, context?: AnnotationContext): Annotation;
+}

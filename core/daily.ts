@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { calendarDateSchema } from './dates';
+import { levelSchema } from './level';
+
+export const publishedDaySchema = z.object({
+  date: calendarDateSchema,
+  storyId: z.uuid(),
+  edition: z.string(),
+  level: levelSchema,
+  title: z.string(),
+  titleTranslation: z.string(),
+  minutes: z.int().positive(),
+});
+export type PublishedDay = z.infer<typeof publishedDaySchema>;
+
+/** Newest first, and each edition once, on the last day that it ran. */
+export const calendarSchema = z.object({ days: z.array(publishedDaySchema) });
+export type Calendar = z.infer<typeof calendarSchema>;
