@@ -1,0 +1,85 @@
+import { calendarSchema } from '@core/daily';
+import { utcDate } from '@core/dates';
+import { errorBodySchema } from '@core/errors';
+import { LEVELS } from '@core/level';
+import { storySchema } from '@core/story';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import type { Api, Clock } from '../http/api';
+import { packJson, type PackedJson, sendPacked } from '../http/packedJson';
+import type { DailyStories } from './service';
+
+const dayParams = z.object({
+  level: z
+    .string()
+    .toUpperCase()
+    .pipe(z.enum(LEVELS, `must be one of ${LEVELS.join(', ')}`)),
+  date: z.iso.date('must be a real day, written as YYYY-MM-DD'),
+});
+
+const refusals = { 400: errorBodySchema, 404: errorBodySchema };
+
+export function addDailyRoutes(app: Api, stories: DailyStories, now: Clock): void {
+  const answers = new LRUCache<string, PackedJson, () => Promise<unknown>>({
+    max: 256,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: load }) => packJson(await load()),
+  });
+  const answer = async (key: string, load: () => Promise<unknown>): Promise<PackedJson> =>
+    answers.get(key) ?? answers.forceFetch(key, { context: load });
+
+  // Every reader asks for these, and they say nothing about one, so they are not logged one by one.
+  const options = { logLevel: 'warn', compress: false } as const;
+
+  app.get(
+    '/v1/daily/:level/:date',
+    {
+      ...options,
+      schema: {
+        tags: ['stories'],
+        summary: "The story for a level on the learner's local date",
+        params: dayParams,
+        response: { 200: storySchema, ...refusals },
+      },
+    },
+    async (request, reply) => {
+      const { level, date } = request.params;
+      return sendPacked(request, reply, await answer(`daily/${level}/${date}`, () => stories.on(level, date)));
+    },
+  );
+
+  app.get(
+    '/v1/calendar/:level/:date',
+    {
+      ...options,
+      schema: {
+        tags: ['stories'],
+        summary: 'The stories published at a level up to a date, newest first',
+        params: dayParams,
+        response: { 200: calendarSchema, ...refusals },
+      },
+    },
+    async (request, reply) => {
+      const { level, date } = request.params;
+      const packed = await answer(`calendar/${level}/${date}`, () => stories.calendarThrough(level, date));
+      return sendPacked(request, reply, packed);
+    },
+  );
+
+  app.get(
+    '/v1/stories/:id',
+    {
+      ...options,
+      schema: {
+        tags: ['stories'],
+        summary: 'A daily story by its id',
+        params: z.object({ id: z.uuid('must be a UUID').toLowerCase() }),
+        response: { 200: storySchema, ...refusals },
+      },
+    },
+    async (request, reply) => {
+      const { id } = request.params;
+      return sendPacked(request, reply, await answer(`story/${id}/${utcDate(now())}`, () => stories.withId(id)));
+    },
+  );
+}

@@ -1,0 +1,30 @@
+import { errorBodySchema } from '@core/errors';
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../database';
+import type { Api } from './api';
+import { ApiError } from './errors';
+
+export function addMetaRoutes(app: Api, db: Database): void {
+  app.get(
+    '/health',
+    {
+      logLevel: 'warn',
+      schema: {
+        tags: ['server'],
+        summary: 'Whether the server can reach its database',
+        response: { 200: z.object({ status: z.literal('ok') }), 503: errorBodySchema },
+      },
+    },
+    async () => {
+      await db.execute(sql`select 1`).catch(() => {
+        throw new ApiError(503, 'unavailable', 'The database does not answer.');
+      });
+      return { status: 'ok' as const };
+    },
+  );
+
+  app.get('/openapi.json', { schema: { tags: ['server'], summary: 'This description of the API' } }, () =>
+    app.swagger(),
+  );
+}

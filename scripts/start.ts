@@ -1,0 +1,4 @@
+import { runServer } from '../apps/server/src/serve';
+import { build } from './build';
+
+await runServer(build);
