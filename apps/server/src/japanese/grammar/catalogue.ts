@@ -1,0 +1,108 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { isNode, isSeq, LineCounter, parseDocument } from 'yaml';
+import { z } from 'zod';
+import { levelSchema } from '@core/level';
+import { contentDirectory } from '../../paths';
+import { parseMatcher } from './matcherSyntax';
+
+export interface Place {
+  file: string;
+  line: number;
+}
+
+export interface CatalogueProblem extends Place {
+  message: string;
+}
+
+const prose = z.string().trim().min(1);
+
+const pair = prose
+  .regex(/^[^|]+\|[^|]+$/, 'needs two parts with one | between them')
+  .transform(text => text.split('|').map(part => part.trim()) as [string, string]);
+
+const matcherSchema = prose.transform((source, context) => {
+  try {
+    return parseMatcher(source);
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
+    context.addIssue(`in "${source}", ${error.message}`);
+    return z.NEVER;
+  }
+});
+
+const entrySchema = z
+  .strictObject({
+    id: z.string().regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'must be lower-case words joined by hyphens'),
+    pattern: prose,
+    level: levelSchema,
+    covers: z.array(prose).default([]),
+    meaning: prose,
+    formation: prose,
+    nuance: prose,
+    unlike: pair.transform(([pattern, difference]) => ({ pattern, difference })).optional(),
+    match: z.array(matcherSchema).default([]),
+    sure: z.array(matcherSchema).default([]),
+    useOf: prose.optional(),
+    basic: z.boolean().default(false),
+    examples: z.array(pair.transform(([text, translation]) => ({ text, translation }))).min(2),
+    counterexamples: z.array(prose).default([]),
+  })
+  .refine(({ match, sure }) => match.length + sure.length > 0, 'needs a matcher');
+
+/** Prose, examples and counterexamples are as written, with their marks. */
+export type GrammarEntry = z.infer<typeof entrySchema> &
+  Place & {
+    /** The line of one of its fields or list items, such as `lineOf('examples', 1)`. */
+    lineOf(...keys: PropertyKey[]): number;
+  };
+
+export interface Catalogue {
+  entries: GrammarEntry[];
+  problems: CatalogueProblem[];
+}
+
+/** One file's entries. A faulty entry is left out and reported, and the rest are kept. */
+export function parseCatalogueFile(file: string, source: string): Catalogue {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(source.normalize('NFC'), { lineCounter, prettyErrors: false });
+  const lineAt = (offset: number): number => lineCounter.linePos(offset).line;
+  const entries: GrammarEntry[] = [];
+  const problems = document.errors.map(({ pos, message }) => ({ file, line: lineAt(pos[0]), message }));
+  if (!isSeq(document.contents)) {
+    if (document.contents) problems.push({ file, line: 1, message: 'The file must be a list of entries' });
+    return { entries, problems };
+  }
+
+  document.contents.items.forEach((item, nth) => {
+    const [start, , end] = item.range;
+    if (document.errors.some(({ pos }) => pos[0] >= start && pos[0] < end)) return;
+    const lineOf = (...keys: PropertyKey[]): number => {
+      const node = document.getIn([nth, ...keys], true);
+      return lineAt((isNode(node) ? node.range?.[0] : undefined) ?? start);
+    };
+    const parsed = entrySchema.safeParse(item.toJSON());
+    if (parsed.success) entries.push({ ...parsed.data, file, line: lineAt(start), lineOf });
+    for (const { path: keys, message } of parsed.error?.issues ?? [])
+      problems.push({ file, line: lineOf(...keys), message: `${String(keys[0] ?? 'entry')}: ${message}` });
+  });
+  return { entries, problems };
+}
+
+/** Every YAML file of the folder, easiest level first. Of two entries with one id, the first is kept. */
+export function loadCatalogue(directory: string = path.join(contentDirectory, 'grammar')): Catalogue {
+  const files = readdirSync(directory)
+    .filter(name => /^[^.].*\.ya?ml$/.test(name))
+    .sort((a, b) => b.localeCompare(a, 'en'))
+    .map(name => path.join(directory, name))
+    .map(file => parseCatalogueFile(path.relative(process.cwd(), file), readFileSync(file, 'utf8')));
+  const problems = files.flatMap(file => file.problems);
+  const byId = new Map<string, GrammarEntry>();
+  for (const entry of files.flatMap(file => file.entries)) {
+    const { id, file, line } = entry;
+    const first = byId.get(id);
+    if (first) problems.push({ file, line, message: `The id ${id} is already used at ${first.file}:${first.line}` });
+    else byId.set(id, entry);
+  }
+  return { entries: [...byId.values()], problems };
+}

@@ -1,0 +1,72 @@
+import { classNamed, type ClassTest } from './classes';
+
+export interface Literal {
+  kind: 'literal';
+  text: string;
+  /** Written with `~`: the last morpheme may be in any form. */
+  inflects: boolean;
+  test?: ClassTest;
+  /** Words that the gloss of its first token must hold. */
+  gloss?: string;
+  inSpan: boolean;
+}
+
+export type Choice =
+  Literal | { kind: 'class'; test: ClassTest; inSpan: boolean } | { kind: 'start' | 'end'; inSpan: false };
+
+export interface Element {
+  /** The choices of a `gap` are what it may not contain. */
+  kind: 'required' | 'optional' | 'not-before' | 'not-next' | 'gap';
+  choices: Choice[];
+}
+
+export type Matcher = readonly Element[];
+
+const LITERAL = /^([^\s!-~…]+|[A-Za-z\d]+)(~)?(?::([^=~]+))?(~)?(?:=(.+))?$/u;
+const CHOICE = /<[^<>]*>|\([^()]*\)|[^|]+/g;
+
+function parseLiteral(source: string, inSpan: boolean): Literal {
+  const [, text, tilde, className, lateTilde, gloss] = LITERAL.exec(source) ?? [];
+  if (!text) throw new SyntaxError(`"${source}" is not an element`);
+  return {
+    kind: 'literal',
+    text,
+    inflects: Boolean(tilde ?? lateTilde),
+    test: className ? classNamed(className) : undefined,
+    gloss: gloss?.replaceAll('_', ' '),
+    inSpan,
+  };
+}
+
+function parseChoices(source: string, inSpan = true): Choice[] {
+  const parts = source.match(CHOICE);
+  if (parts?.join('|') !== source) throw new SyntaxError(`"${source}" is not an element`);
+  return parts.flatMap((part): Choice[] => {
+    if (part === '^' || part === '$') return [{ kind: part === '^' ? 'start' : 'end', inSpan: false }];
+    if (/^\(.*\)$/.test(part)) return parseChoices(part.slice(1, -1), false);
+    if (!/^<.*>$/.test(part)) return [parseLiteral(part, inSpan)];
+    const names = part.slice(1, -1).replaceAll('+', '').split('|');
+    return names.map(name => ({ kind: 'class', test: classNamed(name), inSpan: part.startsWith('<+') }));
+  });
+}
+
+function parseElement(source: string, leads: boolean): Element {
+  if (source === '…') return { kind: 'gap', choices: [] };
+  if (source.startsWith('…!')) return { kind: 'gap', choices: parseChoices(source.slice(2)) };
+  if (source.startsWith('!'))
+    return { kind: leads ? 'not-before' : 'not-next', choices: parseChoices(source.slice(1)) };
+  if (source.endsWith('?')) return { kind: 'optional', choices: parseChoices(source.slice(0, -1)) };
+  return { kind: 'required', choices: parseChoices(source) };
+}
+
+/** Parses one matcher in the language of docs/grammar.md. Throws a SyntaxError that names the cause. */
+export function parseMatcher(source: string): Matcher {
+  const words = source.trim().split(/\s+/);
+  const firstPositive = words.findIndex(word => !word.startsWith('!'));
+  const elements = words.map((word, nth) => parseElement(word, nth < firstPositive));
+  if (!elements.some(({ kind, choices }) => kind === 'required' && choices.some(choice => choice.inSpan)))
+    throw new SyntaxError('it can match nothing, since no required element is inside the span');
+  if (elements[firstPositive]?.kind === 'gap' || elements.at(-1)?.kind === 'gap')
+    throw new SyntaxError('a gap must stand between two elements');
+  return elements;
+}
