@@ -1,0 +1,5 @@
+import './assets/fonts/web/slices.css';
+import { createRoot } from 'react-dom/client';
+import { App } from './src/App';
+
+createRoot(document.getElementById('root')!).render(<App />);

@@ -1,0 +1,49 @@
+import { queryClient } from '../src/api/queryClient';
+import { clearAllRecords } from '../src/store/collection';
+import { clearStoryCache } from '../src/store/storyCache';
+import { serve } from './server';
+
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: { createHybridObject: jest.fn() } }));
+jest.mock('react-native-config', () => ({ __esModule: true, default: {} }));
+jest.mock('react-native-bootsplash', () => ({ __esModule: true, default: { hide: jest.fn(async () => undefined) } }));
+jest.mock('react-native-rate', () => ({
+  __esModule: true,
+  default: { rate: jest.fn() },
+  AndroidMarket: { Google: 1 },
+}));
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('react-native-device-info', () =>
+  jest.requireActual('react-native-device-info/jest/react-native-device-info-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList draws only what fits, and nothing has a size here.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(80),
+  };
+});
+
+// Timers that collect unused answers would keep Jest from exiting.
+const defaults = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...defaults.queries, gcTime: Infinity },
+  mutations: { ...defaults.mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  serve({});
+  queryClient.clear();
+  await clearStoryCache();
+  clearAllRecords();
+});

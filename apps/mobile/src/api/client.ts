@@ -1,0 +1,64 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
+import { errorBodySchema } from '@core/errors';
+import { serverAddress } from './address';
+
+export class ApiError extends Error {
+  /**
+   * @param code The server's own, or `offline`, `malformed` or `http_error`.
+   * @param status Absent if no answer came.
+   */
+  constructor(
+    readonly code: string,
+    message: string,
+    readonly status?: number,
+  ) {
+    super(message);
+    this.name = 'ApiError';
+  }
+
+  get offline(): boolean {
+    return this.code === 'offline';
+  }
+}
+
+export function isOffline(error: unknown): boolean {
+  return error instanceof ApiError && error.offline;
+}
+
+export const http = axios.create({ timeout: 15_000, validateStatus: () => true });
+
+type TokenSource = () => string | undefined | Promise<string | undefined>;
+let tokenSource: TokenSource = () => undefined;
+
+/** Whatever token the source gives goes on every call as a bearer header. */
+export function setTokenSource(source: TokenSource): void {
+  tokenSource = source;
+}
+
+async function send(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  const baseURL = serverAddress();
+  const token = await tokenSource();
+  const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
+  try {
+    return await http.request({ ...config, baseURL, headers });
+  } catch (error) {
+    throw axios.isCancel(error) ? error : new ApiError('offline', 'Needs a connection.');
+  }
+}
+
+/** Resolves to the answer as `schema` reads it, or rejects with an ApiError. */
+export async function request<Answer>(schema: z.ZodType<Answer>, config: AxiosRequestConfig): Promise<Answer> {
+  const { status, data } = await send(config);
+  if (status >= 400) {
+    const body = errorBodySchema.safeParse(data).data;
+    throw new ApiError(
+      body?.code ?? 'http_error',
+      body?.message ?? `The server answered with error ${status}.`,
+      status,
+    );
+  }
+  const answer = schema.safeParse(data);
+  if (!answer.success) throw new ApiError('malformed', "The server's answer couldn't be read.", status);
+  return answer.data;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
+  label: string;
+  selected: boolean;
+  role?: 'switch' | 'radio' | 'checkbox';
+}
+
+/** A small toggle. It is drawn 36 high inside a 44-point target. */
+export function Chip({ label, selected, role = 'switch', className = '', ...props }: ChipProps): ReactElement {
+  const look = selected ? 'border-bar bg-tint' : 'border-border';
+  return (
+    <Touchable
+      {...props}
+      role={role}
+      aria-checked={selected}
+      feedback="shrink"
+      className={`min-h-touch min-w-touch justify-center ${className}`}
+    >
+      <View className={`min-h-9 items-center justify-center rounded-chip border px-3 py-1 ${look}`}>
+        <Text variant="overline" tone={selected ? 'green' : 'muted'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,66 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadows, useTheme } from '../theme';
+
+const RISE = 64;
+const SETTLE = { duration: 180, easing: Easing.out(Easing.cubic) };
+const CLOSE_DISTANCE = 72;
+const CLOSE_VELOCITY = 800;
+
+interface SheetPanelProps {
+  onClose: () => void;
+  /** With the grip, this is the part that drags, so that the content below is free to scroll. */
+  header?: ReactNode;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The surface of a bottom sheet: it rises when mounted and closes when dragged down. The caller places it. */
+export function SheetPanel({ onClose, header, children, style }: SheetPanelProps): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const drop = useSharedValue(useReducedMotion() ? 0 : RISE);
+  const moved = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
+
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: 8,
+    onUpdate: event => drop.set(Math.max(0, event.translationY)),
+    onDeactivate: event => {
+      if (event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY) onClose();
+      else drop.set(withTiming(0, SETTLE));
+    },
+  });
+
+  const surface: ViewStyle = {
+    flexShrink: 1,
+    paddingBottom: bottom,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    boxShadow: shadows.sheet,
+  };
+
+  return (
+    <Animated.View style={[surface, style, moved]}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          <View className="mb-2 mt-2 h-1 w-9 self-center rounded-full bg-border" />
+          {header}
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}

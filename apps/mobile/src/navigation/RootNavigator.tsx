@@ -1,0 +1,51 @@
+import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { ErrorBoundary } from '../components';
+import { EarlierScreen } from '../screens/home/EarlierScreen';
+import { NoteScreen } from '../screens/notes/NoteScreen';
+import { NotesScreen } from '../screens/notes/NotesScreen';
+import { AboutScreen } from '../screens/profile/AboutScreen';
+import { QuizScreen } from '../screens/quiz/QuizScreen';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { useTheme } from '../theme';
+import { linking, type RootRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+/** For navigating from outside a screen. */
+export const navigationRef = createNavigationContainerRef<RootRoutes>();
+
+const screenLayout = ({ children }: { children: ReactElement }): ReactElement => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
+
+const documentTitle = { formatter: (): string => 'JLPT Reading' };
+
+export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [scheme, colors],
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Earlier" component={EarlierScreen} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

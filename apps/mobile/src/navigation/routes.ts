@@ -1,0 +1,46 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Library: undefined;
+  Review: undefined;
+  Profile: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Earlier: undefined;
+  Reader: { storyId: string; paragraph?: number; token?: number };
+  Notes: { storyId: string };
+  Note: { storyId: string; noteId: string };
+  Quiz: { storyId: string };
+  About: undefined;
+};
+
+export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns an app's routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged into the library's interface
+    interface RootParamList extends RootRoutes {}
+  }
+}
+
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: ['jlptreading://'],
+  config: {
+    // Keeps the tabs under a screen that a link opened, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Library: 'library', Review: 'review', Profile: 'profile' } },
+      Earlier: 'earlier',
+      Reader: { path: 'story/:storyId', parse: { paragraph: Number, token: Number } },
+      Notes: 'story/:storyId/notes',
+      Note: 'story/:storyId/notes/:noteId',
+      Quiz: 'story/:storyId/quiz',
+      About: 'about',
+    },
+  },
+};

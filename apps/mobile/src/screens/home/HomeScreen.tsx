@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { localDate } from '@core/dates';
+import { latestUnfinished, type ReadingStatus } from '@core/library';
+import { isOffline } from '../../api/client';
+import { useDailyStory, usePublishedDays, type DailyStory } from '../../api/stories';
+import { Icon, LevelSheet, Row, Screen, Text, Touchable } from '../../components';
+import { storyEntries, useLibrary, useStatusLookup } from '../../store/library';
+import { useLevel } from '../../store/settings';
+import { useToday } from '../../time/useClock';
+import { useReviewQueue } from '../../time/useReviewQueue';
+import { counted, longDay } from '../../time/wording';
+import { StoryOffer } from './StoryOffer';
+import { MissingTodayCard, TodayCard } from './TodayCard';
+
+function greeting({ story, error }: DailyStory, status: ReadingStatus, today: string): string {
+  if (!story) return error ? "Today's story isn't here yet." : "Getting today's story.";
+  if (story.date !== today)
+    return isOffline(error) ? "You're offline. Here is your last story." : "Today's story isn't here yet.";
+  if (status === 'unread') return "Today's story is ready.";
+  if (status === 'reading') return "You've started today's story.";
+  const firstOpened = localDate(new Date(storyEntries.get(story.id)?.openedAt ?? Date.now()));
+  return firstOpened < today ? "You've read today's story before." : "You've finished today's story.";
+}
+
+function LevelChip(): ReactElement {
+  const level = useLevel();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={`Level ${level}. Change level`}
+        feedback="shrink"
+        onPress={() => setChoosing(true)}
+        className="min-h-touch flex-row items-center gap-1 rounded-chip bg-fill pl-3 pr-2"
+      >
+        <Text variant="label" weight="bold">
+          {level}
+        </Text>
+        <Icon name="chevron-down" size={18} />
+      </Touchable>
+      <LevelSheet visible={choosing} onClose={() => setChoosing(false)} />
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const level = useLevel();
+  const today = useToday();
+  const daily = useDailyStory(level, today);
+  const { days } = usePublishedDays(level, today);
+  const statusOf = useStatusLookup();
+  const unfinished = latestUnfinished(useLibrary());
+  const { dueCount } = useReviewQueue();
+
+  const status = daily.story ? statusOf(daily.story.id) : 'unread';
+  const unread = days?.filter(day => day.date < today && statusOf(day.storyId) === 'unread');
+  const suggestion = status === 'finished' ? unread?.[0] : undefined;
+
+  return (
+    <Screen tab title={longDay(today)} actions={<LevelChip />}>
+      <View className="mb-5 mt-4">
+        <Text variant="headline">{greeting(daily, status, today)}</Text>
+        {dueCount > 0 && (
+          <Text variant="headline">
+            <Text variant="headline" tone="green">
+              {counted(dueCount, 'word')}
+            </Text>
+            {dueCount === 1 ? ' is' : ' are'} due for review.
+          </Text>
+        )}
+      </View>
+
+      {daily.story ? <TodayCard story={daily.story} status={status} today={today} /> : <MissingTodayCard {...daily} />}
+      {unfinished && (
+        <StoryOffer
+          label="Continue reading"
+          storyId={unfinished.entry.id}
+          title={unfinished.entry.title}
+          fraction={unfinished.fraction}
+        />
+      )}
+      {suggestion && <StoryOffer label="One you haven't read" storyId={suggestion.storyId} title={suggestion.title} />}
+
+      <View className="mt-2">
+        <Row
+          title="Review"
+          detail={dueCount > 0 ? `${counted(dueCount, 'word')} due` : 'No words due'}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Review' })}
+        />
+        <Row
+          title="Earlier stories"
+          detail={unread?.length ? `${unread.length} unread` : 'Catch up on any day'}
+          onPress={() => navigation.navigate('Earlier')}
+        />
+      </View>
+    </Screen>
+  );
+}

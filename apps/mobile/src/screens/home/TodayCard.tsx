@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ReadingStatus } from '@core/library';
+import type { Story } from '@core/story';
+import { isOffline } from '../../api/client';
+import type { DailyStory } from '../../api/stories';
+import { ErrorState, Icon, LoadingState, Text, Touchable } from '../../components';
+import { shadows } from '../../theme';
+import { relativeDay } from '../../time/wording';
+import { STATUS_LABELS } from './statusLabels';
+
+const PATTERNS_SHOWN = 3;
+
+export function TodayCard({
+  story,
+  status,
+  today,
+}: {
+  story: Story;
+  status: ReadingStatus;
+  today: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  const facts = [relativeDay(story.date ?? today, today), story.level, `${story.minutes} min`, STATUS_LABELS[status]];
+  const patterns = story.grammarPoints.slice(0, PATTERNS_SHOWN).map(point => point.pattern);
+  return (
+    <Touchable
+      testID="today-card"
+      feedback="shrink"
+      onPress={() => navigation.navigate('Reader', { storyId: story.id })}
+      className="min-h-40 justify-between gap-3 rounded-card bg-green p-5"
+      style={{ boxShadow: shadows.card }}
+    >
+      <Text variant="overline" tone="on-green">
+        {facts.join(' · ')}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="display" tone="on-green" lang="ja">
+            {story.title}
+          </Text>
+          <Text tone="on-green">{story.titleTranslation}</Text>
+        </View>
+        <View className="h-touch w-touch items-center justify-center rounded-full bg-on-green">
+          <Icon name={status === 'finished' ? 'check' : 'chevron-right'} size={22} tone="green" />
+        </View>
+      </View>
+      <Text variant="caption" tone="on-green" lang="ja" numberOfLines={1}>
+        {patterns.join(' · ')}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Holds the card's place while there is no story to show. */
+export function MissingTodayCard({ error, retry }: DailyStory): ReactElement {
+  return (
+    <View className="min-h-40 rounded-card border border-border">
+      {error ? (
+        <ErrorState
+          title={isOffline(error) ? "Connect to get today's story." : "Today's story couldn't be loaded."}
+          detail={isOffline(error) ? undefined : error.message}
+          offline={isOffline(error)}
+          onRetry={retry}
+        />
+      ) : (
+        <LoadingState label="Loading today's story" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { LevelSheet, Row, Screen, Section } from '../../components';
+import { useLevel } from '../../store/settings';
+
+export function ProfileScreen(): ReactElement {
+  const navigation = useNavigation();
+  const [choosingLevel, setChoosingLevel] = useState(false);
+  return (
+    <Screen tab title="Profile">
+      <Row title="Level" value={useLevel()} onPress={() => setChoosingLevel(true)} />
+      <LevelSheet visible={choosingLevel} onClose={() => setChoosingLevel(false)} />
+      <Section title="App">
+        <Row title="About" detail="Version, credits and licences" onPress={() => navigation.navigate('About')} />
+      </Section>
+    </Screen>
+  );
+}

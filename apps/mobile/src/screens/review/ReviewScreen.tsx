@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components';
+
+export function ReviewScreen(): ReactElement {
+  return (
+    <Screen tab title="Review">
+      {null}
+    </Screen>
+  );
+}

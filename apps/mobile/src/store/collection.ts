@@ -1,0 +1,135 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { z } from 'zod';
+import { isTombstone, tombstoneSchema, type Stamp, type Tombstone } from '@core/records';
+import { createSignal, type Signal, type Unsubscribe } from './signal';
+import { mmkv, readRecord, storedIds, writeRecord } from './storage';
+
+export interface RecordChange {
+  kind: string;
+  id: string;
+  /** Remote changes came through `applyRemote`. */
+  source: 'local' | 'remote';
+}
+
+const changes = createSignal<RecordChange>();
+const resets = createSignal();
+
+/** Hears of every write to every collection, as part of the write. */
+export const onRecordChange = changes.subscribe;
+
+/** Drops what is held in memory, after the storage was changed from outside. */
+export function reloadRecords(): void {
+  resets.emit();
+}
+
+/** Removes every record, with no tombstones. */
+export function clearAllRecords(): void {
+  mmkv.clearAll();
+  reloadRecords();
+}
+
+/** Records of one kind, each under its own key. Reads are lazy and remembered; a write returns false if it failed. */
+export class Collection<Item extends Stamp> {
+  private readonly storedSchema: z.ZodType<Item | Tombstone>;
+  private readonly known = new Map<string, Item | Tombstone | undefined>();
+  private readonly anyChanged = createSignal();
+  private readonly oneChanged = new Map<string, Signal<void>>();
+  private loaded = false;
+  private list: readonly Item[] | undefined;
+
+  constructor(
+    readonly kind: string,
+    private readonly schema: z.ZodType<Item>,
+  ) {
+    this.storedSchema = z.union([schema, tombstoneSchema]);
+    resets.subscribe(() => {
+      this.known.clear();
+      this.loaded = false;
+      this.notify([...this.oneChanged.keys()]);
+    });
+  }
+
+  getStored(id: string): Item | Tombstone | undefined {
+    if (!this.known.has(id)) this.known.set(id, readRecord(this.kind, id, this.storedSchema));
+    return this.known.get(id);
+  }
+
+  get(id: string): Item | undefined {
+    const stored = this.getStored(id);
+    return stored && !isTombstone(stored) ? stored : undefined;
+  }
+
+  /** Tombstones included. */
+  allStored(): (Item | Tombstone)[] {
+    if (!this.loaded) for (const id of storedIds(this.kind)) this.getStored(id);
+    this.loaded = true;
+    const stored: (Item | Tombstone)[] = [];
+    this.known.forEach(record => record && stored.push(record));
+    return stored;
+  }
+
+  /** The same array until something changes. */
+  readonly all = (): readonly Item[] => {
+    this.list ??= this.allStored().filter((stored): stored is Item => !isTombstone(stored));
+    return this.list;
+  };
+
+  put(item: Omit<Item, 'updatedAt'>): boolean {
+    const { id } = item as Item;
+    return this.write(this.schema.parse({ ...item, updatedAt: this.nextStamp(id) }), 'local');
+  }
+
+  remove(id: string): boolean {
+    return !this.get(id) || this.write({ id, updatedAt: this.nextStamp(id), deleted: true }, 'local');
+  }
+
+  /** Stores a record as another device wrote it, `updatedAt` included. */
+  applyRemote(stored: Item | Tombstone): boolean {
+    return this.write(stored, 'remote');
+  }
+
+  readonly subscribe = (listener: () => void): Unsubscribe => this.anyChanged.subscribe(listener);
+
+  subscribeTo(id: string, listener: () => void): Unsubscribe {
+    const signal = this.oneChanged.get(id) ?? createSignal();
+    this.oneChanged.set(id, signal);
+    return signal.subscribe(listener);
+  }
+
+  /** Later than the version that it replaces, even if the clock was put back. */
+  private nextStamp(id: string): number {
+    return Math.max(Date.now(), (this.getStored(id)?.updatedAt ?? 0) + 1);
+  }
+
+  private write(stored: Item | Tombstone, source: RecordChange['source']): boolean {
+    if (!writeRecord(this.kind, stored.id, stored)) return false;
+    this.known.set(stored.id, stored);
+    this.notify([stored.id]);
+    changes.emit({ kind: this.kind, id: stored.id, source });
+    return true;
+  }
+
+  private notify(ids: string[]): void {
+    this.list = undefined;
+    for (const id of ids) this.oneChanged.get(id)?.emit();
+    this.anyChanged.emit();
+  }
+}
+
+/** Renders again only when what `pick` returns has changed, so it must return a plain value or part of the record. */
+export function useRecordValue<Item extends Stamp, Value>(
+  collection: Collection<Item>,
+  id: string,
+  pick: (item: Item | undefined) => Value,
+): Value {
+  const subscribe = useCallback((listener: () => void) => collection.subscribeTo(id, listener), [collection, id]);
+  return useSyncExternalStore(subscribe, () => pick(collection.get(id)));
+}
+
+export function useRecord<Item extends Stamp>(collection: Collection<Item>, id: string): Item | undefined {
+  return useRecordValue(collection, id, item => item);
+}
+
+export function useRecords<Item extends Stamp>(collection: Collection<Item>): readonly Item[] {
+  return useSyncExternalStore(collection.subscribe, collection.all);
+}

@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { libraryStories, readingStatus, type LibraryStory, type ReadingStatus } from '@core/library';
+import { storyEntrySchema, type StoryEntry } from '@core/records';
+import type { Story } from '@core/story';
+import { attempts } from './attempts';
+import { Collection, useRecords, useRecordValue } from './collection';
+import { progress } from './progress';
+
+export const storyEntries = new Collection('story', storyEntrySchema);
+
+function putEntry(story: Story, saved: boolean): boolean {
+  // The entry's schema keeps only the fields that list a story.
+  return storyEntries.put({ ...story, saved, removed: false, openedAt: Date.now() });
+}
+
+/** Lists the story, also after it was swiped away. It leaves a listed story alone, so it never undoes a save elsewhere. */
+export function markOpened(story: Story): boolean {
+  const entry = storyEntries.get(story.id);
+  return (entry && !entry.removed) || putEntry(story, false);
+}
+
+export function setStorySaved(story: Story, saved: boolean): boolean {
+  return putEntry(story, saved);
+}
+
+/** Its words, progress and attempts stay. To undo, put the entry back. */
+export function removeStory(entry: StoryEntry): boolean {
+  return storyEntries.put({ ...entry, saved: false, removed: true });
+}
+
+export function useIsStorySaved(storyId: string): boolean {
+  return useRecordValue(storyEntries, storyId, entry => entry?.saved ?? false);
+}
+
+export function getLibrary(): LibraryStory[] {
+  return libraryStories(storyEntries.all(), progress.all(), attempts.all());
+}
+
+export function useLibrary(): LibraryStory[] {
+  const entries = useRecords(storyEntries);
+  const positions = useRecords(progress);
+  const scores = useRecords(attempts);
+  return useMemo(() => libraryStories(entries, positions, scores), [entries, positions, scores]);
+}
+
+export function useStatusLookup(): (storyId: string) => ReadingStatus {
+  const entries = useRecords(storyEntries);
+  const positions = useRecords(progress);
+  return useMemo(() => {
+    const entryOf = new Map(entries.map(entry => [entry.id, entry]));
+    const progressOf = new Map(positions.map(record => [record.id, record]));
+    return storyId => readingStatus(entryOf.get(storyId), progressOf.get(storyId));
+  }, [entries, positions]);
+}

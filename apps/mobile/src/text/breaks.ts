@@ -1,0 +1,8 @@
+const NEVER_FIRST =
+  /^[\s、。，．,.・：；:;？！?!‼⁇〜～…‥―—ー々ゝゞヽヾ）)］\]｝」』】〕〉》”’％%ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ\p{Mark}\u200d]/u;
+const NEVER_LAST = /(?:[（(［[｛「『【〔〈《“‘]|\u200d)$/u;
+
+/** Japanese line-breaking rules: no line starts with closing punctuation or a small kana, or ends with an opening bracket. */
+export function mayBreakBetween(before: string, after: string): boolean {
+  return !NEVER_LAST.test(before) && !NEVER_FIRST.test(after);
+}

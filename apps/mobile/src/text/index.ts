@@ -1,0 +1,3 @@
+export { AidedLine } from './AidedLine';
+export { AidedProse } from './AidedProse';
+export { JAPANESE } from './language';

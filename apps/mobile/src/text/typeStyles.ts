@@ -1,0 +1,52 @@
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { fonts, useTheme, type FontWeight, type Theme } from '../theme';
+import { ROMAJI_SCALE, RUBY_SCALE } from './metrics';
+import type { Typeset } from './typeset';
+
+export interface TypeStyles {
+  text: TextStyle;
+  ruby: TextStyle;
+  romaji: TextStyle;
+  selected: ViewStyle;
+  saved: ViewStyle;
+  underline: ViewStyle;
+}
+
+function createTypeStyles({ size, bands }: Typeset, weight: FontWeight, { colors }: Theme): TypeStyles {
+  const glyphs = { position: 'absolute', includeFontPadding: false, userSelect: 'none' } as const;
+  const small = { ...glyphs, fontFamily: fonts.regular, color: colors.muted, lineHeight: bands.smallTextHeight };
+  const behind = { position: 'absolute', marginTop: bands.textTop, height: bands.textHeight } as const;
+  const markerHeight = Math.round(bands.textHeight * 0.5);
+  return StyleSheet.create({
+    // As high as the line, so that a thumb need not find the characters themselves.
+    text: {
+      ...glyphs,
+      fontFamily: fonts[weight],
+      fontSize: size,
+      color: colors.ink,
+      lineHeight: bands.textHeight,
+      paddingTop: bands.textTop,
+      height: bands.lineHeight,
+    },
+    ruby: { ...small, fontSize: size * RUBY_SCALE, marginTop: bands.rubyTop },
+    romaji: { ...small, fontSize: size * ROMAJI_SCALE, marginTop: bands.romajiTop, textAlign: 'center' },
+    selected: { ...behind, borderRadius: 4, backgroundColor: colors['tint-strong'] },
+    saved: {
+      ...behind,
+      marginTop: bands.textTop + bands.textHeight - markerHeight - 1,
+      height: markerHeight,
+      backgroundColor: colors.saved,
+    },
+    underline: { ...behind, borderBottomWidth: Math.max(1.5, size / 14), borderColor: colors.bar },
+  });
+}
+
+const made = new Map<string, TypeStyles>();
+
+/** The same object for the same look, so that a word's own style is only its position. */
+export function useTypeStyles(layout: Typeset, weight: FontWeight): TypeStyles {
+  const theme = useTheme();
+  const key = `${layout.size} ${layout.bands.lineHeight} ${weight} ${theme.scheme}`;
+  if (!made.has(key)) made.set(key, createTypeStyles(layout, weight, theme));
+  return made.get(key)!;
+}

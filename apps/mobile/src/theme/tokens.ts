@@ -1,0 +1,79 @@
+export type Scheme = 'light' | 'dark';
+
+const light = {
+  page: '#FFFFFF',
+  surface: '#FFFFFF',
+  fill: '#F2F2F4',
+  border: '#E5E5E8',
+  outline: '#8A8A91',
+  ink: '#1A1A1A',
+  muted: '#5C5C62',
+  green: '#0F7048',
+  'on-green': '#FFFFFF',
+  bar: '#1F9660',
+  tint: '#F2FBF7',
+  'tint-strong': '#C8EDD8',
+  red: '#C23320',
+  'red-tint': '#FDF1EF',
+  saved: '#FFF3B0',
+  scrim: '#0B122066',
+};
+
+export type ColorName = keyof typeof light;
+export type Palette = Record<ColorName, string>;
+
+const dark: Palette = {
+  page: '#161719',
+  surface: '#1F2023',
+  fill: '#2A2B2F',
+  border: '#3E4045',
+  outline: '#7C7E85',
+  ink: '#F2F2F4',
+  muted: '#A8A8AE',
+  green: '#4DB882',
+  'on-green': '#1A1A1A',
+  bar: '#1F9660',
+  tint: '#10301F',
+  'tint-strong': '#1B4D33',
+  red: '#FF8A78',
+  'red-tint': '#3A1C18',
+  saved: '#4A4016',
+  scrim: '#00000099',
+};
+
+export const palettes: Record<Scheme, Palette> = { light, dark };
+
+export const colorVariable = (name: string): `--${string}` => `--color-${name}`;
+
+export const radius = { chip: 8, button: 12, card: 16, sheet: 24 } as const;
+
+export const spacing = { gutter: 16, touch: 44, row: 56 } as const;
+
+/** Wider windows than `fillUpTo` show the app as a centred column. */
+export const column = { fillUpTo: 768, width: 430 } as const;
+
+export const shadows = {
+  card: '0 6px 20px rgba(11, 18, 32, 0.05)',
+  sheet: '0 -4px 28px rgba(11, 18, 32, 0.14)',
+} as const;
+
+/** Each is both the font's PostScript name (iOS) and its file name (Android). Never combine one with fontWeight. */
+export const fontFiles = {
+  regular: 'PretendardJP-Regular',
+  semibold: 'PretendardJP-SemiBold',
+  bold: 'PretendardJP-Bold',
+} as const;
+
+export type FontWeight = keyof typeof fontFiles;
+
+export const typeScale = {
+  display: { weight: 'bold', fontSize: 26, lineHeight: 32 },
+  headline: { weight: 'bold', fontSize: 22, lineHeight: 30 },
+  title: { weight: 'bold', fontSize: 19, lineHeight: 26 },
+  label: { weight: 'semibold', fontSize: 16, lineHeight: 22 },
+  body: { weight: 'regular', fontSize: 15, lineHeight: 22 },
+  caption: { weight: 'regular', fontSize: 13, lineHeight: 17 },
+  overline: { weight: 'semibold', fontSize: 13, lineHeight: 17 },
+} as const satisfies Record<string, { weight: FontWeight; fontSize: number; lineHeight: number }>;
+
+export type TextVariant = keyof typeof typeScale;

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { calendarDateSchema } from './dates';
+import { levelSchema } from './level';
+import { anchorSchema, OPTIONS_PER_QUESTION } from './story';
+
+/** Milliseconds since 1970, up to the last that a Date can hold. */
+export const instantSchema = z.int().min(0).max(8.64e15);
+
+const count = z.int().nonnegative();
+const share = z.number().min(0).max(1);
+
+/** What every record has. */
+export const stampSchema = z.object({ id: z.string().min(1), updatedAt: instantSchema });
+export type Stamp = z.infer<typeof stampSchema>;
+
+/** What a delete leaves behind. */
+export const tombstoneSchema = stampSchema.extend({ deleted: z.literal(true) });
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export function isTombstone(stored: object): stored is Tombstone {
+  return 'deleted' in stored;
+}
+
+export const TEXT_SIZE = { min: 14, max: 44 } as const;
+
+export const settingsSchema = z.object({
+  /** Null until onboarding. */
+  level: levelSchema.nullable(),
+  furigana: z.boolean(),
+  romaji: z.boolean(),
+  translation: z.boolean(),
+  textSize: z.number().min(TEXT_SIZE.min).max(TEXT_SIZE.max),
+  theme: z.enum(['system', 'light', 'dark']),
+  /** Null means on at N5 only. */
+  wordSpaces: z.boolean().nullable(),
+  furiganaScope: z.enum(['all', 'aboveLevel', 'unlearnt']),
+  slowSpeech: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+export type SettingName = keyof Settings;
+
+export const DEFAULT_SETTINGS: Settings = {
+  level: null,
+  furigana: true,
+  romaji: false,
+  translation: false,
+  textSize: 21,
+  theme: 'system',
+  wordSpaces: null,
+  furiganaScope: 'all',
+  slowSpeech: false,
+};
+
+/** Each setting is a record of its own, so that "newest wins" merges settings field by field. */
+export const settingRecordSchema = stampSchema
+  .extend({ id: settingsSchema.keyof(), value: z.union([z.string(), z.number(), z.boolean(), z.null()]) })
+  .refine(({ id, value }) => settingsSchema.shape[id].safeParse(value).success, 'not a value of this setting');
+export type SettingRecord = z.infer<typeof settingRecordSchema>;
+
+/** A story that the learner has opened or made, with enough to list it without its text. `id` is the story's. */
+export const storyEntrySchema = stampSchema.extend({
+  id: z.uuid(),
+  kind: z.enum(['daily', 'custom']),
+  level: levelSchema,
+  title: z.string(),
+  titleTranslation: z.string(),
+  minutes: z.int().positive(),
+  date: calendarDateSchema.optional(),
+  easierId: z.uuid().optional(),
+  seriesId: z.uuid().optional(),
+  chapter: z.int().positive(),
+  saved: z.boolean(),
+  /** Swiped out of the Library, until it is opened again. */
+  removed: z.boolean(),
+  openedAt: instantSchema,
+});
+export type StoryEntry = z.infer<typeof storyEntrySchema>;
+
+/** A paragraph and a share of its text, never pixels, so that it survives aids, text size and rotation. */
+export const positionSchema = z.object({ paragraphIndex: count, offset: share });
+export type Position = z.infer<typeof positionSchema>;
+
+/** `id` is the story's. `fraction` is the position as a share of the whole story. */
+export const progressSchema = stampSchema.extend({
+  ...positionSchema.shape,
+  id: z.uuid(),
+  fraction: share,
+  finished: z.boolean(),
+});
+export type ReadingProgress = z.infer<typeof progressSchema>;
+
+/** In hundredths, since floats would round 25 × 2.3 down to 57. */
+export const EASE = { min: 130, initial: 250, max: 300 } as const;
+
+export const reviewCardSchema = z.object({
+  ease: z.int().min(EASE.min).max(EASE.max),
+  intervalDays: count,
+  reps: count,
+  lapses: count,
+  dueAt: instantSchema,
+  /** Absent until the first grade. */
+  reviewedAt: instantSchema.optional(),
+});
+export type ReviewCard = z.infer<typeof reviewCardSchema>;
+
+/** The same on every device, and different for 辛い・からい and 辛い・つらい. */
+export function wordId({ lemma, lemmaReading }: { lemma: string; lemmaReading: string }): string {
+  return `${lemma}|${lemmaReading}`;
+}
+
+/** A saved word holds its card, so that the two are always written together. */
+export const vocabItemSchema = stampSchema.extend({
+  lemma: z.string().min(1),
+  reading: z.string(),
+  gloss: z.string(),
+  sourceStoryId: z.uuid(),
+  sentence: z.string(),
+  sentenceTranslation: z.string(),
+  /** Where the word is in its story. Absent for a word of the title. */
+  anchor: anchorSchema.optional(),
+  createdAt: instantSchema,
+  /** On a word that was deleted and saved again: when it was deleted. */
+  lastDeletedAt: instantSchema.optional(),
+  card: reviewCardSchema,
+});
+export type VocabItem = z.infer<typeof vocabItemSchema>;
+
+/** `answers` index each question's options as the story lists them, not as they were shown. */
+export const quizAttemptSchema = stampSchema.extend({
+  id: z.uuid(),
+  storyId: z.uuid(),
+  answers: z.array(count.max(OPTIONS_PER_QUESTION - 1)),
+  score: count,
+  total: z.int().positive(),
+  finishedAt: instantSchema,
+});
+export type QuizAttempt = z.infer<typeof quizAttemptSchema>;
