@@ -11,6 +11,15 @@ jest.mock('react-native-rate', () => ({
   default: { rate: jest.fn() },
   AndroidMarket: { Google: 1 },
 }));
+jest.mock('react-native-keychain', () => {
+  let kept: false | { password: string } = false;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => kept,
+    setGenericPassword: async (_name: string, password: string) => (kept = { password }),
+    resetGenericPassword: async () => (kept = false),
+  };
+});
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('react-native-device-info', () =>
   jest.requireActual('react-native-device-info/jest/react-native-device-info-mock'),

@@ -4,6 +4,9 @@ import fastifySwagger from '@fastify/swagger';
 import fastify, { type FastifyBaseLogger } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { version } from '../../../package.json';
+import { guardRoutes, SECURITY_SCHEMES } from './accounts/guard';
+import { addAccountRoutes } from './accounts/routes';
+import { Sessions } from './accounts/sessions';
 import { addDailyRoutes } from './daily/routes';
 import { DailyStories } from './daily/service';
 import type { Shelf } from './daily/shelf';
@@ -11,6 +14,7 @@ import type { Database } from './database';
 import type { Api, Clock } from './http/api';
 import { answerError } from './http/errors';
 import { addMetaRoutes } from './http/meta';
+import { RateLimiter } from './http/rateLimit';
 import { serveWebApp } from './http/web';
 import type { Settings } from './settings';
 
@@ -43,13 +47,23 @@ export async function buildApp(parts: AppParts): Promise<Api> {
   });
   await app.register(fastifyCompress, { globalDecompression: false });
   await app.register(fastifySwagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'JLPT Reading', version } },
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'JLPT Reading', version },
+      components: { securitySchemes: SECURITY_SCHEMES },
+    },
     transform: jsonSchemaTransform,
   });
 
   const dailyStories = new DailyStories(db, shelf, now);
   await dailyStories.publishToday();
   addDailyRoutes(app, dailyStories, now);
+
+  const limiter = new RateLimiter(db, now);
+  const sessions = new Sessions(db, now);
+  guardRoutes(app, sessions);
+  addAccountRoutes(app, { sessions, limiter });
+
   addMetaRoutes(app, db);
   await serveWebApp(app, webDirectory);
   return app;

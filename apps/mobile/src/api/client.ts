@@ -30,21 +30,24 @@ export const http = axios.create({ timeout: 15_000, validateStatus: () => true }
 
 type TokenSource = () => string | undefined | Promise<string | undefined>;
 let tokenSource: TokenSource = () => undefined;
+type TokenRefused = (token: string | undefined) => Promise<void>;
+let tokenRefused: TokenRefused | undefined;
 
-/** Whatever token the source gives goes on every call as a bearer header. */
-export function setTokenSource(source: TokenSource): void {
+/** Whatever token the source gives goes on every call as a bearer header. `onRefused` hears of each 401. */
+export function setTokenSource(source: TokenSource, onRefused?: TokenRefused): void {
   tokenSource = source;
+  tokenRefused = onRefused;
 }
 
 async function send(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
   const baseURL = serverAddress();
   const token = await tokenSource();
   const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
-  try {
-    return await http.request({ ...config, baseURL, headers });
-  } catch (error) {
+  const response = await http.request({ ...config, baseURL, headers }).catch((error: unknown) => {
     throw axios.isCancel(error) ? error : new ApiError('offline', 'Needs a connection.');
-  }
+  });
+  if (response.status === 401) await tokenRefused?.(token);
+  return response;
 }
 
 /** Resolves to the answer as `schema` reads it, or rejects with an ApiError. */

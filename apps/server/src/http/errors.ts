@@ -8,6 +8,7 @@ export class ApiError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
+    readonly headers: Record<string, string | number> = {},
   ) {
     super(message);
   }
@@ -33,5 +34,6 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const fault = error.cause instanceof Error ? error.cause : error;
   if (!known) request.log.error({ route: request.routeOptions.url, stack: fault.stack }, 'request failed');
   const [status, body] = known ?? [500, { code: 'internal', message: 'Something went wrong on the server.' }];
+  if (error instanceof ApiError) void reply.headers(error.headers);
   void reply.code(status).header('cache-control', 'no-store').send(body);
 }
