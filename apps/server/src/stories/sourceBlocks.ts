@@ -1,0 +1,69 @@
+export interface SourceLine {
+  line: number;
+  text: string;
+}
+
+export interface SourceProblem {
+  line: number;
+  message: string;
+}
+
+/** A `[kind argument]` heading and the lines under it. */
+export interface Block {
+  line: number;
+  kind: string;
+  argument: string;
+  body: SourceLine[];
+}
+
+const HEADING = /^[[［] ?([a-z]+) ?(.*?) ?[\]］]$/i;
+const FIELD = /^([a-z]+) ?[:：] ?(.*)$/i;
+
+export function splitBlocks(source: string, problems: SourceProblem[]): Block[] {
+  const blocks: Block[] = [];
+  for (const [index, raw] of source
+    .normalize('NFC')
+    .split(/\r\n?|\n/)
+    .entries()) {
+    const line = index + 1;
+    const text = raw.replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
+    if (text === '' || /^[#＃]/.test(text)) continue;
+    const heading = HEADING.exec(text);
+    const open = blocks.at(-1);
+    if (heading) blocks.push({ line, kind: heading[1]!.toLowerCase(), argument: heading[2]!, body: [] });
+    else if (open) open.body.push({ line, text });
+    else problems.push({ line, message: 'This line is under no heading. Start the file with [story].' });
+  }
+  return blocks;
+}
+
+/** The `key: value` lines of a block. Each key in `single` must be there once; those in `repeated` any number of times. */
+export function readFields<Single extends string, Repeated extends string = never>(
+  block: Block,
+  keys: { single: Single[]; repeated?: Repeated[] },
+  problems: SourceProblem[],
+): Record<Single, SourceLine> & Record<Repeated, SourceLine[]> {
+  const { single, repeated = [] } = keys;
+  const found = new Map<string, SourceLine[]>([...single, ...repeated].map(key => [key, []]));
+  for (const { line, text } of block.body) {
+    const [, key = '', value = ''] = FIELD.exec(text) ?? [];
+    const values = found.get(key.toLowerCase());
+    if (!values) {
+      const choices = [...found.keys()].map(known => `${known}:`).join(' ');
+      problems.push({
+        line,
+        message: `A line under [${block.kind}] starts with one of ${choices} and is not wrapped.`,
+      });
+      continue;
+    }
+    if (value === '') problems.push({ line, message: `"${key}:" is empty. Write its text on the same line.` });
+    values.push({ line, text: value });
+  }
+  const only = (key: string): SourceLine => {
+    const [first, second] = found.get(key)!;
+    if (!first) problems.push({ line: block.line, message: `This [${block.kind}] needs a "${key}:" line.` });
+    if (second) problems.push({ line: second.line, message: `"${key}:" is given twice. Keep one.` });
+    return first ?? { line: block.line, text: '' };
+  };
+  return Object.fromEntries([...single.map(key => [key, only(key)]), ...repeated.map(key => [key, found.get(key)])]);
+}
