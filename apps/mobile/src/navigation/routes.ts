@@ -16,6 +16,12 @@ export type RootRoutes = {
   Note: { storyId: string; noteId: string };
   Quiz: { storyId: string };
   About: undefined;
+  Paywall: undefined;
+  CreateStory: undefined;
+  NextChapter: { storyId: string };
+  DeepDive: { storyId: string; paragraph: number; token: number };
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>;
@@ -41,6 +47,12 @@ export const linking: LinkingOptions<RootRoutes> = {
       Note: 'story/:storyId/notes/:noteId',
       Quiz: 'story/:storyId/quiz',
       About: 'about',
+      Paywall: 'premium',
+      CreateStory: 'create',
+      NextChapter: 'story/:storyId/next',
+      DeepDive: { path: 'story/:storyId/deep-dive', parse: { paragraph: Number, token: Number } },
+      Terms: 'terms',
+      Privacy: 'privacy',
     },
   },
 };
