@@ -1,0 +1,62 @@
+import { loadLexicon, type Lexicon } from './dictionary/lexicon';
+import { indexLexicon } from './dictionary/lexiconIndex';
+import { doubtsAbout } from './doubts';
+import { createGrammarMatcher, loadCatalogue } from './grammar';
+import { Context } from './meaning/context';
+import { settleHomographs } from './meaning/homographs';
+import { tokenOf } from './token';
+import { loadIpadic } from './tokenizer/ipadic';
+import { createSegmenter } from './tokenizer/segment';
+import type { AnnotationContext, Annotator, GrammarMatch, Morpheme, WordAnalysis } from './types';
+import { chunk } from './words/chunk';
+import { fenceOf, usableHints } from './words/hints';
+import type { Sources } from './words/matches';
+import { shareReading } from './words/pronunciation';
+import type { Word } from './words/word';
+
+export interface AnnotatorOptions {
+  /** A JMdict_e.gz or an index made from one. It supplies the words and senses that the lexicon lacks. */
+  jmdictPath?: string;
+  /** In place of the project's own. */
+  lexicon?: Pick<Lexicon, 'entries'>;
+  /** In place of the catalogue's patterns. */
+  findGrammar?: (analysis: WordAnalysis) => GrammarMatch[];
+}
+
+function morphemesOf(words: readonly Word[]): Morpheme[] {
+  return words.flatMap(({ pieces }, token) =>
+    pieces.map(({ start, end, surface, lemma, reading, pos, conjugationType, conjugationForm }) => ({
+      ...{ start, end, surface, lemma, reading, pos, conjugationType, conjugationForm, token },
+    })),
+  );
+}
+
+export async function createAnnotator(options: AnnotatorOptions = {}): Promise<Annotator> {
+  const lexicon = indexLexicon((options.lexicon ?? loadLexicon()).entries);
+  const sources: Sources = { lexicon };
+  const segment = createSegmenter(await loadIpadic(), lexicon);
+  const findGrammar = options.findGrammar ?? createGrammarMatcher(loadCatalogue());
+
+  function analyse(text: string, { translation = '', hints = [], names = [] }: AnnotationContext): WordAnalysis {
+    const marks = usableHints(text, hints);
+    const pieces = segment(
+      text,
+      marks.map(hint => fenceOf(text, hint, lexicon)),
+      names,
+    );
+    const words = chunk(sources, { text, pieces, names }, marks);
+    const context = new Context(words, translation);
+    settleHomographs(context);
+    words.forEach(shareReading);
+    const tokens = words.map((word, at) => tokenOf(word, context, at));
+    const doubts = words.flatMap((word, at) => (tokens[at] ? doubtsAbout(word, tokens[at], at) : []));
+    return { tokens, morphemes: morphemesOf(words), doubts };
+  }
+
+  return {
+    annotate(text, context = {}) {
+      const analysis = analyse(text, context);
+      return { ...analysis, grammar: findGrammar(analysis) };
+    },
+  };
+}

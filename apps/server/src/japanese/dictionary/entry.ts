@@ -1,0 +1,48 @@
+import type { Level } from '@core/level';
+
+export const PARTS_OF_SPEECH = [
+  ...['noun', 'suru', 'godan', 'ichidan', 'irregular', 'i-adj', 'na-adj', 'adverb', 'pronoun', 'determiner'],
+  ...['conjunction', 'interjection', 'expression', 'counter', 'number', 'prefix', 'suffix', 'particle', 'name'],
+] as const;
+export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number] | 'auxiliary' | 'copula' | 'punctuation' | 'foreign';
+
+export interface Sense {
+  gloss: string;
+  /** Japanese words that stand near this sense, and English words that translate it. Never shown. */
+  cues: readonly string[];
+  /** Where the sense belongs to only some of the entry's uses. */
+  pos?: readonly PartOfSpeech[];
+  /** A function word's role, as a mark names it. */
+  role?: string;
+  /** Archaic, slang, technical or otherwise unlikely in a story. */
+  rare?: boolean;
+}
+
+/** A word that a token can stand for, wherever it came from. */
+export interface Entry {
+  source: 'lexicon' | 'jmdict' | 'function' | 'number' | 'declared' | 'tokenizer';
+  word: string;
+  reading: string;
+  pos: readonly PartOfSpeech[];
+  level?: Level;
+  senses: readonly Sense[];
+  spellings: readonly string[];
+  /** JMdict only: among the language's everyday words. */
+  common?: boolean;
+}
+
+export interface Dictionary {
+  /** Entries that have this spelling or reading, the likeliest first. */
+  entriesSpelt(spelling: string): readonly Entry[];
+}
+
+export function isAnyOf(entry: Entry, ...pos: PartOfSpeech[]): boolean {
+  return entry.pos.some(own => pos.includes(own));
+}
+
+export const isVerb = (entry: Entry): boolean => isAnyOf(entry, 'godan', 'ichidan', 'irregular');
+
+/** False where the reading merely stands in for the word's kanji. */
+export function isListedSpelling(entry: Entry, spelling: string): boolean {
+  return entry.word === spelling || entry.spellings.includes(spelling);
+}

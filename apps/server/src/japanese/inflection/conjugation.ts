@@ -1,0 +1,120 @@
+import type { Entry } from '../dictionary/entry';
+
+/** `iku`, `aru`, `tou` and `nasaru` are godan verbs with one irregular form each. */
+export type Conjugation =
+  'godan' | 'iku' | 'aru' | 'tou' | 'nasaru' | 'ichidan' | 'suru' | 'zuru' | 'kuru' | 'i-adj' | 'ii' | 'na-adj';
+
+/** What an ending attaches to. For 書く: 書か, 書き, 書いて, 書け(ば), 書こう, 書け, 書け(る), 書か(れる), 書か(せる). */
+export type Base =
+  | 'dictionary'
+  | 'nai'
+  | 'zu'
+  | 'stem'
+  | 'masu'
+  | 'te'
+  | 'ba'
+  | 'volitional'
+  | 'imperative'
+  | 'potential'
+  | 'passive'
+  | 'causative';
+
+/** For each base, the kana that replace the end of the dictionary form. */
+type Paradigm = Partial<Record<Base, readonly string[]>>;
+
+const GODAN_ROWS = [
+  'わいうえお',
+  'かきくけこ',
+  'がぎぐげご',
+  'さしすせそ',
+  'たちつてと',
+  'なにぬねの',
+  'ばびぶべぼ',
+  'まみむめも',
+  'らりるれろ',
+];
+const GODAN_TE = ['って', 'いて', 'いで', 'して', 'って', 'んで', 'んで', 'んで', 'って'];
+
+const GODAN = new Map<string, Paradigm>(
+  GODAN_ROWS.map(([a = '', i = '', u = '', e = '', o = ''], row) => [
+    u,
+    {
+      ...{ dictionary: [u], nai: [a], zu: [a], stem: [i], masu: [i], te: [GODAN_TE[row] ?? ''], ba: [e] },
+      ...{ volitional: [`${o}う`], imperative: [e], potential: [e], passive: [a], causative: [a] },
+    },
+  ]),
+);
+
+function vowelStem(dictionary: string, nai: string, stem: string, own: Paradigm): Paradigm {
+  return {
+    ...{ dictionary: [dictionary], nai: [nai], zu: [nai], stem: [stem], masu: [stem], te: [`${stem}て`] },
+    ...{ ba: [`${dictionary.slice(0, -1)}れ`], volitional: [`${nai}よう`], passive: [`${nai}ら`] },
+    ...{ causative: [`${nai}さ`], ...own },
+  };
+}
+
+const ICHIDAN = vowelStem('る', '', '', { imperative: ['ろ', 'よ'], potential: ['れ'] });
+const KURU_IN_KANJI = vowelStem('る', '', '', { imperative: ['い'], potential: ['れ'] });
+
+/** The ending of the dictionary form, and its paradigm. */
+const FIXED: Partial<Record<Conjugation, [string, Paradigm]>> = {
+  iku: ['く', { ...GODAN.get('く'), te: ['って'] }],
+  aru: ['る', { ...GODAN.get('る'), nai: [], potential: [] }],
+  tou: ['う', { ...GODAN.get('う'), te: ['うて'] }],
+  nasaru: ['る', { ...GODAN.get('る'), masu: ['い', 'り'], imperative: ['い'] }],
+  ichidan: ['る', ICHIDAN],
+  suru: [
+    'する',
+    vowelStem('する', 'し', 'し', { zu: ['せ'], imperative: ['しろ', 'せよ'], passive: ['さ'], causative: ['さ'] }),
+  ],
+  zuru: [
+    'ずる',
+    vowelStem('ずる', 'じ', 'じ', { zu: ['ぜ'], imperative: ['じろ', 'ぜよ'], passive: ['じら', 'ぜら'] }),
+  ],
+  kuru: ['くる', vowelStem('くる', 'こ', 'き', { imperative: ['こい'], potential: ['これ'] })],
+  'i-adj': ['い', { dictionary: ['い'], stem: [''] }],
+  ii: ['いい', { dictionary: ['いい'], stem: ['よ'] }],
+  'na-adj': ['', { dictionary: [''], stem: [''] }],
+};
+
+function paradigmOf(form: string, conjugation: Conjugation): [string, Paradigm] {
+  if (conjugation === 'kuru' && form.endsWith('来る')) return ['る', KURU_IN_KANJI];
+  if (conjugation === 'ii' && !form.endsWith('いい')) return paradigmOf(form, 'i-adj');
+  const [ending, paradigm] = FIXED[conjugation] ?? [form.slice(-1), GODAN.get(form.slice(-1)) ?? {}];
+  return form.endsWith(ending) ? [ending, paradigm] : ['', { dictionary: [''] }];
+}
+
+/** The part of a dictionary form that no ending changes. */
+export function fixedPart(form: string, conjugation: Conjugation): string {
+  return form.slice(0, form.length - paradigmOf(form, conjugation)[0].length);
+}
+
+export function basesOf(form: string, conjugation: Conjugation, base: Base): string[] {
+  const [ending, paradigm] = paradigmOf(form, conjugation);
+  const fixed = form.slice(0, form.length - ending.length);
+  return (paradigm[base] ?? []).map(kana => fixed + kana);
+}
+
+const GODAN_EXCEPTIONS: [RegExp, Conjugation][] = [
+  [/(行く|逝く|^いく|[てでにがくへはも]いく|ゆく)$/, 'iku'],
+  [/(^ある|[がのもでにはてく]ある|[有在]る)$/, 'aru'],
+  [/[問請乞]う$/, 'tou'],
+  [/(くださる|下さる|なさる|いらっしゃる|おっしゃる|仰る|ござる|御座る)$/, 'nasaru'],
+];
+
+function classify({ word, reading, pos }: Entry): Conjugation | undefined {
+  if (pos.includes('godan')) return GODAN_EXCEPTIONS.find(([pattern]) => pattern.test(word))?.[1] ?? 'godan';
+  if (reading.endsWith('ずる') && (pos.includes('ichidan') || pos.includes('irregular'))) return 'zuru';
+  if (pos.includes('ichidan')) return 'ichidan';
+  if (pos.includes('irregular')) return reading.endsWith('くる') ? 'kuru' : 'suru';
+  if (!pos.includes('i-adj')) return undefined;
+  return /(いい|[良好善]い)$/.test(word) && reading.endsWith('いい') && !reading.endsWith('かわいい') ? 'ii' : 'i-adj';
+}
+
+const classified = new WeakMap<Entry, Conjugation | undefined>();
+
+/** How a verb or an い adjective changes. A noun that takes する or な does not change itself, and has none. */
+export function conjugationOf(entry: Entry): Conjugation | undefined {
+  if (!classified.has(entry)) classified.set(entry, classify(entry));
+  return classified.get(entry);
+}

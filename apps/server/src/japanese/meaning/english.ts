@@ -1,0 +1,49 @@
+import { stemmer } from 'stemmer';
+
+/** Each group is a word and the forms that a stemmer cannot trace to it. */
+const IRREGULAR_FORMS = `be am is are was were been, have has had, do does did done, go goes went gone, come came,
+become became, begin began begun, bend bent, bite bit bitten, blow blew blown, break broke broken, bring brought,
+build built, burn burnt, buy bought, catch caught, choose chose chosen, dig dug, draw drew drawn, drink drank drunk,
+drive drove driven, eat ate eaten, fall fell fallen, feed fed, feel felt, fight fought, find found, flee fled,
+fly flew flown flies, forget forgot forgotten, forgive forgave forgiven, freeze froze frozen, get got gotten,
+give gave given, grow grew grown, hang hung, hear heard, hide hid hidden, hold held, keep kept, know knew known,
+lay laid, lead led, learn learnt, leave left, lend lent, lie lying lain, light lit, lose lost, make made, mean meant,
+meet met, pay paid, ride rode ridden, ring rang rung, rise rose risen, run ran, say said, see saw seen, seek sought,
+sell sold, send sent, shake shook shaken, shine shone, shoot shot, show shown, sing sang sung, sink sank sunk, sit sat,
+sleep slept, slide slid, speak spoke spoken, spend spent, spill spilt, stand stood, steal stole stolen, stick stuck,
+sting stung, strike struck, swear swore sworn, sweep swept, swim swam swum, swing swung, take took taken, teach taught,
+tear tore torn, tell told, think thought, throw threw thrown, understand understood, wake woke woken, wear wore worn,
+weep wept, win won, write wrote written, die dying died, bear bore borne born, deal dealt, mistake mistook mistaken,
+can could cannot, child children, man men, woman women, person people, foot feet, tooth teeth, life lives, wife wives,
+knife knives, leaf leaves, mouse mice, good better best, bad worse worst, big bigger biggest, old older oldest,
+young younger youngest, tall taller tallest, high higher highest, long longer longest, fast faster fastest,
+early earlier, large larger largest, small smaller smallest, strong stronger, colour color, favour favor,
+neighbour neighbor, centre center, theatre theater, metre meter, grey gray, behaviour behavior, honour honor,
+labour labor, flavour flavor, realise realize realized, recognise recognize recognized, practise practice`;
+
+const BASE_FORMS = new Map(
+  IRREGULAR_FORMS.split(',').flatMap(group => {
+    const [base = '', ...forms] = group.trim().split(/\s+/);
+    return forms.map(form => [form, base]);
+  }),
+);
+
+/** Words that say nothing of a sense. */
+export const EMPTY_WORDS: ReadonlySet<string> = new Set(
+  stemsOf(
+    `a an the to of be do have it its one oneself someone something somebody e g etc esp or and in on at for with as by
+    from that this s t not no so i you he she we they my your his her our their me him us them thing`,
+  ),
+);
+
+/** The words of English text, reduced so that "hung" meets "hang" and "calling" meets "call". */
+export function stemsOf(text: string): string[] {
+  const words =
+    text
+      .toLowerCase()
+      .replace(/n['’]t\b/g, ' not')
+      .replace(/\bca not\b/g, 'can not')
+      .replace(/\bwo not\b/g, 'will not')
+      .match(/[a-z]+/g) ?? [];
+  return words.map(word => stemmer(BASE_FORMS.get(word) ?? word));
+}

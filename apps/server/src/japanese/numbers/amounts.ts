@@ -1,0 +1,142 @@
+import type { Entry } from '../dictionary/entry';
+import { halfVoiceFirst, hasKanji, isKatakana } from '../script/kana';
+import { COUNTERS, COUNTER_SUFFIXES, type Counter } from './counters';
+import { clip, numeralAt, type Numeral } from './numerals';
+
+const MONTHS = 'January February March April May June July August September October November December'.split(' ');
+const ORDINAL_ENDINGS: Record<string, string> = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
+const ordinalRules = new Intl.PluralRules('en', { type: 'ordinal' });
+
+const ordinal = ({ value, english }: Numeral): string =>
+  value === undefined ? 'which' : english + ORDINAL_ENDINGS[ordinalRules.select(value)];
+
+/** The number and its counter with their sound changes: さんぼん, ろっこ, よじ. */
+export function readAmount({ value, reading }: Numeral, counter: Counter): string {
+  const whole = value === undefined ? undefined : counter.whole?.[value];
+  if (whole) return whole;
+  const lastDigit = value === undefined ? undefined : counter.digits?.[value % 10];
+  if (lastDigit) return reading.replace(/(よん|なな|きゅう)$/, lastDigit) + counter.reading;
+  if (counter.unclipped) return reading + counter.reading;
+
+  if (reading.endsWith('ん')) {
+    const changes =
+      !reading.endsWith('よん') ||
+      counter.afterN
+        ?.match(/^[ぱ-ぽ]/)?.[0]
+        .normalize('NFD')
+        .endsWith('\u309a');
+    return reading + ((changes && counter.afterN) || counter.reading);
+  }
+  const isLoanword = !hasKanji(counter.spelling);
+  const clipsAll = reading.replace(/(?<=ろ|[ひびぴ]ゃ)く$/, 'っ');
+  if (/^[さしすせそたちつてと]/.test(counter.reading)) return clip(reading) + counter.reading;
+  if (/^[かきくけこぱぴぷぺぽ]/.test(counter.reading)) {
+    const keepsOne = isLoanword && /^き/.test(counter.reading) && /(いち|はち)$/.test(reading);
+    return (keepsOne ? reading : clip(clipsAll)) + counter.reading;
+  }
+  if (!/^[はひふへほ]/.test(counter.reading) || isKatakana(counter.spelling)) return reading + counter.reading;
+  const clipped = clip(clipsAll);
+  return clipped + (clipped === reading ? counter.reading : halfVoiceFirst(counter.reading));
+}
+
+function fill(template: string, numeral: Numeral): string {
+  return template.replace('#', numeral.english).replace(/(\w+)\/(\w+)/, numeral.value === 1 ? '$1' : '$2');
+}
+
+function describe(numeral: Numeral, counter: Counter, before: string, after: string): string[] {
+  const { value = NaN, text } = numeral;
+  const amount = fill(counter.english, numeral);
+  if (text === '何') {
+    const asked = { 時: 'what time', 月: 'what month', 歳: 'how old', 階: 'which floor', 番: 'what number' }[
+      counter.spelling
+    ];
+    const many = amount.replace('how many', 'many');
+    return /^[もか]/.test(after) && !asked
+      ? [after.startsWith('も') ? many : many.replace('many', 'several'), amount]
+      : [asked ?? amount, many];
+  }
+  if (counter.spelling === '月') return [MONTHS[value - 1] ?? amount];
+  if (counter.spelling === '階' || counter.spelling === '世紀' || counter.spelling === '位') {
+    return [`${ordinal(numeral)} ${counter.english.split(' ')[0]}`];
+  }
+  if (
+    counter.spelling === '年' &&
+    ((value > 1000 && value < 2200 && !/^[前後間]/.test(after)) || /(明治|大正|昭和|平成|令和)$/.test(before))
+  ) {
+    return [`the year ${numeral.english}`, amount];
+  }
+  if (counter.spelling !== '日' || !(value <= 31)) return [amount];
+  const date = `the ${ordinal(numeral)} (of the month)`;
+  return /月の?$/.test(before) ? [date, amount] : [amount, date];
+}
+
+function entryOf(word: string, reading: string, glosses: string[], counter?: Counter): Entry {
+  const senses = glosses.map(gloss => ({ gloss, cues: [] }));
+  return {
+    source: 'number',
+    word,
+    reading,
+    pos: ['number'],
+    level: counter ? counter.level : 'N5',
+    senses,
+    spellings: [],
+  };
+}
+
+function suffixed(amount: Entry, numeral: Numeral, counter: Counter, rest: string): Entry[] {
+  return COUNTER_SUFFIXES.filter(suffix => rest.startsWith(suffix.spelling) && suffix.after.test(amount.word)).map(
+    suffix => {
+      let gloss = suffix.english.replace('#', fill(counter.english, numeral));
+      if (suffix.spelling === '目') gloss = `the ${ordinal(numeral)} ${/(\w+)\//.exec(counter.english)?.[1] ?? 'one'}`;
+      if (suffix.spelling === '半' && counter.spelling === '時') gloss = `half past ${numeral.english}`;
+      return entryOf(amount.word + suffix.spelling, readAmount(numeral, counter) + suffix.reading, [gloss], counter);
+    },
+  );
+}
+
+const countersByInitial = new Map<string, Counter[]>();
+for (const counter of COUNTERS) {
+  const initial = counter.spelling.charAt(0);
+  countersByInitial.set(initial, [...(countersByInitial.get(initial) ?? []), counter]);
+}
+
+/**
+ * The number at `start` as a word, alone and with each counter that follows it.
+ * `otherCounters` supplies those that the table lacks.
+ */
+export function amountsAt(text: string, start: number, otherCounters: (at: number) => Counter[]): Entry[] {
+  const numeral = numeralAt(text, start);
+  if (!numeral) return [];
+  const end = start + numeral.text.length;
+  const before = text.slice(Math.max(0, start - 3), start);
+  const amounts = /^[何数幾]$/.test(numeral.text) ? [] : [entryOf(numeral.text, numeral.reading, [numeral.english])];
+
+  const numerator = text.startsWith('分の', end) ? numeralAt(text, end + 2) : undefined;
+  if (numerator?.value !== undefined && numeral.value !== undefined && numerator.value < numeral.value) {
+    const word = `${numeral.text}分の${numerator.text}`;
+    amounts.push(
+      entryOf(word, `${numeral.reading}ぶんの${numerator.reading}`, [
+        `${numerator.english}/${numeral.english} (a fraction)`,
+      ]),
+    );
+  }
+
+  const listed = (countersByInitial.get(text.charAt(end)) ?? []).filter(counter =>
+    text.startsWith(counter.spelling, end),
+  );
+  const others = otherCounters(end).filter(other => !listed.some(({ spelling }) => spelling === other.spelling));
+  for (const counter of [...listed, ...others]) {
+    if (counter.spelling === 'つ' && !counter.whole?.[numeral.value ?? 0]) continue;
+    const word = numeral.text + counter.spelling;
+    const after = text.slice(start + word.length, start + word.length + 2);
+    const isFirstOfMonth =
+      counter.spelling === '日' &&
+      numeral.value === 1 &&
+      /[^かヶカ毎]月の?$|毎月$/.test(before) &&
+      !after.startsWith('中');
+    const reading = isFirstOfMonth ? 'ついたち' : readAmount(numeral, counter);
+    const amount = entryOf(word, reading, describe(numeral, counter, before, after), counter);
+    amounts.push(amount, ...suffixed(amount, numeral, counter, after));
+  }
+  return amounts;
+}

@@ -1,0 +1,35 @@
+import type { RubyPart } from '@core/story';
+import { toHiragana } from './kana';
+
+// ヶ and a numeral's separators are read together with their neighbours, as in 一ヶ月 and 1,000円.
+const NEEDS_READING = /[\p{Script=Han}々〆0-9０-９]/u;
+const RUNS = /[ぁ-ゖァ-ヴー・\s]+|[^ぁ-ゖァ-ヴー・\s]+/gu;
+const KANA_RUN = /^[ぁ-ゖァ-ヴー・\s]/u;
+
+function align(runs: readonly string[], reading: string): RubyPart[] | undefined {
+  const [run, ...rest] = runs;
+  if (run === undefined) return reading ? undefined : [];
+  if (KANA_RUN.test(run)) {
+    const sound = toHiragana(run).replace(/[・\s]/g, '');
+    const tail = reading.startsWith(sound) ? align(rest, reading.slice(sound.length)) : undefined;
+    return tail && [{ text: run }, ...tail];
+  }
+  // A kanji has at least one kana, so the search starts there: 物の怪 is もの・の・け.
+  const shortest = Math.min(run.length, 2);
+  for (let length = rest.length ? shortest : reading.length; length > 0 && length <= reading.length; length++) {
+    const tail = align(rest, reading.slice(length));
+    if (tail) return [{ text: run, reading: reading.slice(0, length) }, ...tail];
+  }
+  return undefined;
+}
+
+/** The reading shared out over the runs of kanji and digits, or undefined where the kana contradict it. */
+export function alignReading(surface: string, reading: string): RubyPart[] | undefined {
+  return align(surface.match(RUNS) ?? [], reading);
+}
+
+/** Okurigana stays outside. Undefined for a word that needs no furigana. */
+export function rubyOf(surface: string, reading: string): RubyPart[] | undefined {
+  if (!NEEDS_READING.test(surface)) return undefined;
+  return alignReading(surface, reading) ?? [{ text: surface, reading }];
+}

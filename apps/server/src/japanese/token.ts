@@ -1,0 +1,55 @@
+import type { Token } from '@core/story';
+import type { Sense } from './dictionary/entry';
+import type { Context } from './meaning/context';
+import { chooseSense, sensesFor } from './meaning/senses';
+import { stepsOf } from './meaning/steps';
+import { roleOf } from './particles/functionWords';
+import { rubyOf } from './script/ruby';
+import { senseNamed } from './words/hints';
+import { romajiOf } from './words/pronunciation';
+import { labelOf, usageOf } from './words/usage';
+import { isVerbalNoun, type Word } from './words/word';
+
+const MOST_OTHER_MEANINGS = 4;
+
+const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function tokenOf(word: Word, context: Context, at: number): Token {
+  const { match, hint } = word;
+  const { entry, surface, reading } = match;
+  const usage = usageOf(match, word, context.words[at - 1], context.words[at + 1]);
+  const pos = labelOf(usage);
+  if (usage === 'punctuation' || !reading) {
+    const gloss = hint?.gloss ?? '';
+    return { surface, lemma: surface, lemmaReading: '', pos, gloss };
+  }
+
+  const senses = sensesFor(entry, usage);
+  const named: Sense | undefined = hint?.sense
+    ? (senseNamed({ ...entry, senses }, hint.sense) ?? senseNamed(entry, hint.sense))
+    : undefined;
+  const sense = named ?? (entry.source === 'function' ? roleOf(entry, context, at) : chooseSense(senses, context, at));
+  const romaji = romajiOf(word);
+  const gloss = hint?.gloss ?? sense?.gloss ?? (usage === 'name' ? `${capitalize(romaji)} (a name)` : '');
+  const otherMeanings = senses
+    .filter(other => other.gloss !== gloss && !other.rare)
+    .slice(0, MOST_OTHER_MEANINGS)
+    .map(other => other.gloss);
+  const suru = isVerbalNoun(match) ? 'する' : '';
+  const ruby = rubyOf(surface, reading);
+  const steps = stepsOf(match, context, at);
+
+  return {
+    surface,
+    reading,
+    ...(ruby && { ruby }),
+    romaji,
+    lemma: entry.word + suru,
+    lemmaReading: entry.reading + suru,
+    pos,
+    gloss,
+    ...(otherMeanings.length > 0 && { otherMeanings }),
+    ...(entry.level && { level: entry.level }),
+    ...(steps.length > 0 && { steps }),
+  };
+}

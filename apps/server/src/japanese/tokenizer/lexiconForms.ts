@@ -1,0 +1,124 @@
+import { levelsAbove } from '@core/level';
+import { isListedSpelling, type Entry, type PartOfSpeech } from '../dictionary/entry';
+import type { SpeltEntry } from '../dictionary/lexiconIndex';
+import { conjugationOf } from '../inflection/conjugation';
+import { hasKanji, isHiragana } from '../script/kana';
+import type { DictionaryForm, Ipadic } from './ipadic';
+
+/** One form of a lexicon word, ready to stand in the lattice. */
+export interface LexiconForm extends DictionaryForm {
+  surface: string;
+  cost: number;
+}
+
+/** IPADIC words that behave as each class does. A lexicon word borrows their forms and connection classes. */
+const MODELS: Partial<Record<PartOfSpeech, [word: string, pos: string]>> = {
+  noun: ['公園', '一般'],
+  suru: ['勉強', 'サ変接続'],
+  'na-adj': ['静か', '形容動詞語幹'],
+  pronoun: ['彼女', '代名詞'],
+  adverb: ['ゆっくり', '副詞'],
+  name: ['東京', '地域'],
+};
+const TIME_NOUN: [string, string] = ['今朝', '副詞可能'];
+const GODAN_MODELS = ['買う', '書く', '泳ぐ', '話す', '待つ', '死ぬ', '遊ぶ', '読む', '走る'];
+const MODEL_ENDINGS = [
+  ...'わいうえおかきくけこがぎぐげごさしすせそたちつてとなにぬねのばびぶべぼまみむめもらりるれろっんよ',
+  ...['', 'かっ', 'けれ', 'かろ'],
+];
+
+const COST_IN_KANJI = [8500, 5500, 4500];
+const COST_IN_KANA = [9500, 7200, 5500, 4000];
+const COST_PER_LEVEL_IN_KANA = 600;
+const VERB_COST = 7300;
+const POTENTIAL_COST = 1500;
+
+const byLength = (costs: number[], text: string): number => costs[Math.min(text.length, costs.length) - 1] ?? 0;
+
+function costOf({ entry, spelling }: SpeltEntry, conjugates: boolean): number {
+  const rarity = isListedSpelling(entry, spelling) ? 0 : levelsAbove(entry.level, 'N5') * COST_PER_LEVEL_IN_KANA;
+  if (conjugates) return VERB_COST + rarity + (spelling.length <= 2 && !hasKanji(spelling) ? 1200 : 0);
+  return rarity + byLength(isHiragana(spelling) ? COST_IN_KANA : COST_IN_KANJI, spelling);
+}
+
+/** Phrases and words made with particles stay out, so that their parts reach the grammar matcher as IPADIC cuts them. */
+export function standsInLattice(entry: Entry): boolean {
+  const [usual] = entry.pos;
+  if (usual === 'adverb' || usual === 'pronoun')
+    return entry.reading.length > 2 && !/[にとでもてかはばくず]$/.test(entry.word);
+  const conjugation = conjugationOf(entry);
+  if (conjugation)
+    return (
+      usual !== 'expression' &&
+      !/^(suru|zuru|kuru|ii|aru|nasaru)$/.test(conjugation) &&
+      !/[をがにて].+./.test(entry.word.slice(1)) &&
+      !/.ない$/.test(entry.word)
+    );
+  return usual !== undefined && usual in MODELS;
+}
+
+export type FormsOf = (word: SpeltEntry) => readonly LexiconForm[];
+
+export function createLexiconForms(ipadic: Ipadic): FormsOf {
+  const paradigms = new Map<string, [ending: string, form: DictionaryForm][]>();
+  const made = new WeakMap<SpeltEntry, LexiconForm[]>();
+
+  function paradigmOf(model: string): [string, DictionaryForm][] {
+    const paradigm =
+      paradigms.get(model) ??
+      MODEL_ENDINGS.flatMap(ending =>
+        ipadic
+          .formsSpelt(model.slice(0, -1) + ending)
+          .filter(
+            form => form.lemma === model && form.pos[1] === '自立' && !/文語|縮約|特殊/.test(form.conjugationForm),
+          )
+          .map((form): [string, DictionaryForm] => [ending, form]),
+      );
+    paradigms.set(model, paradigm);
+    return paradigm;
+  }
+
+  function conjugated(spelling: string, reading: string, model: string, cost: number): LexiconForm[] {
+    return paradigmOf(model).map(([ending, form]) => ({
+      ...form,
+      surface: spelling.slice(0, -1) + ending,
+      lemma: spelling,
+      reading: reading.slice(0, -1) + ending,
+      sound: '',
+      cost,
+    }));
+  }
+
+  function make(word: SpeltEntry): LexiconForm[] {
+    const { entry, spelling } = word;
+    if (!standsInLattice(entry)) return [];
+    const conjugation = conjugationOf(entry);
+    const cost = costOf(word, conjugation !== undefined);
+    if (conjugation === 'i-adj') return conjugated(spelling, entry.reading, '高い', cost - 2000);
+    if (conjugation === 'ichidan') return conjugated(spelling, entry.reading, '食べる', cost);
+    if (conjugation) {
+      const model = conjugation === 'iku' ? '行く' : GODAN_MODELS.find(verb => verb.endsWith(spelling.slice(-1)));
+      const forms = model ? conjugated(spelling, entry.reading, model, cost) : [];
+      const beforeBa = forms.find(form => form.conjugationForm === '仮定形');
+      if (!beforeBa) return forms;
+      return [
+        ...forms,
+        ...conjugated(`${beforeBa.surface}る`, `${beforeBa.reading}る`, '食べる', cost + POTENTIAL_COST),
+      ];
+    }
+    const isTime = /^(まい|こん|らい|せん|きょ|さらい)(にち|あさ|ばん|しゅう|げつ|つき|ねん|とし)$|ようび$/.test(
+      entry.reading,
+    );
+    return entry.pos.flatMap(pos => {
+      const [model, tag] = (isTime ? TIME_NOUN : MODELS[pos]) ?? [];
+      const form = model && tag && ipadic.formsSpelt(model).find(candidate => candidate.pos.includes(tag));
+      return form ? [{ ...form, surface: spelling, lemma: spelling, reading: entry.reading, sound: '', cost }] : [];
+    });
+  }
+
+  return word => {
+    let forms = made.get(word);
+    if (!forms) made.set(word, (forms = make(word)));
+    return forms;
+  };
+}

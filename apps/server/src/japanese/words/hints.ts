@@ -1,0 +1,122 @@
+import { isListedSpelling, type Entry, type Sense } from '../dictionary/entry';
+import type { LexiconIndex } from '../dictionary/lexiconIndex';
+import { isFunctionWord } from '../particles/functionWords';
+import { hasKanji, isKana, toHiragana, voiceFirst } from '../script/kana';
+import { alignReading } from '../script/ruby';
+import type { Fence } from '../tokenizer/segment';
+import type { Hint } from '../types';
+import { formsAt } from './matches';
+import type { Match, RankedMatch, Word } from './word';
+
+const wordsOf = (text: string): string[] => text.toLowerCase().match(/[\p{L}\p{N}'-]+/gu) ?? [];
+
+/** A role by its key, or else the first sense that has all the words. */
+export function senseNamed({ senses }: Entry, name: string): Sense | undefined {
+  const wanted = wordsOf(name);
+  const hasAll = (text: string): boolean => wanted.every(word => wordsOf(text).includes(word));
+  return (
+    senses.find(({ role }) => role === name.trim().toLowerCase()) ??
+    senses.find(({ gloss }) => hasAll(gloss.replace(/\(.*?\)/g, ''))) ??
+    senses.find(({ gloss }) => hasAll(gloss)) ??
+    senses.find(({ cues }) => hasAll(cues.join(' ')))
+  );
+}
+
+function hasLemma({ entry }: Match, lemma: string): boolean {
+  const forms = entry.pos.includes('suru') ? [lemma, lemma.replace(/する$/, '')] : [lemma];
+  return forms.some(form => isListedSpelling(entry, form) || entry.reading === form);
+}
+
+const hasReading = (match: Match, reading: string): boolean =>
+  [match.reading, voiceFirst(match.reading)].includes(toHiragana(reading));
+
+export const describeMatch = ({ entry, reading }: Match): string =>
+  `${entry.word} (${reading}: ${entry.senses[0]?.gloss ?? 'no meaning'})`;
+
+/** Hints in order, without those that overlap another or fall outside the text. */
+export function usableHints(text: string, hints: readonly Hint[]): Hint[] {
+  const usable: Hint[] = [];
+  const splitsPair = (at: number): boolean => (text.codePointAt(at - 1) ?? 0) > 0xffff;
+  for (const hint of hints.toSorted((a, b) => a.start - b.start)) {
+    const { start, end } = hint;
+    if (
+      start >= (usable.at(-1)?.end ?? 0) &&
+      start < end &&
+      end <= text.length &&
+      !splitsPair(start) &&
+      !splitsPair(end)
+    )
+      usable.push(hint);
+  }
+  return usable;
+}
+
+/** Tells the tokenizer where a marked word lies, and which lexicon words it may be. */
+export function fenceOf(text: string, hint: Hint, lexicon: LexiconIndex): Fence {
+  const { start, end, lemma, reading, sense } = hint;
+  if (!lemma && !reading && isFunctionWord(text.slice(start, end), sense)) return { start, end, entries: [] };
+  const entries = lexicon
+    .spellingsAt(text, start)
+    .flatMap(word => formsAt(text, start, word))
+    .filter(match => match.surface.length === end - start)
+    .filter(match => (!lemma || hasLemma(match, lemma)) && (!reading || hasReading(match, reading)))
+    .map(({ entry }) => entry)
+    .filter(entry => !sense || senseNamed(entry, sense));
+  return { start, end, entries };
+}
+
+/** Narrows a marked word's matches to those that the mark allows. A part of the mark that none fits is a doubt. */
+export function applyHint(word: Word, hint: Hint): void {
+  const { lemma, reading, sense, gloss } = hint;
+  const { surface } = word.match;
+  let matches = word.matches.filter(({ entry }) => entry.senses.length > 0);
+
+  function narrow(fits: (match: RankedMatch) => boolean, problem: () => string): void {
+    const fitting = matches.filter(fits);
+    if (fitting.length || gloss) matches = fitting;
+    else if (matches.length) word.doubts.push({ kind: 'bad-hint', message: problem() });
+  }
+  const choices = (): string => [...new Set(matches.map(describeMatch))].join(', ');
+
+  if (lemma)
+    narrow(
+      match => hasLemma(match, lemma),
+      () => `${surface} is not a form of a lexicon word ${lemma}. It can be ${choices()}.`,
+    );
+  if (
+    reading &&
+    (matches.some(match => hasReading(match, reading)) || !matches.some(({ entry }) => entry.source === 'number'))
+  ) {
+    narrow(
+      match => hasReading(match, reading),
+      () => `No lexicon word reads ${surface} as ${reading}; add a row for it. It can be ${choices()}.`,
+    );
+  }
+  if (sense) {
+    narrow(
+      ({ entry }) => senseNamed(entry, sense) !== undefined,
+      () => {
+        const senses = matches.slice(0, 2).flatMap(({ entry }) => entry.senses);
+        return `${surface} has no sense or role "${sense}". Choose from: ${senses.map(own => (own.role ? `${own.role} = ${own.gloss}` : own.gloss)).join('; ')}.`;
+      },
+    );
+  }
+
+  const unlisted = word.matches.find(({ entry }) => entry.source === 'tokenizer') ?? word.match;
+  word.matches = matches.length ? matches : [unlisted];
+  word.match = word.matches[0] ?? unlisted;
+  if (!reading) return;
+  const kana = toHiragana(reading);
+  if (!isKana(kana) || (hasKanji(surface) && !alignReading(surface, kana))) {
+    word.doubts.push({
+      kind: 'bad-hint',
+      message: `${reading} is not kana for the whole of ${surface}, endings included.`,
+    });
+  }
+  word.matches = word.matches.map(match => {
+    const { entry, steps } = match;
+    const isOwnReading = entry.source === 'number' || (entry.source === 'tokenizer' && !steps.length);
+    return { ...match, reading: kana, entry: isOwnReading ? { ...entry, reading: kana } : entry };
+  });
+  word.match = word.matches[0] ?? word.match;
+}

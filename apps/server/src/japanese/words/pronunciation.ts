@@ -1,0 +1,63 @@
+import { hasKanji } from '../script/kana';
+import { markLongVowels, romanize } from '../script/romaji';
+import type { Piece } from '../tokenizer/segment';
+import { isTagged, type Word } from './word';
+
+const SPOKEN: Record<string, string> = { は: 'わ', へ: 'え' };
+/** Set phrases that end in the particle は, which IPADIC keeps whole. */
+const ENDS_IN_WA =
+  /^(こんにち|こんばん|で|それで|また|あるい|もしく|ないし|じつ|まず|ひいて|さらに|に|と|て|いま|ほんとう|おそらく|ねがわく|もと)は$/;
+
+/** Gives each morpheme its share of the word's reading, once that has been settled. */
+export function shareReading({ pieces, match }: Word): void {
+  let rest = match.reading;
+  if (!rest || pieces.map(piece => piece.reading).join('') === rest) return;
+  let [from, to] = [0, pieces.length - 1];
+  for (
+    let piece = pieces[to];
+    piece && to > from && rest.length > piece.reading.length && rest.endsWith(piece.reading);
+    piece = pieces[--to]
+  ) {
+    rest = rest.slice(0, rest.length - piece.reading.length);
+  }
+  for (
+    let piece = pieces[from];
+    piece && from < to && rest.length > piece.reading.length && rest.startsWith(piece.reading);
+    piece = pieces[++from]
+  ) {
+    rest = rest.slice(piece.reading.length);
+  }
+  for (const piece of pieces.slice(from, to + 1)) {
+    [piece.reading, piece.sound, rest] = [rest, '', ''];
+  }
+}
+
+function soundOf(piece: Piece): string {
+  const { surface, reading, sound } = piece;
+  if (isTagged(piece, '助詞') && SPOKEN[surface]) return SPOKEN[surface];
+  if (ENDS_IN_WA.test(reading) && !isTagged(piece, '名詞')) return `${markLongVowels(reading.slice(0, -1))}わ`;
+  // The う of 追う and 食う is an ending of its own.
+  if (piece.conjugationType.includes('ワ行') && reading.endsWith('う'))
+    return `${markLongVowels(reading.slice(0, -1))}う`;
+  const marked = markLongVowels(reading);
+  if (!hasKanji(surface) || sound.length !== marked.length) return marked;
+  // IPADIC's pronunciation knows where two vowels meet across a seam, as in 子牛 and 場合.
+  return [...marked].map((kana, at) => (kana === 'ー' && sound[at] !== 'ー' ? reading[at] : kana)).join('');
+}
+
+export function romajiOf({ pieces, match }: Word): string {
+  const isPhrase = match.entry.source !== 'declared' && match.entry.source !== 'number';
+  if (!isPhrase) return romanize(markLongVowels(match.reading));
+  let sound = '';
+  for (const [at, piece] of pieces.entries()) {
+    const previous = pieces[at - 1];
+    const standsApart = (other?: Piece): boolean =>
+      isTagged(other, '助詞') && /^[はをへが]$/.test(other?.surface ?? '');
+    const isHelper = isTagged(previous, '接続助詞') && isTagged(piece, '動詞', '形容詞');
+    if (previous && (standsApart(piece) || standsApart(previous) || isHelper) && match.entry.pos[0] !== 'interjection')
+      sound += ' ';
+    const lengthens = piece.surface === 'う' && isTagged(piece, '助動詞');
+    sound += lengthens ? 'ー' : soundOf(piece);
+  }
+  return romanize(sound);
+}

@@ -1,0 +1,42 @@
+import { isAnyOf, isVerb, type PartOfSpeech } from '../dictionary/entry';
+import { conjugationOf } from '../inflection/conjugation';
+import { isTagged, isVerbalNoun, type Match, type Word } from './word';
+
+const LABELS: Partial<Record<PartOfSpeech, string>> = {
+  suru: 'noun',
+  'i-adj': 'adjective',
+  'na-adj': 'adjective',
+  foreign: 'foreign',
+};
+
+/** Which of its entry's parts of speech a word is here. */
+export function usageOf(match: Match, word: Word, previous?: Word, next?: Word): PartOfSpeech | 'verb' {
+  const { entry, steps } = match;
+  const [usual = 'noun'] = entry.pos;
+  if (entry.source === 'function' || entry.source === 'number') return usual;
+  if (isVerbalNoun(match) || isVerb(entry)) return 'verb';
+  if (conjugationOf(entry)) return 'i-adj';
+  if (steps.length) return 'na-adj';
+  if (entry.pos.length === 1) return usual;
+
+  const [head] = word.pieces;
+  const following = next?.pieces[0];
+  const isCaseMarked = isTagged(following, '格助詞', '連体化') && !isTagged(following, '引用');
+  const standsAlone = (!previous || isTagged(previous.pieces[0], '記号')) && (!next || isTagged(following, '記号'));
+  const candidates: [PartOfSpeech, boolean][] = [
+    ['suffix', isTagged(head, '接尾')],
+    ['prefix', isTagged(head, '接頭詞')],
+    ['interjection', isTagged(head, '感動詞') || (standsAlone && !isTagged(head, '副詞', '接続詞'))],
+    ['conjunction', isTagged(head, '接続詞')],
+    ['determiner', isTagged(head, '連体詞')],
+    ['noun', isCaseMarked],
+    ['adverb', !isTagged(following, '助詞', '助動詞')],
+  ];
+  const fitting = candidates.find(([pos, applies]) => applies && isAnyOf(entry, pos))?.[0];
+  return fitting ?? entry.pos.find(pos => pos !== 'suffix' && pos !== 'prefix' && pos !== 'counter') ?? usual;
+}
+
+/** The plain English word that a learner sees. */
+export function labelOf(usage: PartOfSpeech | 'verb'): string {
+  return usage === 'verb' ? usage : (LABELS[usage] ?? usage);
+}
