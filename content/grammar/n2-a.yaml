@@ -1,0 +1,1362 @@
+- id: ka-nai-ka-no-uchi-ni
+  pattern: 〜か〜ないかのうちに
+  level: N2
+  covers: [か〜ないかのうちに]
+  meaning: no sooner than, barely
+  formation: Verb in the dictionary or た form + か + the same verb in the ない form + かのうちに.
+  nuance: The second event comes so fast that you can't tell whether the first had finished. It describes what happened, so no request or intention can follow.
+  unlike: 〜たとたん | has the first action complete and stresses the surprise.
+  match:
+    - 'か … ないかのうちに|ないかの内に'
+  examples:
+    - ベルが鳴るか鳴らないかのうちに、生徒たちは教室を飛び出した。 | The bell had barely rung when the pupils dashed out of the room.
+    - 横になるかならないかのうちに、眠ってしまった。 | I was asleep almost before I lay down.
+
+- id: kara-shite
+  pattern: 〜からして
+  level: N2
+  covers: [からして]
+  meaning: even, starting with; judging from
+  formation: Noun + からして.
+  nuance: It takes one basic or minor point and lets it speak for the whole, usually in criticism. It can also give the clue behind an impression.
+  unlike: 〜からすると | only gives grounds for a judgement, with no sense of "even this".
+  match:
+    - '!(これ)|(今)|(明日)|(朝)|(昔)|(前)|(後) <noun> からして !いる~ !ください !おく~ !くる~ !みる~ !も'
+  examples:
+    - この店は、店員の態度からして気に入らない。 | I dislike this shop, starting with the attitude of the staff.
+    - その映画は題名からして怖そうだ。 | Even the title of that film sounds scary.
+  counterexamples:
+    - 準備は朝からしている。
+
+- id: kara-suru-to
+  pattern: 〜からすると／〜からすれば
+  level: N2
+  covers: [からすると, からすれば]
+  meaning: judging from; from the position of
+  formation: Noun + からすると, からすれば or からしたら.
+  nuance: After evidence, it introduces an inference. After a person, it shows how the matter looks to someone in their position.
+  unlike: 〜によると | passes on what a source says, with no inference of your own.
+  match:
+    - '<noun> からすると|からすれば|からしたら|からしますと'
+  examples:
+    - あの空の様子からすると、夕方には降りそうだ。 | Judging from that sky, it will be raining by evening.
+    - 親からすれば、子どもはいくつになっても子どもです。 | To a parent, a child is a child at any age.
+
+- id: kara-miru-to
+  pattern: 〜から見ると
+  level: N2
+  covers: [から見ると]
+  meaning: seen from the viewpoint of
+  formation: Noun + から見ると, から見れば, から見て or から見ても.
+  nuance: It names the observer or the aspect on which an assessment rests. から見ても adds that the verdict holds from that angle too.
+  unlike: 〜にとって | says what something means to a person who is affected by it.
+  match:
+    - '!(上)|(窓)|(空)|(遠く)|(外)|(ここ)|(そこ)|(横)|(後ろ)|(山)|(屋上)|(下)|(飛行機)|(頂上)|(最初)|(近く) <noun> から 見ると|みると|見れば|みれば|見て|みて|見ても|みても|見たら|みたら !いる~ !ください'
+  examples:
+    - 外国人から見ると、日本の電車は驚くほど正確だ。 | To a foreigner, Japanese trains are astonishingly punctual.
+    - 足跡の大きさから見て、熊に違いない。 | Going by the size of the prints, it must be a bear.
+  counterexamples:
+    - 屋上から見ると、海が光っていた。
+
+- id: kara-ni-wa
+  pattern: 〜からには
+  level: N2
+  covers: [からには]
+  meaning: now that, since
+  formation: Verb in the dictionary or た form + からには. A noun takes である.
+  nuance: Having taken a step, you accept what comes with it. Resolve, duty or strong advice follows, never a plain fact.
+  unlike: 〜以上は | means much the same but sounds more like cool reasoning.
+  match:
+    - '<plain> からには'
+  examples:
+    - 引き受けたからには、最後まで責任を持ちます。 | Now that I've taken it on, I'll see it through.
+    - 試合に出るからには、勝ちたい。 | If I'm going to compete, I want to win.
+
+- id: koto-naku
+  pattern: 〜ことなく
+  level: N2
+  covers: [ことなく]
+  meaning: without ever doing
+  formation: Verb in the dictionary form + ことなく. こともなく adds "even".
+  nuance: Something that might well have happened never does, all the way through. It is a written form for matters of some weight, not for forgetting your umbrella.
+  unlike: 〜ずに | suits everyday actions as well.
+  match:
+    - '<verb.dictionary> こと|事 も? なく !なる~ !て'
+  examples:
+    - 彼は一日も休むことなく、四十年働いた。 | He worked for forty years without missing a day.
+    - 二人は二度と会うこともなく、年を取った。 | The two grew old without ever meeting again.
+
+- id: koto-ni-emotion
+  pattern: 〜ことに（は）
+  level: N2
+  covers: [ことに]
+  meaning: to my surprise, delight or regret
+  formation: An adjective of feeling, or a verb such as 驚いた or 困った, + ことに.
+  nuance: It announces your reaction before the news itself, which makes the reader wait for it. A fact follows, never a plan.
+  unlike: 〜ことにする | follows an action and is a decision.
+  match:
+    - '(驚いた)|(おどろいた)|(困った)|(うれしい)|(嬉しい)|(悲しい)|(残念な)|(不思議な)|(幸いな)|(幸運な)|(不幸な)|(ありがたい)|(面白い)|(おもしろい)|(悔しい)|(くやしい)|(恥ずかしい)|(意外な)|(悪い)|(あきれた)|(珍しい)|(惜しい)|(恐ろしい)|(皮肉な)|(奇妙な)|(情けない)|(幸せな)|(びっくりした)|(興味深い)|(べき)|(おかしな)|(腹立たしい)|(寂しい) ことに|事に は? !なる~ !する~ !気づく~ !気 !違い !変わり'
+  examples:
+    - 驚いたことに、その犬は一匹で家まで帰ってきた。 | To our amazement, the dog made its own way home.
+    - 残念なことに、祭りは雨で中止になりました。 | Sadly, the festival was rained off.
+  counterexamples:
+    - 困ったことになった。
+
+- id: zaru-o-enai
+  pattern: 〜ざるを得ない
+  level: N2
+  covers: [ざるを得ない]
+  meaning: be forced to, have no choice but to
+  formation: The ない form of a verb with ざるを得ない in place of ない. する becomes せざるを得ない.
+  nuance: You don't want to, but circumstances leave no way out. It is formal, and 言わざるを得ない prefaces a harsh verdict.
+  unlike: 〜しかない | is conversational and can sound positive and determined.
+  match:
+    - 'ざる を 得|え <+negative> <+past>?'
+  examples:
+    - 台風が来ているので、旅行は中止せざるを得ない。 | With a typhoon coming, we have no choice but to cancel the trip.
+    - 証拠を見せられて、彼は罪を認めざるを得なかった。 | Shown the evidence, he was forced to admit his guilt.
+
+- id: zu-ni-wa-irarenai
+  pattern: 〜ずにはいられない／〜ないではいられない
+  level: N2
+  covers: [ずにはいられない, ないではいられない]
+  meaning: can't help doing
+  formation: The ない form of a verb + ではいられない, or with ずにはいられない in place of ない. する becomes せずに.
+  nuance: An urge from inside is too strong to hold back. It describes the speaker's own feelings, so add ようだ or らしい for others.
+  unlike: 〜ざるを得ない | is compulsion from outside, against your wishes.
+  match:
+    - 'ずに|ないで は? いられ|居られ|おられ|おれ <+negative> <+past>?'
+  examples:
+    - その話を聞いて、笑わずにはいられなかった。 | When I heard the story, I couldn't help laughing.
+    - 困っている人を見ると、助けないではいられません。 | When I see someone in trouble, I just have to help.
+
+- id: dake-atte
+  pattern: 〜だけあって／〜だけのことはある
+  level: N2
+  covers: [だけあって, だけのことはある]
+  meaning: as you would expect from
+  formation: Noun or plain form + だけあって. A な-adjective keeps な. だけのことはある ends a sentence.
+  nuance: The result lives up to someone's effort, status or reputation. It is admiring, and さすが often comes with it.
+  unlike: 〜だけに | also works for bad outcomes, and can mean "all the more".
+  match:
+    - '!<counter>|(一つ)|(少し) <any> だけあって|だけあり !ます'
+    - 'だけのことは|だけのことが ある~'
+    - '<plain> だけ は? ある|あります $'
+  examples:
+    - 十年も住んでいただけあって、彼女は京都に詳しい。 | She knows Kyoto well, as you'd expect after ten years there.
+    - このワインはおいしい。高いだけのことはある。 | This wine is delicious. No wonder it's expensive.
+
+- id: dake-ni
+  pattern: 〜だけに
+  level: N2
+  covers: [だけに]
+  meaning: precisely because, all the more because
+  formation: Noun or plain form + だけに. A な-adjective keeps な.
+  nuance: A particular circumstance makes the result natural, or makes a feeling that much stronger. It often sets high hopes against a disappointment.
+  unlike: 〜だけあって | is kept for praise of something that meets expectations.
+  match:
+    - '<plain>|(な) だけに !する~ !なる~ !とどまる~ !終わる~'
+    - '!<pronoun> <noun> だけに <comma>'
+  examples:
+    - 期待していただけに、中止と聞いてがっかりした。 | I had been looking forward to it, so the cancellation was all the more disappointing.
+    - 祖父は高齢なだけに、手術が心配です。 | My grandfather's age makes the operation all the more worrying.
+  counterexamples:
+    - 君だけに教えてあげる。
+
+- id: kkonai
+  pattern: 〜っこない
+  level: N2
+  covers: [っこない]
+  meaning: there's no chance that
+  formation: Verb stem, often of a potential verb, + っこない.
+  nuance: It dismisses a possibility out of hand, on gut feeling. It is casual, for family and friends.
+  unlike: 〜わけがない | sounds more reasoned and also follows adjectives and nouns.
+  match:
+    - 'っこない|っこありません'
+    - 'できっこない|出来っこない|分かりっこない|わかりっこない|勝てっこない|ありっこない|なれっこない|かないっこない'
+  examples:
+    - こんな量、一日で終わりっこないよ。 | There's no way this much will get done in a day.
+    - 私にはそんな難しいこと、できっこない。 | I could never do anything that hard.
+
+- id: ppoi
+  pattern: 〜っぽい
+  level: N2
+  covers: [っぽい]
+  meaning: '-ish, apt to'
+  formation: Noun, adjective stem or verb stem + っぽい. It inflects as an い-adjective.
+  nuance: After a noun, something has a strong air of it, often unflatteringly. After 忘れる, 怒る or 飽きる it describes a character flaw. It is conversational.
+  unlike: '〜らしい | approves of something as true to type: 子どもらしい is childlike, 子どもっぽい childish.'
+  match:
+    - 'っぽい~|ぽい~'
+    - '忘れっぽい~|怒りっぽい~|飽きっぽい~|子供っぽい~|子どもっぽい~|安っぽい~|水っぽい~|白っぽい~|黒っぽい~|油っぽい~|熱っぽい~|大人っぽい~|男っぽい~|女っぽい~|湿っぽい~|理屈っぽい~|あきっぽい~|ほこりっぽい~'
+  examples:
+    - 最近、年のせいか忘れっぽくなった。 | Perhaps it's my age, but I've become forgetful lately.
+    - そんなことで怒るなんて、子どもっぽいよ。 | It's childish to get angry over something like that.
+
+- id: tsutsu-while
+  pattern: 〜つつ
+  level: N2
+  covers: [つつ]
+  meaning: while doing
+  formation: Verb stem + つつ.
+  nuance: One person carries on two activities together. It is a written ながら, and favours mental or long-running actions.
+  unlike: 〜ながら | is the everyday form.
+  match:
+    - '!(思い)|(知り)|(言い)|(いい)|(感じ) <verb> つつ !ある~ !も'
+  examples:
+    - 窓の外の景色を眺めつつ、昔のことを考えた。 | I thought about the past as I gazed out of the window.
+    - 住民と相談しつつ、計画を進めていきます。 | We will take the plan forward in consultation with residents.
+  counterexamples:
+    - 景気は回復しつつある。
+
+- id: tsutsu-mo
+  pattern: 〜つつ（も）
+  level: N2
+  covers: [つつ]
+  meaning: even though, while knowing
+  formation: Verb stem + つつ or つつも, mostly with 思う, 知る and 言う.
+  nuance: What you do conflicts with what you think or say. It often confesses a weakness with some guilt.
+  unlike: 〜ながらも | means the same and can also follow adjectives and nouns.
+  match:
+    - 'つつも'
+    - '(思い)|(知り)|(言い)|(いい)|(感じ) つつ !ある~'
+  examples:
+    - 返事を書こうと思いつつ、一か月が過ぎてしまった。 | I kept meaning to reply, and a month has gone by.
+    - 悪いと知りつつも、日記を読んでしまった。 | I knew it was wrong, but I read the diary.
+
+- id: tsutsu-aru
+  pattern: 〜つつある
+  level: N2
+  covers: [つつある]
+  meaning: be in the process of changing
+  formation: The stem of a verb of change + つつある.
+  nuance: A change is under way and not yet complete. It is typical of news and reports on trends.
+  unlike: '〜ている | with a verb of change usually gives the finished state: 消えている is already out, 消えつつある is fading.'
+  match:
+    - 'つつ ある~'
+  examples:
+    - 地方の人口は減りつつある。 | The rural population is in decline.
+    - 失われつつある伝統を守りたい。 | I want to protect traditions that are being lost.
+
+- id: toka-hearsay
+  pattern: 〜とか（で）
+  level: N2
+  covers: [とか]
+  meaning: I heard something to the effect that
+  formation: Plain form + とか at the end of a sentence, or とかで before a result.
+  nuance: It passes on something that you heard without being sure of the details. The vagueness also makes it a tactful way to raise someone's news.
+  unlike: 〜そうだ | reports the information more definitely.
+  match:
+    - '!(とか) <plain> とか $'
+    - '<plain> とかで'
+    - '<plain> とか (聞く~)|(いう話)|(いうこと)|(言っていた)|(言っていました)|(言ってた)'
+  examples:
+    - 娘さんが来春ご結婚なさるとか。 | I gather that your daughter is getting married next spring.
+    - 田中さんは急用ができたとかで、先に帰りました。 | Tanaka left early, something about urgent business.
+  counterexamples:
+    - 休みの日は映画とか音楽とかを楽しむ。
+
+- id: tokoro-datta
+  pattern: 〜ところだった
+  level: N2
+  covers: [ところだった]
+  meaning: very nearly
+  formation: Verb in the dictionary form + ところだった, often with もう少しで or 危うく.
+  nuance: Something, usually bad, was about to happen but didn't. It is said with relief, and with のに it regrets a near success.
+  unlike: 〜たところだ | says that something has just been done.
+  match:
+    - '!<te> <verb.dictionary>|<negative> ところ|所 だった|でした|であった'
+    - '(もう少しで)|(危うく)|(あやうく)|(たら)|(ば) … <plain> ところ|所 だった|でした|であった'
+  examples:
+    - もう少しで車にひかれるところだった。 | I was very nearly run over.
+    - 教えてくれてありがとう。忘れるところでした。 | Thanks for telling me. I almost forgot.
+  counterexamples:
+    - そこは静かなところだった。
+
+- id: dokoroka
+  pattern: 〜どころか
+  level: N2
+  covers: [どころか]
+  meaning: far from; let alone
+  formation: Noun or plain form + どころか. A な-adjective may keep な.
+  nuance: 'It sweeps aside an expectation: the truth is the opposite, or far more extreme. With a negative and も, even the lesser thing isn''t so.'
+  unlike: 〜ばかりか | accepts the first item and adds to it, where どころか overturns it.
+  match:
+    - 'どころか'
+    - 'それどころか'
+  examples:
+    - 雨はやむどころか、ますます強くなった。 | Far from stopping, the rain got heavier and heavier.
+    - 漢字どころか、ひらがなも書けません。 | I can't even write hiragana, let alone kanji.
+
+- id: dokoro-de-wa-nai
+  pattern: 〜どころではない
+  level: N2
+  covers: [どころではない]
+  meaning: be in no position to, out of the question
+  formation: Noun or dictionary-form verb + どころではない. In speech, どころじゃない.
+  nuance: Pressure, illness or trouble leaves no room for something you might otherwise enjoy. それどころではない brushes off a suggestion.
+  unlike: 〜ている場合じゃない | scolds someone for what they are already doing.
+  match:
+    - 'どころ|それどころ では|じゃ ない~|ありません'
+  examples:
+    - 仕事が忙しくて、旅行どころではない。 | I'm so busy at work that a trip is out of the question.
+    - 歯が痛くて、食事を楽しむどころじゃなかった。 | My tooth hurt far too much for me to enjoy the meal.
+
+- id: nai-koto-ni-wa
+  pattern: 〜ないことには〜ない
+  level: N2
+  covers: [ないことには〜ない]
+  meaning: unless, not without first
+  formation: The ない form + ことには, followed by a negative or a difficulty.
+  nuance: Until this one condition is met, nothing can move. It often explains why you can't yet decide or act.
+  unlike: 〜なければ | is a neutral condition and can be followed by anything.
+  match:
+    - 'ない ことには|事には !なる~ !変わり'
+  examples:
+    - 実際に会ってみないことには、どんな人か分からない。 | You can't tell what someone is like unless you meet them.
+    - 社長が来ないことには、会議を始められません。 | We can't start the meeting until the president arrives.
+
+- id: ni-shitagatte-change
+  pattern: 〜にしたがって
+  level: N2
+  covers: [にしたがって]
+  meaning: as, in step with
+  formation: Verb in the dictionary form, or a noun of change, + にしたがって or にしたがい.
+  nuance: One change follows from another as it advances. It is written language, suited to stating regular tendencies.
+  unlike: 〜につれて | is less formal and only describes natural change.
+  match:
+    - '<verb.dictionary>|(化)|(発展)|(増加)|(変化)|(進歩)|(上昇)|(普及)|(成長)|(発達)|(経過) にしたがって|に従って|にしたがい|に従い'
+  examples:
+    - 年を取るにしたがって、体力は落ちていく。 | Strength declines as you get older.
+    - 台風が近づくに従い、風が強くなった。 | The wind grew stronger as the typhoon approached.
+  counterexamples:
+    - 係員の指示に従ってください。
+
+- id: ni-shitagatte-rule
+  pattern: 〜に従って（指示・規則）
+  level: N2
+  covers: [にしたがって]
+  meaning: in accordance with, following
+  formation: A noun for a rule, instruction or plan + に従って or に従い.
+  nuance: You act as an authority or guide directs, without departing from it.
+  unlike: 〜に沿って | keeps to the general line of something and leaves more freedom.
+  match:
+    - '!(化)|(発展)|(増加)|(変化)|(進歩)|(上昇)|(普及)|(成長)|(発達)|(経過) <noun> にしたがって|に従って|にしたがい|に従い !いる~ !ます !ません !なさい !ました !たい'
+  examples:
+    - 係員の指示に従って、外へ出てください。 | Please leave the building as the staff direct.
+    - 説明書にしたがって、棚を組み立てた。 | I assembled the shelves according to the manual.
+  counterexamples:
+    - 暗くなるにしたがって、寒くなった。
+
+- id: ni-shitara
+  pattern: 〜にしたら／〜にすれば
+  level: N2
+  covers: [にしたら, にすれば]
+  meaning: from someone's point of view
+  formation: A noun for a person + にしたら or にすれば.
+  nuance: You put yourself in another's place and guess how they feel. It is seldom used of yourself, and ends in だろう or かもしれない as often as not.
+  unlike: 〜にとって | evaluates something for a person and can be used of yourself.
+  match:
+    - '(彼)|(彼女)|(彼ら)|(親)|(母)|(父)|(両親)|(子ども)|(子供)|(人)|(者)|(さん)|(たち)|(側)|(客)|(学生)|(先生)|(本人)|(住民)|(猫)|(犬)|(社員)|(身)|(立場)|(妻)|(夫)|(相手)|(母親)|(父親)|(生徒)|(員)|(息子)|(娘)|(上司)|<人名> にしたら|にすれば !どう !いい !いかが !よかった'
+  examples:
+    - 親にしたら、娘の一人旅は心配だろう。 | For her parents, their daughter travelling alone must be a worry.
+    - 猫にすれば、毎週のお風呂は迷惑な話だ。 | From the cat's point of view, a weekly bath is a nuisance.
+  counterexamples:
+    - 飲み物はお茶にしたらどうですか。
+
+- id: ni-tsuki-reason
+  pattern: 〜につき（理由）
+  level: N2
+  covers: [につき]
+  meaning: owing to (on notices)
+  formation: Noun + につき.
+  nuance: It gives the reason for a closure, restriction or special measure. You will see it on signs and official notices, and hardly ever hear it in conversation.
+  unlike: 〜のため | gives a formal reason and can be spoken too.
+  match:
+    - '(中)|(日)|(雨天)|(好評)|(祝日)|(休業)|(工事)|(不在)|(品)|(私有地)|(満席)|(改装)|(たて)|(立て)|(多忙)|(不良)|(故障)|(期間)|(危険)|(限定)|(定休日)|(本日)|(年始)|(セール) につき !ます !ました !まして'
+  examples:
+    - 工事中につき、この道は通れません。 | Road closed owing to construction.
+    - 好評につき、セールを延長いたします。 | By popular demand, the sale has been extended.
+  counterexamples:
+    - 一人につき千円です。
+
+- id: ni-tsuki-per
+  pattern: 〜につき（単位）
+  level: N2
+  covers: [につき]
+  meaning: per, for each
+  formation: A number with its counter + につき.
+  nuance: It sets the unit for a price or allowance. It is the wording of price lists and terms of service.
+  unlike: 〜ずつ | follows the amount that each one gets, not the unit.
+  match:
+    - '<number> <counter> (様)? につき !ます !ました'
+    - '(一人)|(ひとり)|(一つ)|(一人様)|(一回)|(一家族) (様)? につき'
+  examples:
+    - 駐車料金は一時間につき三百円です。 | Parking costs three hundred yen per hour.
+    - お一人様につき、二個までとさせていただきます。 | Purchases are limited to two per customer.
+
+- id: nite
+  pattern: 〜にて
+  level: N2
+  covers: [にて]
+  meaning: at, by (formal)
+  formation: Noun + にて.
+  nuance: It is the ceremonial form of で for a place, a means or a closing time. It appears in invitations, notices and business letters.
+  unlike: 〜において | can mark a field or era but not a means.
+  match:
+    - '<noun> にて'
+  examples:
+    - 式は三階のホールにて行います。 | The ceremony will take place in the third-floor hall.
+    - 結果は後日、メールにてお知らせします。 | You will be notified of the result by email.
+
+- id: ni-hoka-naranai
+  pattern: 〜にほかならない
+  level: N2
+  covers: [にほかならない]
+  meaning: is nothing other than
+  formation: Noun + にほかならない. A reason takes からにほかならない.
+  nuance: It asserts that this, and nothing else, is the true nature or cause. It closes arguments in essays and speeches.
+  unlike: 〜にすぎない | belittles something as no more than that.
+  match:
+    - 'に ほかならない|他ならない|ほかなりません|他なりません|ほかならぬ|ほかならなかった|他ならなかった|外ならない'
+  examples:
+    - 今回の成功は、皆さんの努力の結果にほかなりません。 | This success is due entirely to your efforts.
+    - 厳しく言うのは、君に期待しているからにほかならない。 | I'm strict with you only because I expect great things.
+
+- id: ni-sakidatte
+  pattern: 〜に先立って／〜に先立ち
+  level: N2
+  covers: [に先立ち, に先立って]
+  meaning: prior to
+  formation: Noun or dictionary-form verb + に先立って or に先立ち. Before a noun, に先立つ.
+  nuance: Something is done as preparation for a significant event. It is formal, for openings, launches and ceremonies.
+  unlike: 〜前に | is used for any everyday sequence.
+  match:
+    - 'に 先立って|先立ち|先だって|先だち|さきだって|さきだち|先立つ|先立ちまして'
+  examples:
+    - 映画の公開に先立ち、試写会が開かれた。 | A preview was held ahead of the film's release.
+    - 工事を始めるに先立って、住民に説明を行います。 | Before starting construction, we will brief the residents.
+
+- id: ni-kotaete
+  pattern: 〜に応えて
+  level: N2
+  covers: [に応えて]
+  meaning: in response to (hopes or requests)
+  formation: Noun + に応えて or に応え. Before a noun, に応える.
+  nuance: Someone acts so as to satisfy what others hope for or ask. It goes with 期待, 要望, 声援 and アンコール.
+  unlike: 〜に応じて | means adjusting to whatever the situation is.
+  match:
+    - '<noun> に 応えて|応え|応える|応えた|応えられる'
+    - '(期待)|(要望)|(声援)|(アンコール)|(声)|(要求)|(希望)|(リクエスト)|(ニーズ)|(応援) に こたえて|こたえ|こたえる|こたえた'
+  examples:
+    - 客の要望に応えて、営業時間を延ばした。 | In response to customers' requests, we extended our hours.
+    - 彼女は皆の期待にこたえ、見事に優勝した。 | She lived up to everyone's hopes and won in style.
+  counterexamples:
+    - 先生の質問にこたえてください。
+
+- id: ni-oujite
+  pattern: 〜に応じて
+  level: N2
+  covers: [に応じて]
+  meaning: according to, to suit
+  formation: Noun + に応じて or に応じ. Before another noun, に応じた.
+  nuance: One thing is adjusted to fit another that varies, such as need, age or income.
+  unlike: 〜によって | says that things differ, without anyone making them fit.
+  match:
+    - '<noun> に 応じて|おうじて !くれる~ !いる~ !もらう~'
+    - '<noun> に 応じ <comma>'
+    - '<noun> に 応じた <noun>'
+  examples:
+    - 経験に応じて、給料が決まります。 | Pay is set according to experience.
+    - 自分の体力に応じた運動をしよう。 | Do exercise that suits your level of fitness.
+
+- id: ni-kimatte-iru
+  pattern: 〜に決まっている
+  level: N2
+  covers: [に決まっている]
+  meaning: is bound to, obviously
+  formation: Plain form + に決まっている. Nouns and な-adjectives drop だ. In speech, に決まってる.
+  nuance: The speaker thinks it too obvious to need proof. It is emotional and conversational, and can sound impatient.
+  unlike: 〜に違いない | is an inference from signs, and is more at home in writing.
+  match:
+    - '!(日)|(時)|(曜日)|(月)|(こと)|(よう)|(すで) <any> に 決まっ|きまっ ている|ています|てる|てます'
+  examples:
+    - そんなうまい話は、うそに決まっている。 | An offer that good is bound to be a lie.
+    - 毎晩ケーキを食べたら、太るに決まってるよ。 | Of course you'll put on weight if you eat cake every night.
+  counterexamples:
+    - 出発は十日に決まっている。
+
+- id: ni-sotte
+  pattern: 〜に沿って
+  level: N2
+  covers: [に沿って]
+  meaning: along; in line with
+  formation: Noun + に沿って or に沿い. Before another noun, に沿った.
+  nuance: You keep close to a line, whether a river or a plan, a policy or someone's wishes.
+  unlike: 〜に基づいて | takes something as grounds rather than as a course to follow.
+  match:
+    - '<noun> に 沿って|そって|沿い|沿った|そった|沿う|添って|添った'
+  examples:
+    - 川に沿って、桜の木が並んでいる。 | Cherry trees line the river.
+    - お客様のご希望に沿ったプランをご用意します。 | We will prepare a plan in line with your wishes.
+
+- id: ni-koshita-koto-wa-nai
+  pattern: 〜に越したことはない
+  level: N2
+  covers: [に越したことはない]
+  meaning: it is best to, you can't go wrong with
+  formation: Non-past plain form + に越したことはない. Nouns and な-adjectives drop だ or take である.
+  nuance: Common sense says that this is the safest or best option, though it isn't essential. A "but" often follows.
+  unlike: 〜に限る | is an enthusiastic personal preference.
+  match:
+    - 'に 越した|こした こと|事 は ない~|ありません'
+  examples:
+    - 用心するに越したことはない。 | You can't be too careful.
+    - 家賃は安いに越したことはありませんが、場所も大事です。 | Lower rent is of course better, but location matters too.
+
+- id: bakari-da
+  pattern: 〜ばかりだ
+  level: N2
+  covers: [ばかりだ]
+  meaning: only keeps getting; all that remains is
+  formation: Verb in the dictionary form + ばかりだ.
+  nuance: With a verb of change, things move only in a bad direction. After あとは, everything is ready and just one step is left.
+  unlike: 〜たばかりだ | follows the た form and means "has just done".
+  match:
+    - '<verb.dictionary> ばかり だ|です|だった|でした|である'
+    - '<verb.dictionary> ばかり に|と なっ'
+  examples:
+    - 薬を飲んでも、痛みはひどくなるばかりだ。 | Despite the medicine, the pain just keeps getting worse.
+    - 準備は終わって、あとは客を待つばかりです。 | Everything is ready, and all that's left is to wait for the guests.
+  counterexamples:
+    - 今、起きたばかりだ。
+
+- id: bakari-ni
+  pattern: 〜ばかりに
+  level: N2
+  covers: [ばかりに]
+  meaning: just because (with regret)
+  formation: Plain form + ばかりに. A な-adjective takes な and a noun である.
+  nuance: One small cause brings a bad result out of all proportion. After たい, someone goes to extremes out of a single desire.
+  unlike: 〜せいで | assigns blame without the rueful "if only for that".
+  match:
+    - '<past>|<i-adj>|(ない)|(たい)|(な)|(である)|(いる)|(ある) ばかりに !なる~'
+  examples:
+    - 一言余計なことを言ったばかりに、友達を失った。 | I lost a friend, all because of one careless remark.
+    - 彼女に会いたいばかりに、雪の中を三時間歩いた。 | He walked three hours through the snow just to see her.
+  counterexamples:
+    - 泣かんばかりに頼んだ。
+
+- id: mai
+  pattern: 〜まい
+  level: N2
+  covers: [まい]
+  meaning: will never; probably not
+  formation: Verb in the dictionary form + まい. る-verbs may use the stem, and する also gives すまい.
+  nuance: About your own actions it is a firm resolve not to; about anything else it is a negative guess. It is literary, and まいか wonders whether something might be so.
+  unlike: 〜ないだろう | is the everyday way to make the same guess.
+  match:
+    - 'まい:auxiliary'
+  examples:
+    - あんな店には二度と行くまい。 | I will never set foot in that place again.
+    - この程度の雨なら、試合は中止にはなるまい。 | Rain this light is unlikely to stop the match.
+  counterexamples:
+    - 明日、そちらへまいります。
+
+- id: mono-ka
+  pattern: 〜ものか／〜もんか
+  level: N2
+  covers: [ものか, ものですか, もんか]
+  meaning: as if, certainly not
+  formation: Non-past plain form + ものか. A な-adjective keeps な. もんか is casual, and ものですか polite in form.
+  nuance: It looks like a question but is a defiant denial, said with falling intonation. 二度と and 絶対 often go with it.
+  unlike: 〜ないものか | is a real wish that something could be done.
+  match:
+    - '<verb.dictionary>|<i-adj.dictionary>|(な) ものか|もんか|ものですか|もんですか $'
+    - '<verb.dictionary> ものか|もんか (と)'
+  examples:
+    - あんな失礼な人と、二度と話すものか。 | I'm never speaking to someone that rude again.
+    - 君に僕の気持ちが分かるもんか。 | As if you could know how I feel.
+  counterexamples:
+    - これはだれのものか分からない。
+
+- id: mono-ga-aru
+  pattern: 〜ものがある
+  level: N2
+  covers: [ものがある]
+  meaning: there is something … about it
+  formation: Non-past plain form of an adjective or verb + ものがある. A な-adjective keeps な.
+  nuance: You feel a quality strongly without pinning down its source. It makes a personal reaction sound considered, and the subject usually takes には.
+  match:
+    - '(には) … <i-adj>|(な)|<verb.dictionary>|<negative> もの が ある~'
+    - '(寂しい)|(さびしい)|(つらい)|(辛い)|(厳しい)|(感慨深い)|(感じる)|(させる)|(見張る)|(すごい)|(悲しい)|(残念な)|(通じる)|(打つ)|(響く)|(難しい) もの が ある~'
+  examples:
+    - 彼女の歌には、人の心を動かすものがある。 | There is something moving about her singing.
+    - 母校がなくなるのは、寂しいものがあります。 | There's something sad about my old school closing.
+  counterexamples:
+    - 何か食べるものがありますか。
+    - 君に見せたいものがある。
+
+- id: mono-da-nature
+  pattern: 〜ものだ
+  level: N2
+  covers: [ものだ]
+  meaning: that is how things are; one should
+  formation: Non-past plain form + ものだ. A な-adjective keeps な. In speech, もんだ.
+  nuance: It states a general truth about people or life, often with a sigh of recognition. Said to someone who has misbehaved, the same truth becomes a lesson in how one ought to act.
+  unlike: 〜ことだ | advises one person on one situation.
+  match:
+    - '!(これ)|(それ)|(あれ) <noun> (は)|(とは)|(というのは)|(なんて)|(ば)|(ほど) … <verb.dictionary>|<i-adj.dictionary>|(ない)|(な) もの|もん だ|です|である $'
+    - '(と)|(ば)|(たら)|(ても) … <verb.dictionary>|(ない) もの|もん だ|です $'
+  examples:
+    - 時間がたつのは早いものだ。 | How time flies.
+    - 人に何かしてもらったら、お礼を言うものです。 | When someone does something for you, you thank them.
+  counterexamples:
+    - これは私の大切なものだ。
+
+- id: tai-mono-da
+  pattern: 〜たいものだ
+  level: N2
+  covers: [ものだ]
+  meaning: how I would love to
+  formation: Verb in the たい form, or てほしい, + ものだ.
+  nuance: It voices a long-held or heartfelt wish, often one that is hard to realise. It doesn't suit passing wants such as a cup of tea.
+  match:
+    - 'たい|ほしい|欲しい もの|もん だ|です|である !から !が'
+  examples:
+    - 一度でいいから、オーロラを見てみたいものだ。 | How I would love to see the aurora, just once.
+    - 若い人には、もっと本を読んでほしいものです。 | I do wish young people would read more.
+
+- id: mono-dakara
+  pattern: 〜ものだから／〜もので
+  level: N2
+  covers: [ものだから, もので]
+  meaning: because, you see (as an excuse)
+  formation: Plain form + ものだから or もので. Nouns and な-adjectives take な. Politely, ものですから.
+  nuance: It offers a reason as something that you couldn't help, so it is the natural way to explain lateness or decline an invitation. No order or request follows.
+  unlike: 〜から | can sound like self-justification in an apology.
+  match:
+    - '<plain>|(な) もの|もん だから|ですから'
+    - '<plain>|(な) もんで'
+    - '(いた)|(かった)|(ない)|(しまった)|(いる)|(てた) もので <comma>|(つい)|(すみません)'
+    - '(ない)|(かった)|(いた)|(な) もので $'
+  examples:
+    - 道が混んでいたものですから、遅くなりました。 | I'm late because the roads were so busy, I'm afraid.
+    - あまりに眠かったもので、つい寝てしまった。 | I was so sleepy, you see, that I just dropped off.
+
+- id: mono-nara-wish
+  pattern: 〜ものなら
+  level: N2
+  covers: [ものなら]
+  meaning: if only one could
+  formation: A potential verb in the dictionary form + ものなら. In speech, もんなら.
+  nuance: You wish for something that you know is all but impossible. Followed by てみろ, it is a dare.
+  unlike: 〜ようものなら | follows the volitional form and warns of dire results.
+  match:
+    - '(できる)|(出来る)|(られる)|(れる)|(戻れる)|(帰れる)|(行ける)|(やれる)|(なれる)|(会える)|(やり直せる)|(代われる)|(休める)|(治る)|(飛べる)|(言える)|(勝てる)|(取れる)|(辞められる)|(変われる)|(済む)|(かなう)|(住める)|(消せる) ものなら|もんなら'
+    - '<verb.dictionary> ものなら|もんなら … (たい)|(みろ)|(みなさい)|(ごらん)|(みて)'
+  examples:
+    - 戻れるものなら、学生時代に戻りたい。 | If only I could, I'd go back to my student days.
+    - やれるものなら、やってみろ。 | Go on, do it if you can.
+  counterexamples:
+    - 甘いものなら何でも好きだ。
+
+- id: you-mono-nara
+  pattern: 〜ようものなら
+  level: N2
+  covers: [ものなら]
+  meaning: if one should so much as
+  formation: Verb in the volitional form + ものなら.
+  nuance: Even a small slip would set off something terrible. It exaggerates, often with humour.
+  unlike: 〜ものなら | after a potential verb is a wish for the impossible.
+  match:
+    - '<+volitional> ものなら|もんなら'
+  examples:
+    - 一分でも遅れようものなら、先生にひどく叱られる。 | Be so much as a minute late and the teacher will give you hell.
+    - 母に口答えしようものなら、夕飯は抜きだった。 | If I dared answer my mother back, I went without dinner.
+
+- id: mono-no
+  pattern: 〜ものの
+  level: N2
+  covers: [ものの]
+  meaning: although, it is true that … but
+  formation: Plain form + ものの. A な-adjective takes な or である.
+  nuance: The first fact is granted, but what ought to follow from it doesn't. It is mainly written, and both halves are facts.
+  unlike: 〜のに | carries open complaint, where ものの is calm and reflective.
+  match:
+    - '<plain>|(な) ものの <comma>'
+    - '(は) <verb>|<i-adj> <past>? ものの !値段 !中 !一つ !名前 !ほう !方'
+    - '(いる)|(ある)|(した)|(みた)|(よかった) ものの <noun>|<adverb> !(です) !(だ) !(を)'
+  examples:
+    - ギターを買ったものの、一度も弾いていない。 | I bought a guitar, but I haven't played it once.
+    - 熱は下がったものの、まだせきが続いています。 | Although the fever has gone down, I still have a cough.
+  counterexamples:
+    - 買ったものの値段を忘れた。
+
+- id: yara-yara
+  pattern: 〜やら〜やら
+  level: N2
+  covers: [やら〜やら]
+  meaning: what with A and B
+  formation: Two nouns or dictionary forms, each followed by やら.
+  nuance: It pulls a couple of items out of a muddle, to show that there was too much to cope with. With adjectives it describes mixed feelings.
+  unlike: 〜や〜など | lists examples calmly.
+  match:
+    - '!(の)|(どう)|(何) <any> やら … やら'
+  examples:
+    - 引っ越しやら手続きやらで、今月は忙しかった。 | What with moving and paperwork, it's been a busy month.
+    - 皆に褒められて、うれしいやら恥ずかしいやら。 | With everyone praising me, I was both pleased and embarrassed.
+
+- id: o-moto-ni
+  pattern: 〜をもとに（して）
+  level: N2
+  covers: [をもとに, をもとにして]
+  meaning: based on, drawing on
+  formation: Noun + をもとに or をもとにして. Before another noun, をもとにした.
+  nuance: Something serves as raw material or a starting point for making something new. The result may depart freely from it.
+  unlike: 〜に基づいて | stays faithful to its basis, as with laws and data.
+  match:
+    - 'を もとに|基に|元に して|した? !戻す~ !もどす~'
+  examples:
+    - この映画は実話をもとに作られた。 | This film was based on a true story.
+    - ひらがなは漢字をもとにしてできました。 | Hiragana developed from kanji.
+  counterexamples:
+    - 椅子を元に戻してください。
+
+- id: ue-wa
+  pattern: 〜上は
+  level: N2
+  covers: [上は]
+  meaning: now that, since
+  formation: Verb in the dictionary or た form + 上は.
+  nuance: Matters have reached a point of no return, and a grave resolve or duty follows. It is stiff and a little dramatic, as in こうなった上は.
+  unlike: 〜からには | says the same in ordinary speech.
+  match:
+    - '<verb.dictionary>|<past> 上は|うえは'
+  examples:
+    - こうなった上は、戦うしかない。 | Now that it has come to this, we can only fight.
+    - 契約した上は、条件を守らなければならない。 | Having signed the contract, we must keep to its terms.
+  counterexamples:
+    - 机の上はきれいだ。
+
+- id: hanmen
+  pattern: 〜反面
+  level: N2
+  covers: [反面]
+  meaning: but on the other hand
+  formation: Plain form + 反面. A な-adjective takes な or である, and a noun である.
+  nuance: One and the same thing has two opposite sides, typically a benefit and its cost.
+  unlike: 〜のに対して | contrasts two different things.
+  match:
+    - '<plain>|(な)|(の)|(その) 反面|半面'
+    - '^ 反面 !教師'
+  examples:
+    - 都会の生活は便利な反面、ストレスも多い。 | City life is convenient, but it's also stressful.
+    - 子どもの成長はうれしい反面、寂しくもあります。 | It's a joy to see children grow up, but a little sad too.
+
+- id: shidai-as-soon-as
+  pattern: 〜次第
+  level: N2
+  covers: [次第]
+  meaning: as soon as
+  formation: Verb stem, or an action noun such as 到着, + 次第.
+  nuance: It promises to act the moment something is ready. It is standard in business and is never used for past events.
+  unlike: 〜たとたん | reports an unplanned event that has already happened.
+  match:
+    - '<verb.stem> 次第|しだい !だ|です|だった|でした|である !で'
+    - '(到着)|(終了)|(完成)|(確認)|(決定)|(入荷)|(完了)|(回復)|(届き)|(分かり)|(わかり)|(決まり)|(終わり)|(戻り)|(帰り)|(でき)|(出来)|(入り)|(整い)|(見つけ) 次第|しだい !だ|です|だった|でした|である !で'
+  examples:
+    - 詳しいことが分かり次第、ご連絡します。 | I'll contact you as soon as I know the details.
+    - 雨がやみ次第、試合を再開する。 | Play will resume as soon as the rain stops.
+  counterexamples:
+    - 合格できるかは努力次第だ。
+
+- id: shidai-de
+  pattern: 〜次第で／〜次第だ
+  level: N2
+  covers: [次第で, 次第だ, 次第]
+  meaning: depending on, up to
+  formation: Noun + 次第で or 次第だ. 次第では picks out one possible outcome.
+  nuance: This one factor decides how things turn out. あなた次第 hands the choice or responsibility to the listener.
+  unlike: 〜によって | reports variation without making one factor decisive.
+  match:
+    - '<noun> 次第|しだい で|では|だ|です|だった|でした|である'
+    - '<noun> 次第|しだい $'
+  examples:
+    - 考え方次第で、人生は楽しくなる。 | Life can be fun, depending on how you look at it.
+    - 行くか行かないかは、あなた次第です。 | Whether you go or not is up to you.
+  counterexamples:
+    - 空が次第に暗くなった。
+
+- id: kagiri-as-long-as
+  pattern: 〜限り（は）
+  level: N2
+  covers: [限り]
+  meaning: as long as; unless
+  formation: Verb in the dictionary, ている or ない form + 限り. A noun takes である.
+  nuance: While the condition holds, so does the result. ない限り names the only thing that could change matters.
+  unlike: 〜うちに | urges action before a state ends.
+  match:
+    - '!(知る)|(できる)|(出来る)|(見る)|(聞く)|(見渡す)|(思いつく)|(知っている)|(覚えている)|(許す) <verb.dictionary>|<negative>|(である)|(な)|<i-adj.dictionary> 限り|かぎり は? !だ|です|だった|でした|である !で !の'
+  examples:
+    - 体が元気な限り、働き続けたい。 | I want to keep working as long as I'm healthy.
+    - 彼が謝らない限り、許すつもりはありません。 | I won't forgive him unless he apologises.
+  counterexamples:
+    - 私の知る限り、彼は独身だ。
+
+- id: kagiri-extent
+  pattern: 〜限り（範囲）
+  level: N2
+  covers: [限り]
+  meaning: as far as; to the limit of
+  formation: A verb of knowing or a potential verb + 限り. A noun takes の.
+  nuance: With 知る, 見る or 調べる it confines a claim to what you have been able to find out. With できる or 力の it means using everything available.
+  match:
+    - '(知る)|(できる)|(出来る)|(見る)|(聞く)|(見渡す)|(思いつく)|(知っている)|(覚えている)|(許す)|(見た)|(聞いた)|(調べた)|(可能な)|(力の)|(声の)|(命の)|(られる) 限り|かぎり'
+  examples:
+    - 私の知る限り、彼はうそをついたことがない。 | As far as I know, he has never told a lie.
+    - できる限りのことはしました。 | I did everything I could.
+
+- id: ageku
+  pattern: 〜あげく（に）
+  level: N2
+  covers: [あげく]
+  meaning: after all that, only to
+  formation: Verb in the た form, or noun + の, + あげく.
+  nuance: A long, tiresome process ends in a bad or futile result. さんざん often comes before it, and the speaker sounds fed up.
+  unlike: 〜末に | can end in success and honours the effort.
+  match:
+    - '<past>|(の)|(その) あげく|挙句|挙げ句|揚げ句 に|の?'
+  examples:
+    - さんざん迷ったあげく、何も買わずに帰った。 | After dithering endlessly, I went home without buying anything.
+    - 二時間待たされた挙句に、明日来いと言われた。 | I was kept waiting two hours, only to be told to come back tomorrow.
+
+- id: ka-to-omottara
+  pattern: 〜かと思ったら／〜かと思うと
+  level: N2
+  covers: [かと思ったら, かと思うと]
+  meaning: no sooner … than; just when I thought
+  formation: Verb in the た form + かと思ったら or かと思うと. か can be dropped.
+  nuance: One thing has hardly happened when a contrasting one follows, to the observer's surprise. It isn't used for your own actions. After other forms, かと思ったら says that your guess proved wrong.
+  unlike: 〜たとたん | can describe what happens to you as well.
+  match:
+    - '<past> か? と 思ったら|おもったら'
+    - '<past> か と 思うと|おもうと|思えば'
+    - '<plain>|<noun> か と 思ったら|おもったら'
+  examples:
+    - 赤ちゃんは泣いたかと思ったら、もう笑っている。 | The baby was crying a moment ago, and now she's laughing.
+    - 空が光ったかと思うと、大きな雷が鳴った。 | No sooner had the sky flashed than there was a great clap of thunder.
+
+- id: kanenai
+  pattern: 〜かねない
+  level: N2
+  covers: [かねない]
+  meaning: might well (something bad)
+  formation: Verb stem + かねない.
+  nuance: Given the circumstances or someone's character, a bad outcome is a real risk. Though negative in form, it says that the thing could happen.
+  unlike: 〜かねる | has no ない, yet means that you can't.
+  match:
+    - '<verb>|<noun> かね|兼ね <+negative>'
+  examples:
+    - そんな運転をしていたら、事故を起こしかねない。 | If you drive like that, you could well cause an accident.
+    - その言い方では、誤解されかねません。 | Put that way, it might easily be misunderstood.
+
+- id: kaneru
+  pattern: 〜かねる
+  level: N2
+  covers: [かねる]
+  meaning: be unable to, can't bring oneself to
+  formation: Verb stem + かねる.
+  nuance: Your position or feelings make it impossible. Staff say かねます to refuse without uttering a blunt negative.
+  unlike: 〜かねない | warns that something bad may happen.
+  match:
+    - '<verb> かねる|かねます|かねて|かねた|かねました|かね:verb|兼ねる|兼ねます !<negative>'
+    - '見かねる~|決めかねる~|待ちかねる~|たまりかねる~'
+    - '(答え)|(分かり)|(わかり)|(受け) かねる|かねます'
+  examples:
+    - 申し訳ありませんが、その質問にはお答えしかねます。 | I'm afraid I am unable to answer that question.
+    - どちらの会社に入るか、まだ決めかねている。 | I still can't bring myself to choose between the companies.
+  counterexamples:
+    - 彼ならやりかねない。
+
+- id: kara-koso
+  pattern: 〜からこそ
+  level: N2
+  covers: [からこそ]
+  meaning: precisely because
+  formation: Plain form + からこそ. The sentence often ends in のだ.
+  nuance: It singles out the one true reason, often one that might seem to point the other way. It isn't used to assign blame.
+  unlike: 〜ばこそ | is a literary version of the same emphasis.
+  match:
+    - '<plain> からこそ'
+    - 'だからこそ'
+  examples:
+    - 大切に思っているからこそ、厳しく言うのです。 | It's precisely because I care that I'm being strict.
+    - 失敗したからこそ、分かったこともある。 | There are things I learned only because I failed.
+
+- id: kara-to-itte
+  pattern: 〜からといって
+  level: N2
+  covers: [からといって]
+  meaning: just because … doesn't mean
+  formation: Plain form + からといって, followed by a negative such as とは限らない. In speech, からって.
+  nuance: It accepts a fact but denies that it justifies the conclusion or behaviour.
+  unlike: 〜といっても | scales down an impression rather than rejecting a reason.
+  match:
+    - '<plain> からといって|からと言って|からって'
+    - 'だからといって|だからと言って'
+  examples:
+    - 日本人だからといって、敬語が上手だとは限らない。 | Being Japanese doesn't necessarily make you good at honorifics.
+    - 安いからって、そんなに買わなくてもいいでしょう。 | You needn't buy so much just because it's cheap.
+
+- id: ge
+  pattern: 〜げ
+  level: N2
+  covers: [げ]
+  meaning: with an air of, seemingly
+  formation: The stem of an adjective of feeling, or of たい, + げ. It works as a な-adjective.
+  nuance: A person's look or manner hints at what they feel. It is more literary than そう and isn't used of yourself.
+  unlike: 〜そうだ | is the everyday form and applies to things as well as people.
+  match:
+    - '<i-adj>|<na-adj>|(た)|(あり)|(自慢)|(満足)|(不安)|(得意)|(不満) げ'
+    - '悲しげ|寂しげ|楽しげ|さびしげ|得意げ|ありげ|親しげ|苦しげ|自慢げ|満足げ|不安げ|涼しげ|怪しげ|誇らしげ|うれしげ|言いたげ'
+  examples:
+    - 少女は寂しげに窓の外を見ていた。 | The girl was gazing wistfully out of the window.
+    - 彼は何か言いたげな顔をしている。 | He looks as if he wants to say something.
+
+- id: koto-ka
+  pattern: 〜ことか
+  level: N2
+  covers: [ことか]
+  meaning: how very, how many times
+  formation: A word such as どんなに, どれほど or 何度 + plain form + ことか.
+  nuance: It exclaims that a feeling or number was beyond measuring. No answer is expected, and the tone is emotional and somewhat literary.
+  unlike: 〜ものか | is a defiant denial.
+  match:
+    - '(どんなに)|(どれほど)|(どれだけ)|(何度)|(何回)|(なんと)|(何と)|(いかに)|(なんて)|(何)|(いくら)|(幾度) … <plain>|(な) ことか|事か !ら'
+  examples:
+    - この日をどんなに待っていたことか。 | How I have waited for this day!
+    - 危ないからやめろと、何度注意したことか。 | The number of times I've warned him to stop!
+  counterexamples:
+    - それがどういうことか分からない。
+
+- id: dake-mashi-da
+  pattern: 〜だけましだ
+  level: N2
+  covers: [だけましだ]
+  meaning: at least, it could be worse
+  formation: Plain form + だけましだ. A な-adjective keeps な. まだ can come before まし.
+  nuance: The situation is bad, and you console yourself with the one thing that isn't. まし means less bad, not good.
+  unlike: 〜ほうがましだ | picks the lesser of two evils.
+  match:
+    - 'だけ でも? まだ? まし|マシ だ|です|だった|でした|である?'
+  examples:
+    - 財布は落としたが、カードが無事だっただけましだ。 | I lost my wallet, but at least my cards were safe.
+    - 給料は安いけど、仕事があるだけましです。 | The pay is low, but at least I have a job.
+
+- id: tsumori-de
+  pattern: 〜つもりで
+  level: N2
+  covers: [つもりで]
+  meaning: as if; with the intention of
+  formation: Verb in the た or dictionary form, or noun + の, + つもりで.
+  nuance: After the た form or a noun, you act while imagining something that isn't so. After the dictionary form, it gives the frame of mind in which you set out.
+  unlike: 〜つもりだ | ends a sentence and states a plan.
+  match:
+    - '<plain>|(な)|(の) つもりで !は !いる~ !ある~ !も'
+  examples:
+    - 旅行したつもりで、そのお金を貯金した。 | I pretended I'd taken the trip and saved the money instead.
+    - 本番のつもりで、練習してください。 | Practise as though it were the real thing.
+  counterexamples:
+    - 明日行くつもりです。
+
+- id: te-demo
+  pattern: 〜てでも
+  level: N2
+  covers: [てでも]
+  meaning: even if it means
+  formation: Verb in the て form + でも, followed by a wish or resolve.
+  nuance: You are ready to use an extreme means to get what you want. It looks ahead with determination.
+  unlike: 〜てまで | usually questions whether going so far is worth it.
+  match:
+    - '<verb> <+te> でも'
+  examples:
+    - 借金をしてでも、この店を続けたい。 | I want to keep this shop going even if it means borrowing.
+    - 徹夜してでも、明日までに仕上げます。 | I'll finish it by tomorrow even if I have to stay up all night.
+
+- id: te-made
+  pattern: 〜てまで／〜までして
+  level: N2
+  covers: [てまで, までして]
+  meaning: going so far as to
+  formation: Verb in the て form + まで, or noun + までして.
+  nuance: It marks a sacrifice as excessive. Usually the speaker disapproves or refuses, though it can also express amazement at someone's devotion.
+  unlike: 〜てでも | shows your own readiness to pay the price.
+  match:
+    - '<verb> <+te> まで'
+    - '!<counter>|(今)|(ここ)|(最後)|(朝)|(遅く) <noun> までして !くれる~ !いる~ !もらう~ !いただく~ !おく~'
+  examples:
+    - 体を壊してまで、働く必要はない。 | There's no need to work to the point of ruining your health.
+    - 借金までして、車を買いたいとは思いません。 | I don't want a car badly enough to go into debt for it.
+
+- id: te-naranai
+  pattern: 〜てならない
+  level: N2
+  covers: [てならない]
+  meaning: can't help feeling
+  formation: The て form of an adjective or a verb of feeling + ならない. A な-adjective takes で.
+  nuance: A feeling or thought arises by itself and won't go away. It is rather formal and leans to worry and regret, with 気がする and 思える as frequent partners.
+  unlike: 〜てはならない | has は and is a prohibition.
+  match:
+    - '<+te> なら|なり <+negative>'
+    - '<na-adj>|(心配)|(不安)|(残念) で なら|なり <+negative>'
+  examples:
+    - 一人で暮らす母のことが心配でならない。 | I can't stop worrying about my mother living alone.
+    - 何か忘れているような気がしてなりません。 | I can't shake the feeling that I've forgotten something.
+  counterexamples:
+    - ここに入ってはならない。
+
+- id: te-wa-irarenai
+  pattern: 〜てはいられない
+  level: N2
+  covers: [てはいられない]
+  meaning: can't afford to keep doing
+  formation: Verb in the て form + はいられない. In speech, ちゃいられない or てられない.
+  nuance: Time or circumstances won't let you stay as you are. It shows an urge to get moving.
+  unlike: 〜ずにはいられない | means that you can't stop yourself doing something.
+  match:
+    - '!(ない) <any> <+te> は|も いられ <+negative>'
+    - 'ちゃ|じゃ いられ <+negative>'
+    - '<na-adj>|(子ども)|(子供)|(まま) では いられ <+negative>'
+  examples:
+    - もう時間がないから、これ以上待ってはいられない。 | We're out of time and can't afford to wait any longer.
+    - 後輩が頑張っているのだから、私も負けてはいられません。 | With my juniors working so hard, I can't let myself fall behind.
+  counterexamples:
+    - 笑わないではいられない。
+
+- id: te-wa-naranai
+  pattern: 〜てはならない
+  level: N2
+  covers: [てはならない]
+  meaning: must not
+  formation: Verb in the て form + はならない.
+  nuance: It forbids something on grounds of law, morals or public duty. It addresses people in general, in regulations and speeches.
+  unlike: 〜てはいけない | is what you say to a particular person about an everyday matter.
+  match:
+    - '!(なく) <verb>|<auxiliary> <+te> は なら|なり <+negative>'
+  examples:
+    - 戦争の悲劇を忘れてはならない。 | We must never forget the tragedy of war.
+    - 許可なく、この部屋に入ってはなりません。 | You must not enter this room without permission.
+  counterexamples:
+    - 早く行かなくてはならない。
+
+- id: to-iu-mono-da
+  pattern: 〜というものだ
+  level: N2
+  covers: [というものだ]
+  meaning: that is what you call
+  formation: Noun or plain form + というものだ. In speech, ってもんだ.
+  nuance: It passes a verdict on some behaviour as if any sensible person would agree. It often criticises, as in わがままというものだ, but can also praise.
+  unlike: 〜ということだ | reports or restates without judging.
+  match:
+    - 'というもの|ってもん|というもん|と言うもの だ|です|である|だろう|でしょう'
+  examples:
+    - 夜中に電話するのは、非常識というものだ。 | Phoning in the middle of the night is plain inconsiderate.
+    - 困ったときに助け合うのが、友達というものです。 | Helping each other in hard times is what friendship is.
+
+- id: to-itta
+  pattern: 〜といった
+  level: N2
+  covers: [といった]
+  meaning: such as
+  formation: One or more nouns + といった + a noun for their category.
+  nuance: It gives representative examples and implies that there are more. It is a little more formal than などの.
+  unlike: 〜という | gives the name of one thing.
+  match:
+    - '<noun>|(など) といった !ところ !ら !こと !の !ん !とき !時 <noun>|<prefix>|<i-adj>|<連体詞>|<comma>'
+  examples:
+    - すしや天ぷらといった和食が海外でも人気だ。 | Japanese dishes such as sushi and tempura are popular abroad too.
+    - 京都、奈良といった古い町を歩くのが好きです。 | I like walking around old cities such as Kyoto and Nara.
+  counterexamples:
+    - 彼は行かないといった。
+
+- id: ni-atatte
+  pattern: 〜にあたって／〜にあたり
+  level: N2
+  covers: [にあたって, にあたり]
+  meaning: on the occasion of, in setting out to
+  formation: Noun or dictionary-form verb + にあたって or にあたり.
+  nuance: At an important new start, you prepare or say a few words. It is formal and forward-looking, so it isn't used for illness or accidents.
+  unlike: 〜に際して | simply marks the occasion and can be used for unwelcome ones too.
+  match:
+    - '<verb.dictionary>|<サ変接続>|(新年)|(年頭)|(門出)|(開会) にあたって|にあたり|に当たって|に当たり|にあたりまして は|の? !いる~ !ます !ました !しまう~'
+  examples:
+    - 開会にあたり、一言ごあいさつ申し上げます。 | Allow me to say a few words as we open the meeting.
+    - 店を始めるにあたって、多くの人に助けてもらった。 | Many people helped me as I set up the shop.
+  counterexamples:
+    - ボールが窓にあたって割れた。
+
+- id: ni-watatte
+  pattern: 〜にわたって
+  level: N2
+  covers: [にわたって]
+  meaning: over the whole of, spanning
+  formation: A noun for a period, area or number of times + にわたって or にわたり. Before a noun, にわたる or にわたった.
+  nuance: It stresses how long or wide the extent is, and that all of it is covered.
+  unlike: 〜にかけて | gives rough end points rather than the size of the span.
+  match:
+    - '<noun> にわたって|にわたり|にわたる|にわたった|に亘って|に亘る|にわたりまして'
+    - '<counter>|(間)|(長年)|(長期)|(範囲)|(全体)|(全国)|(分野)|(全域)|(多岐)|(時間) に渡って|に渡り|に渡る|に渡った'
+  examples:
+    - 会議は五時間にわたって続いた。 | The meeting went on for a full five hours.
+    - 長年にわたる研究が、ついに実を結んだ。 | Years of research finally bore fruit.
+  counterexamples:
+    - 祖父は若いころアメリカに渡った。
+
+- id: ni-kuwaete
+  pattern: 〜に加えて
+  level: N2
+  covers: [に加えて]
+  meaning: in addition to
+  formation: Noun + に加えて or に加え, often with も or まで after the second item.
+  nuance: Another thing of the same kind is added to what is already there. It is written style.
+  unlike: 〜上に | follows whole clauses and is more usual in speech.
+  match:
+    - '<noun> に 加えて|くわえて|加え|くわえ !ください !くれる~ !もらう~ !いる~ !おく~ !ます !ました !た !られる~ !ない !たい !混ぜる~ !よう'
+  examples:
+    - 強い風に加えて、雨まで降り出した。 | On top of the strong wind, it began to rain.
+    - 彼女は英語に加え、フランス語も話します。 | She speaks French in addition to English.
+  counterexamples:
+    - 私も仲間に加えてください。
+
+- id: ni-motozuite
+  pattern: 〜に基づいて
+  level: N2
+  covers: [に基づいて]
+  meaning: on the basis of
+  formation: Noun + に基づいて or に基づき. Before a noun, に基づく or に基づいた.
+  nuance: Facts, data or rules are the grounds for a decision, which stays faithful to them. It is formal.
+  unlike: 〜をもとに | treats something as material that may be freely reworked.
+  match:
+    - 'に 基づく~|もとづく~|基く~'
+    - 'に基づいて|にもとづいて|に基づき'
+  examples:
+    - 調査の結果に基づいて、計画を見直した。 | We revised the plan on the basis of the survey results.
+    - 事実に基づく報道が求められている。 | People want reporting that is based on fact.
+
+- id: ni-soui-nai
+  pattern: 〜に相違ない
+  level: N2
+  covers: [に相違ない]
+  meaning: there is no doubt that
+  formation: Plain form + に相違ない. Nouns and な-adjectives drop だ.
+  nuance: It states a firm conviction in stiff, written language. In official statements, 相違ありません certifies that something is correct.
+  unlike: 〜に違いない | means the same and is far more common.
+  match:
+    - 'に 相違 ない~|ありません|ございません'
+    - 'に 相違ない~'
+  examples:
+    - 犯人はこの窓から逃げたに相違ない。 | The culprit undoubtedly escaped through this window.
+    - これは私の署名に相違ありません。 | This is indeed my signature.
+
+- id: ni-kagitte
+  pattern: 〜に限って
+  level: N2
+  covers: [に限って]
+  meaning: of all times; of all people
+  formation: Noun + に限って.
+  nuance: With a time, it complains that bad luck strikes just when it is least welcome. With a person and a negative, it expresses faith that they would never do such a thing.
+  unlike: 〜に限り | is used on notices to limit an offer or rule.
+  match:
+    - '<noun> に 限って|かぎって'
+  examples:
+    - 傘を持っていない日に限って、雨が降る。 | It always rains on the very day I have no umbrella.
+    - うちの子に限って、そんなことをするはずがありません。 | My child, of all children, would never do such a thing.
+
+- id: ni-saishite
+  pattern: 〜に際して
+  level: N2
+  covers: [に際して]
+  meaning: on the occasion of, at the time of
+  formation: Noun or dictionary-form verb + に際して or に際し.
+  nuance: It marks a special event and introduces what is said, done or required at that point. It belongs to documents and ceremonial speech.
+  unlike: 〜にあたって | adds a sense of gearing up for a positive new step.
+  match:
+    - 'に際して|に際し|にさいして|に際しまして は|の?'
+  examples:
+    - 契約に際して、印鑑が必要になります。 | You will need your seal when signing the contract.
+    - 帰国するに際し、お世話になった方々に手紙を書いた。 | On returning to my country, I wrote to those who had helped me.
+
+- id: nu
+  pattern: 〜ぬ
+  level: N2
+  covers: [ぬ]
+  meaning: not (literary)
+  formation: The ない form of a verb with ぬ in place of ない. する becomes せぬ.
+  nuance: This classical negative survives in proverbs, set phrases and formal prose, mostly before a noun. It gives a sentence an old or solemn ring.
+  unlike: 〜ず | is the same negative used to link clauses.
+  match:
+    - '<verb> ぬ:auxiliary'
+    - '見知らぬ|思わぬ'
+  examples:
+    - 知らぬ間に、夜が明けていた。 | Dawn had broken without my noticing.
+    - 予期せぬ出来事に、皆が驚いた。 | Everyone was startled by the unforeseen event.
+  counterexamples:
+    - 人はいつか死ぬ。
+
+- id: neba-naranai
+  pattern: 〜ねばならない
+  level: N2
+  covers: [ねばならない]
+  meaning: must (formal)
+  formation: The ない form of a verb with ねばならない in place of ない. する becomes せねば. ねばならぬ is stiffer still.
+  nuance: It states a duty with solemn resolve, in speeches and essays. ねば alone is something you might mutter to yourself.
+  unlike: 〜なければならない | is the neutral, modern form.
+  match:
+    - '<verb> ねば なら|なり <+negative> <+past>?'
+    - '<verb> ねば なるまい|いけない'
+    - '<verb> ねば $'
+  examples:
+    - 我々はこの自然を守らねばならない。 | We must protect this natural environment.
+    - 明日までに決断せねばなりません。 | I must reach a decision by tomorrow.
+
+- id: nomi-narazu
+  pattern: 〜のみならず
+  level: N2
+  covers: [のみならず]
+  meaning: not only … but also (formal)
+  formation: Noun or plain form + のみならず, with も in the second half. A な-adjective takes である.
+  nuance: The matter reaches beyond the expected range. It is the written counterpart of だけでなく, common in editorials.
+  unlike: 〜に限らず | follows nouns only and widens a category.
+  match:
+    - 'のみならず|のみでなく|のみではなく'
+  examples:
+    - この問題は日本のみならず、世界全体に関わる。 | This problem concerns not only Japan but the whole world.
+    - 彼は約束を破ったのみならず、謝りもしなかった。 | Not only did he break his promise, he didn't even apologise.
+
+- id: no-ue-de-wa
+  pattern: 〜の上では
+  level: N2
+  covers: [の上では]
+  meaning: on paper, as far as … shows
+  formation: A noun for a source of information, such as 暦, 計算 or データ, + の上では.
+  nuance: According to that source it is so, but reality may differ. A "but" usually follows.
+  unlike: 〜によると | cites a source without casting doubt on it.
+  match:
+    - '(暦)|(こよみ)|(計算)|(データ)|(数字)|(書類)|(地図)|(理論)|(法律)|(統計)|(カレンダー)|(形)|(理屈)|(記録)|(規則)|(形式)|(見かけ)|(仕事)|(予定)|(知識)|(言葉)|(契約)|(帳簿)|(戸籍)|(図面)|(資料)|(歴史)|(制度) の 上|うえ では|でも|で'
+  examples:
+    - 暦の上ではもう春だが、まだ寒い。 | By the calendar it's already spring, but it's still cold.
+    - 計算の上では、一年で百万円たまるはずです。 | On paper, I should save a million yen in a year.
+  counterexamples:
+    - 船の上では静かにしてください。
+
+- id: o-towazu
+  pattern: 〜を問わず
+  level: N2
+  covers: [を問わず]
+  meaning: regardless of
+  formation: A noun that covers a range or a pair of opposites + を問わず or は問わず.
+  nuance: The distinction is not treated as a condition. It is typical of job adverts and notices, with 年齢, 男女, 昼夜 and 有無.
+  unlike: 〜にもかかわらず | means "despite" one actual fact.
+  match:
+    - 'を|は 問わず|とわず'
+  examples:
+    - このスポーツは年齢を問わず楽しめる。 | People of any age can enjoy this sport.
+    - 経験の有無は問わず、やる気のある方を募集します。 | We're looking for motivated people, with or without experience.
+
+- id: o-keiki-ni
+  pattern: 〜を契機に
+  level: N2
+  covers: [を契機に]
+  meaning: with … as the turning point
+  formation: Noun + を契機に, を契機として or を契機にして. A clause takes のを契機に.
+  nuance: A significant event sets off a large change or a new course. It is formal, and frequent in history and news.
+  unlike: 〜をきっかけに | is the everyday form and suits small, personal triggers.
+  match:
+    - 'を 契機 に|として|にして|とし'
+  examples:
+    - オリンピックを契機に、町は大きく変わった。 | The Olympics marked a turning point for the city.
+    - 入院したのを契機として、生活を見直しました。 | My stay in hospital prompted me to rethink how I live.
+
+- id: o-nozoite
+  pattern: 〜を除いて
+  level: N2
+  covers: [を除いて, を除き]
+  meaning: except for
+  formation: Noun + を除いて, を除き or を除けば. Before a noun, を除く.
+  nuance: It takes one item out and makes a statement about all the rest. It is more formal than 以外.
+  unlike: 〜のほかに | can mean "besides", adding to the item rather than excluding it.
+  match:
+    - '<noun> を 除いて|除き|除けば|除くと|のぞけば|除いた|除く !ください !ます !ました は?'
+    - '<noun> を のぞいて (は)|(全員)|(みんな)|(すべて)|(毎日)'
+  examples:
+    - 月曜日を除いて、毎日営業しています。 | We are open every day except Monday.
+    - 少し狭いことを除けば、いい部屋だ。 | Apart from being a bit small, it's a nice room.
+  counterexamples:
+    - 窓から部屋をのぞいてみた。
+
+- id: irai
+  pattern: 〜以来
+  level: N2
+  covers: [以来]
+  meaning: ever since
+  formation: Verb in the て form, or a noun for an event or time, + 以来.
+  nuance: A state has continued unbroken from a point well in the past. It can't be followed by a one-off event or used about the future.
+  unlike: 〜てから | also works for single events and for the recent past.
+  match:
+    - '<+te> 以来|いらい'
+    - '<noun> 以来'
+    - 'それ以来|あれ以来'
+  examples:
+    - 日本に来て以来、毎日日記をつけている。 | I've kept a diary every day since I came to Japan.
+    - 彼とは卒業以来、会っていません。 | I haven't seen him since graduation.
+
+- id: uru
+  pattern: 〜得る
+  level: N2
+  covers: [得る]
+  meaning: can happen, is conceivable
+  formation: Verb stem + 得る, read うる or える. Other forms use え, as in 得ます and 得た.
+  nuance: It says that something is possible in principle. It is formal and isn't used for skills such as swimming.
+  unlike: 〜られる | covers personal ability as well.
+  match:
+    - '<verb.stem> 得る|うる|える|得ます|えます|得た'
+    - 'あり得る|ありうる|ありえる|有り得る|起こりうる|考えうる|あり得ます|ありえます'
+    - '(考え) 得る|うる'
+  examples:
+    - 事故はだれにでも起こり得る。 | Accidents can happen to anyone.
+    - 考え得る方法はすべて試しました。 | We have tried every conceivable method.
+  counterexamples:
+    - 旅から多くのものを得る。
+
+- id: enai
+  pattern: 〜得ない
+  level: N2
+  covers: [得ない]
+  meaning: cannot possibly
+  formation: Verb stem + 得ない, always read えない.
+  nuance: It rules something out as impossible in principle. It is formal, except for ありえない, which in conversation means "unbelievable".
+  unlike: 〜ざるを得ない | means that you are forced to do it.
+  match:
+    - '<verb.stem> 得|え <+negative> <+past>?'
+    - 'あり得|ありえ|有り得 <+negative> <+past>?'
+    - 'ありえない~|あり得ない~'
+  examples:
+    - 彼が約束を忘れるなんて、あり得ない。 | It's inconceivable that he would forget a promise.
+    - これは当時のだれも予想し得なかった結果だ。 | This is a result that nobody at the time could have foreseen.
+  counterexamples:
+    - 行かざるを得ない。
+
+- id: osore-ga-aru
+  pattern: 〜恐れがある
+  level: N2
+  covers: [恐れがある]
+  meaning: there is a risk that
+  formation: Verb in the dictionary or ない form, or noun + の, + 恐れがある.
+  nuance: It warns objectively that something bad may happen. It is the language of forecasts, news and product labels.
+  unlike: 〜かねない | is a more personal judgement, usually pointing to a cause.
+  match:
+    - '<plain>|(な)|(の) 恐れ|おそれ|虞 が|も|の|は ある~|ない~'
+  examples:
+    - 台風は今夜、九州に上陸する恐れがある。 | There is a risk that the typhoon will hit Kyushu tonight.
+    - この地震による津波のおそれはありません。 | There is no danger of a tsunami from this earthquake.

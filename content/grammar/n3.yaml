@@ -1,0 +1,2883 @@
+- id: amari-excess
+  pattern: 〜あまり／あまりの〜に
+  level: N3
+  covers: [あまり, あまりの〜で, あまりの〜に]
+  meaning: so much that
+  formation: Noun + の or a plain verb + あまり. Also あまりの + noun + に or で.
+  nuance: A feeling or state grows so strong that it causes something unintended, usually unwelcome. The result is a fact, never a plan or request. It belongs mostly to writing.
+  unlike: あまり〜ない | comes before a negative and means "not very".
+  match:
+    - '(の)|<verb.dictionary>|<past> あまり|余り に? <comma>'
+    - '(の) あまり|余り !の !に !<i-adj> !<na-adj>'
+    - '(する)|(思う)|(急ぐ)|(求める)|(願う) あまり|余り'
+    - 'あまりの|余りの … に|で'
+  examples:
+    - 緊張のあまり、自分の名前を言い間違えた。 | I was so nervous that I got my own name wrong.
+    - あまりの寒さに、夜中に目が覚めました。 | It was so cold that I woke in the middle of the night.
+  counterexamples:
+    - 肉はあまり食べません。
+    - 人のあまり来ない店だ。
+
+- id: amari-ni
+  pattern: あまりに／あまりにも
+  level: N3
+  covers: [あまりに, あまりにも]
+  meaning: far too, so very
+  formation: あまりに or あまりにも + an adjective, adverb or verb of state.
+  nuance: The degree goes beyond what the speaker can accept or believe. A result often follows with ので or て, and も adds feeling.
+  unlike: とても | only says that the degree is high, with no sense of excess.
+  match:
+    - 'あまりに|余りに|あまりにも|余りにも|あんまりにも'
+  examples:
+    - 話があまりに長いので、途中で寝てしまった。 | The talk was so long that I fell asleep partway through.
+    - その言い方はあまりにも失礼です。 | That way of putting it is far too rude.
+
+- id: uchi-ni-while
+  pattern: 〜うちに
+  level: N3
+  covers: [うちに]
+  meaning: while there is still the chance
+  formation: Adjective, noun + の, or a verb of state such as いる + うちに.
+  nuance: The present state will not last, and afterwards the action will be hard or impossible. What follows is something done on purpose, so advice and requests are common.
+  unlike: 〜間に | just places the action within a period, with no feeling that time is running out.
+  match:
+    - '<i-adj>|(な)|(の) うちに|内に'
+    - '!<te> <verb.dictionary> うちに|内に'
+  examples:
+    - 温かいうちに召し上がってください。 | Please eat it while it's hot.
+    - 日本にいるうちに、一度富士山に登りたい。 | I want to climb Mt Fuji once while I'm still in Japan.
+  counterexamples:
+    - 今日は早くうちに帰ります。
+    - 話しているうちに、眠くなった。
+
+- id: uchi-ni-change
+  pattern: 〜ているうちに
+  level: N3
+  covers: [うちに]
+  meaning: in the course of doing
+  formation: Verb in the ている form, or the dictionary form of a repeated action, + うちに.
+  nuance: While one thing goes on, a change creeps in that nobody planned or noticed at first. The second half usually has なる, てくる or てしまう.
+  unlike: 〜ながら | joins two things that one person does at once on purpose.
+  match:
+    - '<te> (いる)|(いく)|(ゆく)|(行く) うちに|内に'
+    - '(てる)|(でる)|(繰り返す)|(重ねる)|(続ける)|(通う)|(会う)|(聞く)|(使う)|(話す)|(読む) うちに|内に'
+  examples:
+    - 毎日聞いているうちに、歌詞を覚えてしまった。 | I heard the song every day and ended up knowing the words.
+    - 何度も会ううちに、彼のことが好きになりました。 | As we kept meeting, I grew fond of him.
+  counterexamples:
+    - 若いうちに旅をしなさい。
+
+- id: nai-uchi-ni
+  pattern: 〜ないうちに
+  level: N3
+  covers: [ないうちに]
+  meaning: before something happens
+  formation: Verb in the ない form + うちに.
+  nuance: Literally "while it has not yet happened". Use it to act ahead of an unwelcome change whose timing you can't know, or to say that something happened before you realised.
+  unlike: 〜前に | takes the dictionary form and simply puts two events in order.
+  match:
+    - '<verb> ない|ぬ うちに|内に'
+  examples:
+    - 暗くならないうちに帰りましょう。 | Let's go home before it gets dark.
+    - 知らないうちに、隣の店がなくなっていた。 | The shop next door had gone without my noticing.
+
+- id: okage-de
+  pattern: 〜おかげで
+  level: N3
+  covers: [おかげで]
+  meaning: thanks to
+  formation: Plain form + おかげで. A な-adjective keeps な and a noun takes の. おかげだ ends a sentence.
+  nuance: It gives someone or something the credit for a good result, with gratitude. Said of a bad result, it is sarcasm.
+  unlike: 〜せいで | lays the blame for a bad result.
+  match:
+    - 'おかげ|お陰|お蔭 で|か|だ|です|だった|でした|である'
+  examples:
+    - 先生のおかげで、試験に合格できました。 | Thanks to my teacher, I passed the exam.
+    - 間に合ったのは、君が起こしてくれたおかげだ。 | I only made it in time because you woke me.
+
+- id: sei-de
+  pattern: 〜せいで
+  level: N3
+  covers: [せいで]
+  meaning: because of, through the fault of
+  formation: Plain form + せいで. A な-adjective keeps な and a noun takes の. Also せいだ, and せいにする for "blame it on".
+  nuance: It names the cause of a bad result and blames it. Pointed at a person it is an accusation, so apologies and announcements prefer ため.
+  unlike: 〜おかげで | gives the credit for a good result.
+  match:
+    - '<plain>|(な)|(の) せい で|だ|です|だった|でした|である|じゃ'
+    - '<plain>|(な)|(の) せい に (は)|(ばかり)? する~'
+  examples:
+    - 大雪のせいで、電車が止まってしまった。 | The trains stopped because of the heavy snow.
+    - 眠れないのは、コーヒーを飲みすぎたせいだ。 | I can't sleep because I drank too much coffee.
+
+- id: sei-ka
+  pattern: 〜せいか
+  level: N3
+  covers: [せいか]
+  meaning: perhaps because
+  formation: Plain form + せいか. A な-adjective keeps な and a noun takes の.
+  nuance: The speaker notices a result and guesses at its cause. The か softens the blame so much that the result may be neutral or even good.
+  unlike: 〜せいで | is sure of the cause and blames it.
+  match:
+    - '<plain>|(な)|(の) せいか'
+  examples:
+    - 年のせいか、最近疲れやすい。 | Maybe it's my age, but I tire easily these days.
+    - よく寝たせいか、今朝は頭がすっきりしている。 | Perhaps because I slept well, my head is clear this morning.
+
+- id: gachi
+  pattern: 〜がち
+  level: N3
+  covers: [がち]
+  meaning: tend to, apt to
+  formation: Verb stem or noun + がち. The result works like a な-adjective.
+  nuance: Something undesirable happens often or easily. With a few nouns it describes a prevailing state, as in 曇りがち and 遠慮がち.
+  unlike: 〜気味 | describes a slight condition now, where がち counts how often it comes.
+  match:
+    - '<verb>|<noun> がち'
+    - 'ありがち|遠慮がち|病気がち|曇りがち'
+  examples:
+    - 一人暮らしだと、野菜が不足しがちです。 | When you live alone, you tend not to get enough vegetables.
+    - 子どものころは病気がちで、よく学校を休んだ。 | As a child I was often ill and missed a lot of school.
+
+- id: gimi
+  pattern: 〜気味
+  level: N3
+  covers: [気味]
+  meaning: a little, a touch of
+  formation: Verb stem or noun + 気味, read ぎみ. Add だ, で or の.
+  nuance: You notice slight signs of an unwelcome condition, such as tiredness, a cold or a delay. It is also a gentle way to understate a problem.
+  unlike: 〜がち | says that something happens often, not that it is slightly so now.
+  match:
+    - '<verb>|<noun> 気味|ぎみ !が !悪い~ !の悪い'
+  examples:
+    - 風邪気味なので、今日は早く寝ます。 | I have a bit of a cold, so I'm going to bed early.
+    - 工事は予定より遅れ気味だ。 | The building work is running slightly behind schedule.
+  counterexamples:
+    - あの家は気味が悪い。
+
+- id: kiri-only
+  pattern: 〜きり
+  level: N3
+  covers: [きり]
+  meaning: only, just
+  formation: A number with its counter, or これ or それ, + きり. In speech it is often っきり.
+  nuance: It draws a line and says that there is nothing beyond it. 二人きり and 一度きり feel more private or more final than the same words with だけ.
+  match:
+    - '<counter>|(これ)|(それ)|(あれ)|(一人)|(二人)|(ひとり)|(ふたり)|(一度)|(一つ) きり|っきり'
+    - '一人きり|二人きり|ひとりきり|これきり|それきり|それっきり|これっきり|あれきり|あれっきり'
+  examples:
+    - 二人きりで話したいことがあります。 | There's something I'd like to discuss, just the two of us.
+    - 人生は一度きりだ。 | You only live once.
+
+- id: ta-kiri
+  pattern: 〜たきり
+  level: N3
+  covers: [たきり, きり]
+  meaning: did, and nothing since
+  formation: Verb in the た form + きり, often with a negative after it. In speech, っきり.
+  nuance: Something happened, and the thing you would expect next never came. It carries surprise, worry or regret that matters have stayed that way.
+  unlike: 〜たまま | says only that a state is unchanged, and can describe a single moment.
+  match:
+    - '<+past> きり|っきり'
+    - '寝たきり'
+  examples:
+    - 兄は朝出かけたきり、まだ帰ってこない。 | My brother went out this morning and hasn't been back since.
+    - 彼女とは卒業式で会ったきりです。 | I haven't seen her since graduation.
+
+- id: kuse-ni
+  pattern: 〜くせに／〜くせして
+  level: N3
+  covers: [くせに, くせして]
+  meaning: even though (with blame)
+  formation: Plain form + くせに. A な-adjective keeps な and a noun takes の. くせして is more colloquial.
+  nuance: It criticises or teases someone whose behaviour doesn't fit what they are or know. Both halves are about the same person, and it is too sharp to use to a superior.
+  unlike: 〜のに | shows surprise or disappointment without contempt, and its two halves can have different subjects.
+  match:
+    - '<plain>|(な)|(の) くせに|くせして|癖に !なる~'
+  examples:
+    - 何も知らないくせに、偉そうなことを言うな。 | Don't talk so big when you know nothing about it.
+    - うちの犬は体が大きいくせして、猫を怖がる。 | For all his size, our dog is scared of cats.
+  counterexamples:
+    - この味はくせになる。
+
+- id: koto-kara
+  pattern: 〜ことから
+  level: N3
+  covers: [ことから]
+  meaning: from the fact that
+  formation: Plain form + ことから. A な-adjective takes な or である, and a noun である.
+  nuance: A fact is given as the origin of a name, the evidence for a judgement or the start of a development. It is the language of explanations and reports.
+  unlike: 〜から | can give a personal reason for a wish or request, which ことから can't.
+  match:
+    - '<plain>|(な) ことから|事から !始める~ !はじめる~ !逃げる~'
+  examples:
+    - 富士山がよく見えることから、この坂は富士見坂と呼ばれている。 | This slope is called Fujimizaka because it has a good view of Mt Fuji.
+    - 窓が割れていることから、犯人はここから入ったと考えられる。 | The broken window suggests that the intruder came in here.
+  counterexamples:
+    - できることから始めよう。
+
+- id: koto-da-advice
+  pattern: 〜ことだ
+  level: N3
+  covers: [ことだ]
+  meaning: the thing to do is
+  formation: Verb in the dictionary or ない form + ことだ.
+  nuance: It gives one person the best course for their situation, often after たければ or なら. It sounds like a teacher or elder speaking, so don't direct it at a superior.
+  unlike: 〜ものだ | states what people in general should do, rather than advice for this case.
+  match:
+    - '(なら)|(ければ)|(たかったら)|(には)|(ときは)|(時は)|(まず)|(とにかく)|(ためには) … <verb.dictionary>|<negative> ことだ|ことです $'
+    - '<verb> (ない) ことだ|ことです (ね)|(な)|(よ)'
+  examples:
+    - 上手になりたければ、毎日練習することだ。 | If you want to get good, the thing to do is practise every day.
+    - 早く治したいなら、無理をしないことです。 | If you want to get well soon, don't overdo it.
+  counterexamples:
+    - 私の夢は医者になることだ。
+
+- id: koto-ni-natte-iru
+  pattern: 〜ことになっている
+  level: N3
+  covers: [ことになっている]
+  meaning: be supposed to, it is the rule that
+  formation: Verb in the dictionary or ない form + ことになっている. In formal notices, こととなっている.
+  nuance: A rule, custom or arrangement is already in force. Because nobody is named as having decided it, it is a polite way to tell someone what they may not do.
+  unlike: 〜ことにしている | is a rule that you have set for yourself.
+  match:
+    - '<plain> こと|事 に|と なっ て いる~|おる~'
+    - '<plain> こと|事 に なっ てる~'
+  examples:
+    - この寮では、夜十一時までに帰ることになっている。 | In this dormitory you are supposed to be back by eleven.
+    - 明日、駅で田中さんと会うことになっています。 | I'm due to meet Mr Tanaka at the station tomorrow.
+  counterexamples:
+    - 外は大変なことになっている。
+
+- id: koto-ni-shite-iru
+  pattern: 〜ことにしている
+  level: N3
+  covers: [ことにしている]
+  meaning: make it a rule to
+  formation: Verb in the dictionary or ない form + ことにしている.
+  nuance: You made a decision once and have kept to it as a habit. It presents the habit as your own policy.
+  unlike: 〜ようにしている | says that you try to, and allows for days when you fail.
+  match:
+    - '<verb.dictionary>|<negative> こと|事 に し て いる~|おる~'
+    - '<verb.dictionary>|<negative> こと|事 に し てる~'
+  examples:
+    - 毎朝、三十分歩くことにしています。 | I make it a rule to walk for half an hour every morning.
+    - 夜九時を過ぎたら、何も食べないことにしている。 | My rule is to eat nothing after nine at night.
+
+- id: ta-koto-ni-suru
+  pattern: 〜たことにする
+  level: N3
+  covers: [たことにする]
+  meaning: treat it as having happened
+  formation: Verb in the た or なかった form + ことにする.
+  nuance: You agree to act as though something were so, knowing that it isn't. なかったことにする is the usual way to ask that something be forgotten.
+  unlike: 〜ことにする | after a non-past verb is a real decision about what to do.
+  match:
+    - '<+past> こと|事 に する~'
+  examples:
+    - 今の話は聞かなかったことにしてください。 | Please pretend you didn't hear that.
+    - 宿題は終わったことにして、遊びに行った。 | I called my homework done and went out to play.
+
+- id: ta-koto-ni-naru
+  pattern: 〜たことになる
+  level: N3
+  covers: [たことになる]
+  meaning: it counts as, it works out that
+  formation: Verb in the た form + ことになる.
+  nuance: Once you add up the facts or apply the rules, this is what they amount to. The conclusion is often one that the speaker had not quite realised.
+  unlike: 〜ことになる | after a non-past verb usually reports that something has been decided.
+  match:
+    - '<verb> <+past> こと|事 に なる~'
+  examples:
+    - 今月で、十年日本に住んだことになります。 | As of this month, I will have lived in Japan for ten years.
+    - 三回遅刻すると、一回休んだことになる。 | Being late three times counts as one absence.
+
+- id: koto-wa-nai
+  pattern: 〜ことはない
+  level: N3
+  covers: [ことはない]
+  meaning: there is no need to
+  formation: Verb in the dictionary form + ことはない.
+  nuance: It reassures someone that their worry or effort is unnecessary. With 何も or そんなに it can be a reproach for overreacting. With events beyond anyone's control it simply says that they will never happen.
+  unlike: 〜たことはない | follows the た form and says that you have never done it.
+  match:
+    - '<verb.dictionary> こと|事 は|なんて|など ない~|ありません'
+  examples:
+    - 少し遅れただけだから、謝ることはないよ。 | You were only a little late, so there's no need to apologise.
+    - 簡単な検査ですから、心配することはありません。 | It's a simple test, so there's nothing to worry about.
+  counterexamples:
+    - 外国に行ったことはない。
+
+- id: nai-koto-wa-nai
+  pattern: 〜ないことはない／〜ないこともない
+  level: N3
+  covers: [ないことはない, ないこともない]
+  meaning: it's not that it isn't, it is possible
+  formation: The ない form of a verb or adjective + ことはない or こともない.
+  nuance: The double negative is a reluctant yes. A reservation usually follows, or hangs unspoken.
+  unlike: 〜わけではない | corrects a conclusion that the listener might draw, rather than conceding a possibility.
+  match:
+    - 'ない こと|事 は|も ない~|ありません'
+  examples:
+    - 納豆は食べられないことはないが、好きではない。 | I can eat natto, but I don't like it.
+    - 急げば、間に合わないこともありません。 | If we hurry, we might just make it.
+
+- id: koto-wa-ga
+  pattern: 〜ことは〜が
+  level: N3
+  covers: [ことは〜が]
+  meaning: it's true that, but
+  formation: A verb or adjective + ことは + the same word again + が or けど.
+  nuance: Repeating the word admits that it is true as far as it goes. The real message is the reservation that follows.
+  match:
+    - '<verb> <past>? ことは <verb> <auxiliary>? <auxiliary>? (ん)? (です)|(だ)? が|けど|けれど|けれども'
+    - '<i-adj> <past>? ことは <i-adj> <auxiliary>? (ん)? (です)|(だ)? が|けど|けれど|けれども'
+    - '<na-adj> (な) ことは <na-adj> (なん)? <auxiliary> が|けど|けれど|けれども'
+  examples:
+    - その本は読んだことは読んだが、よく分からなかった。 | I did read the book, but I didn't really understand it.
+    - この店はおいしいことはおいしいけど、高すぎる。 | The food here is good, I admit, but it costs too much.
+  counterexamples:
+    - 彼に会ったことはあるが、名前は知らない。
+
+- id: sae-ba
+  pattern: 〜さえ〜ば
+  level: N3
+  covers: [さえ〜ば]
+  meaning: as long as, if only
+  formation: Noun + さえ + a ば form. With a verb, use the stem + さえすれば or the て form + さえいれば.
+  nuance: One condition is enough and nothing else matters. さえ goes straight after the thing that counts.
+  unlike: 〜さえ | without a conditional means "even".
+  match:
+    - 'さえ … ば|なら|たら'
+  examples:
+    - 住所さえ分かれば、一人で行けます。 | As long as I know the address, I can get there by myself.
+    - この薬を飲みさえすれば、すぐよくなるよ。 | All you have to do is take this medicine and you'll soon be better.
+
+- id: sae
+  pattern: 〜さえ
+  level: N3
+  covers: [さえ]
+  meaning: even
+  formation: Noun + さえ, replacing が or を and following other particles. A subject often takes でさえ.
+  nuance: It picks the most extreme case and leaves you to infer the rest. It is most at home with negatives, and sounds more dismayed than も.
+  unlike: 〜まで | means "even" as one more thing piled on, and prefers affirmative sentences.
+  match:
+    - 'で? さえ も?'
+  examples:
+    - 忙しくて、水を飲む時間さえなかった。 | I was so busy that I didn't even have time for a drink of water.
+    - そんなことは子どもでさえ知っている。 | Even a child knows that.
+
+- id: shika-nai-no-choice
+  pattern: 〜しかない
+  level: N3
+  covers: [しかない]
+  meaning: have no choice but to
+  formation: Verb in the dictionary form + しかない.
+  nuance: Every other option has gone. It can sound resigned or, as in やるしかない, determined.
+  unlike: 〜ざるを得ない | is more formal and always reluctant.
+  match:
+    - '<verb.dictionary> しか ない~|ありません|なさ'
+    - '<verb.dictionary> しか (方法)|(道)|(手) (は)|(が) ない~|ありません'
+  examples:
+    - 終電を逃したので、歩いて帰るしかない。 | I missed the last train, so I'll just have to walk home.
+    - ここまで来たら、やるしかありません。 | Having come this far, we have to go through with it.
+  counterexamples:
+    - 財布には百円しかない。
+
+- id: zu-ni
+  pattern: 〜ずに
+  level: N3
+  covers: [ずに]
+  meaning: without doing
+  formation: The ない form of a verb with ずに in place of ない. する becomes せずに.
+  nuance: An action is done without another that would normally go with it. It means the same as ないで but is a little more formal, and writing often drops the に.
+  unlike: 〜なくて | gives a reason, not the way in which something is done.
+  match:
+    - '<verb> ずに'
+  examples:
+    - 今朝は何も食べずに家を出た。 | I left home this morning without eating anything.
+    - 遠慮せずに、何でも聞いてください。 | Don't hesitate to ask me anything.
+
+- id: sou-mo-nai
+  pattern: 〜そうもない／〜そうにない
+  level: N3
+  covers: [そうもない, そうにない]
+  meaning: shows no sign of, is unlikely to
+  formation: Verb stem + そうもない, そうにない or そうにもない.
+  nuance: Judging by how things look, it isn't going to happen. With a potential verb it is a soft way to say that you can't manage something.
+  unlike: 〜ないそうだ | passes on what someone else has said.
+  match:
+    - '<verb>|<noun> そう も|に|にも ない~|ありません'
+  examples:
+    - 雨はしばらくやみそうもない。 | The rain shows no sign of stopping.
+    - すみません、約束の時間に行けそうにありません。 | I'm sorry, it doesn't look as if I can get there on time.
+
+- id: tate
+  pattern: 〜たて
+  level: N3
+  covers: [たて]
+  meaning: freshly done
+  formation: Verb stem + たて, followed by の, だ or で.
+  nuance: Something has only just been made or finished and still has that newness. It goes with a limited set of verbs, such as 焼く, できる, 塗る and 覚える.
+  unlike: 〜たばかり | works with almost any verb and is about recent time, not freshness.
+  match:
+    - '<verb.stem>|(焼き)|(炊き)|(揚げ)|(搾り)|(しぼり)|(塗り)|(作り)|(入り)|(洗い)|(生まれ)|(取り)|(採れ)|(出来)|(つき)|(もぎ)|(ゆで)|(覚え)|(習い) たて|立て (の)|(だ)|(です)|(で)|(な)|(を)|(が)|(は)'
+    - '出来立て|できたて|出来たて|焼きたて|焼き立て|とれたて|取れたて|採れたて|炊きたて|揚げたて|生まれたて|しぼりたて|いれたて|淹れたて'
+  examples:
+    - 焼きたてのパンはいいにおいがする。 | Freshly baked bread smells wonderful.
+    - このベンチはペンキが塗りたてです。 | This bench has just been painted.
+  counterexamples:
+    - 旅行の計画をたてた。
+
+- id: tatoe-temo
+  pattern: たとえ〜ても
+  level: N3
+  covers: [たとえ〜ても]
+  meaning: even if
+  formation: たとえ + the て form + も. Nouns and な-adjectives take でも.
+  nuance: たとえ signals early that a supposition is coming, often an extreme one. The second half says what will hold regardless, such as a firm resolve.
+  unlike: 例えば | introduces an example.
+  match:
+    - 'たとえ|例え|たとい !ば !を !が !話 !て … ても|でも|とも|たって|だって|としても|ようと|うと|うが|にしても|にせよ'
+  examples:
+    - たとえ親に反対されても、留学するつもりだ。 | Even if my parents object, I intend to study abroad.
+    - たとえ冗談でも、そんなことを言ってはいけません。 | You mustn't say that, even as a joke.
+  counterexamples:
+    - たとえば、雨が降っても試合はあります。
+
+- id: donna-ni-temo
+  pattern: どんなに〜ても
+  level: N3
+  covers: [どんなに〜ても]
+  meaning: no matter how
+  formation: どんなに + the て form + も. Nouns and な-adjectives take でも.
+  nuance: However far the degree is raised, the outcome stays the same. It suits both determination and hopeless effort.
+  unlike: いくら〜ても | leans towards amount and repetition, and is more conversational.
+  match:
+    - 'どんなに|どれだけ|どれほど … ても|でも|たって|とも'
+  examples:
+    - どんなに忙しくても、朝ご飯は必ず食べます。 | No matter how busy I am, I always eat breakfast.
+    - どんなに頼んでも、父は許してくれなかった。 | However hard I begged, my father wouldn't allow it.
+
+- id: ikura-temo
+  pattern: いくら〜ても
+  level: N3
+  covers: [いくら〜ても]
+  meaning: no matter how much
+  formation: いくら + the て form + も. Nouns and な-adjectives take でも.
+  nuance: You can repeat the action or raise the amount as much as you like, and it changes nothing. It often carries frustration at wasted effort.
+  unlike: いくらでも | on its own means "as much as you like".
+  match:
+    - 'いくら|幾ら !でも !です !か !も … ても|でも|たって|だって'
+  examples:
+    - いくら電話しても、だれも出ない。 | No matter how many times I ring, nobody answers.
+    - いくら好きでも、毎日カレーでは飽きます。 | However much you like curry, you get tired of it every day.
+  counterexamples:
+    - お金ならいくらでもある。
+
+- id: darake
+  pattern: 〜だらけ
+  level: N3
+  covers: [だらけ]
+  meaning: full of, covered in
+  formation: Noun + だらけ, followed by だ, の or に.
+  nuance: There is far too much of something unwanted, such as mud, holes or mistakes. It sounds like a complaint, so it is seldom used of good things.
+  unlike: 〜まみれ | is only for something that coats a surface, such as sweat or mud.
+  match:
+    - 'だらけ !た !て !ない !る'
+    - '傷だらけ|泥だらけ|血だらけ'
+  examples:
+    - この作文は間違いだらけだ。 | This essay is full of mistakes.
+    - 子どもたちは泥だらけになって帰ってきた。 | The children came home covered in mud.
+
+- id: ppanashi
+  pattern: 〜っぱなし
+  level: N3
+  covers: [っぱなし]
+  meaning: left as it is; non-stop
+  formation: Verb stem + っぱなし, followed by だ, で, の or にする.
+  nuance: Someone does a thing and neglects the step that should follow, such as switching off or putting away. With verbs like 立つ it says that a tiring state never let up. Both uses are conversational.
+  unlike: 〜たまま | describes an unchanged state without any criticism.
+  match:
+    - 'っぱなし|っ放し|開けっぱなし|開けっ放し|あけっぱなし|出しっぱなし|置きっぱなし|立ちっぱなし'
+  examples:
+    - 電気をつけっぱなしにして寝てしまった。 | I fell asleep with the light left on.
+    - 電車が混んでいて、二時間立ちっぱなしだった。 | The train was packed and I was on my feet for two hours.
+
+- id: to-iu-yori
+  pattern: 〜というより
+  level: N3
+  covers: [というより]
+  meaning: not so much A as B
+  formation: Noun, adjective or plain verb + というより, followed by the better description.
+  nuance: The first word is not quite wrong, but the second fits better. むしろ often comes before the second.
+  unlike: 〜より | compares two things, where というより compares two ways of describing one.
+  match:
+    - 'というより|と言うより|っていうより は|も?'
+  examples:
+    - 今日は涼しいというより、寒いくらいだ。 | Today is not so much cool as downright cold.
+    - 彼は先生というより、友達のような存在です。 | He is more like a friend than a teacher.
+
+- id: to-shitara
+  pattern: 〜としたら／〜とすれば／〜とすると
+  level: N3
+  covers: [としたら, とすれば, とすると]
+  meaning: supposing that, if it is true that
+  formation: Plain form + としたら, とすれば or とすると.
+  nuance: You set up an assumption and think from there. としたら suits daydreams and personal wishes, while とすれば and とすると lean towards reasoning from information.
+  unlike: 〜たら | can also mean "when" for something sure to happen.
+  match:
+    - '!<volitional> <plain> としたら|とすれば|とすると'
+    - '^ だとしたら|だとすれば|だとすると|とすると|とすれば'
+    - '<noun> としたら'
+  examples:
+    - 一か月休めるとしたら、どこへ行きたいですか。 | If you could take a month off, where would you want to go?
+    - その話が本当だとすると、大変なことになる。 | If that story is true, there's going to be trouble.
+  counterexamples:
+    - 出かけようとしたら、電話が鳴った。
+
+- id: to-shite
+  pattern: 〜として
+  level: N3
+  covers: [として]
+  meaning: as, in the role of
+  formation: Noun + として. Before another noun, としての. としては gives a standpoint or a standard.
+  nuance: It names the role, status or purpose in which someone or something is being considered. The same person could be seen in other roles too.
+  unlike: 〜にとって | says from whose point of view a thing is judged.
+  match:
+    - '!(一人)|(一つ)|(一日)|(一度)|(依然)|(時)|(主) <noun> として は|の|も?'
+  examples:
+    - 姉は看護師として病院で働いている。 | My sister works at a hospital as a nurse.
+    - この町は温泉地として知られています。 | This town is known as a hot-spring resort.
+  counterexamples:
+    - 猫が外に出ようとしている。
+    - 彼はぼんやりとしていた。
+
+- id: nanka
+  pattern: 〜なんか
+  level: N3
+  covers: [なんか]
+  meaning: things like; the likes of
+  formation: Noun + なんか, replacing は, が or を. It can also follow a particle or a て form.
+  nuance: This casual など offers an example without insisting on it. With a negative it brushes the thing aside, and after 私 it sounds modest or self-mocking.
+  unlike: 〜なんて | can follow a whole clause to show surprise at it.
+  match:
+    - '<noun>|<te>|(に)|(で)|(と)|<i-adj.te> なんか'
+  examples:
+    - お土産にこのお菓子なんかどうですか。 | How about something like these sweets as a souvenir?
+    - お化けなんか怖くないよ。 | I'm not scared of any old ghost.
+  counterexamples:
+    - 今日はなんか変だ。
+
+- id: nante
+  pattern: 〜なんて
+  level: N3
+  covers: [なんて]
+  meaning: such a thing as; to think that
+  formation: Noun or plain form + なんて.
+  nuance: It holds something up and reacts to it with surprise, scorn or admiration. It is conversational, and the reaction is often left unsaid.
+  unlike: 〜なんか | follows nouns rather than clauses, and can take particles such as に after it.
+  match:
+    - '<noun>|<plain>|<te>|(に)|(と)|<i-adj.te> なんて'
+  examples:
+    - こんな所で会うなんて、びっくりした。 | Fancy meeting you in a place like this!
+    - 勉強なんて大嫌いだ。 | Studying? I can't stand it.
+  counterexamples:
+    - なんてきれいな花だろう。
+
+- id: ni-oite
+  pattern: 〜において／〜における
+  level: N3
+  covers: [において, における]
+  meaning: in, at (formal)
+  formation: Noun + において. Before another noun, における.
+  nuance: A formal で for the place, period or field in which something happens. It belongs to announcements and essays, and sounds pompous about everyday actions.
+  unlike: 〜にて | is used in notices for a venue or means, but not for an abstract field.
+  match:
+    - '<noun> において|に於いて|におきまして|における|に於ける は|も|の?'
+  examples:
+    - 卒業式は体育館において行われます。 | The graduation ceremony will be held in the gymnasium.
+    - 現代社会における家族の役割について考える。 | We consider the role of the family in modern society.
+  counterexamples:
+    - 荷物はここにおいてください。
+
+- id: ni-shite-wa
+  pattern: 〜にしては
+  level: N3
+  covers: [にしては]
+  meaning: for, considering
+  formation: Noun or plain form + にしては. Nouns and な-adjectives drop だ.
+  nuance: A fact sets up an expectation, and reality doesn't match it. As praise it can be backhanded, since it shows that you expected less.
+  unlike: 〜わりに | can follow words for a scale, such as 年 or 値段, where にしては needs a specific fact.
+  match:
+    - '<noun>|<plain> にしては !いけない !いけません !ならない !なりません !だめ !どう !いかが !いる~'
+  examples:
+    - 初めてにしては、上手にできましたね。 | You did well for a first try.
+    - 十年も住んでいたにしては、この町のことを知らない。 | Considering he lived here ten years, he knows little about the town.
+  counterexamples:
+    - 人をばかにしてはいけない。
+
+- id: ni-tsuite
+  pattern: 〜について
+  level: N3
+  covers: [について]
+  meaning: about, concerning
+  formation: Noun + について. Before another noun, についての.
+  nuance: It names the subject of talking, thinking, writing or research. It suits any register, and につきまして is its business form.
+  unlike: 〜に対して | marks the target of an attitude or action, not a topic.
+  match:
+    - '<noun> について|につきまして は|の|も? !いる~ !行く~ !いく~ !くる~ !来る~'
+  examples:
+    - 日本の祭りについて調べています。 | I'm doing research on Japanese festivals.
+    - 将来についての考えを聞かせてください。 | Tell me your thoughts about the future.
+  counterexamples:
+    - 犬が私についてきた。
+
+- id: ni-tsurete
+  pattern: 〜につれて
+  level: N3
+  covers: [につれて]
+  meaning: as one thing changes, so does another
+  formation: Verb in the dictionary form, or a noun of change, + につれて. In writing, につれ.
+  nuance: Two gradual changes move together. The second happens naturally, so it can't be an intention or request.
+  unlike: 〜にしたがって | is more formal and can also mean following a rule.
+  match:
+    - '<verb.dictionary>|<サ変接続>|(変化)|(流れ)|(高まり)|(化) につれて|につれ|に連れて|に連れ !行く~ !いく~ !くる~ !来る~ !行っ'
+  examples:
+    - 山を登るにつれて、気温が下がってきた。 | The temperature fell as we climbed the mountain.
+    - 町の発展につれ、緑が少なくなった。 | As the town developed, its greenery dwindled.
+  counterexamples:
+    - 子どもを動物園につれていった。
+
+- id: ni-yotte-means
+  pattern: 〜によって／〜による
+  level: N3
+  covers: [によって, により, による]
+  meaning: by means of, because of
+  formation: Noun + によって, or により in formal writing. Before another noun, による.
+  nuance: It names the method or cause that brings a result about. It is a written counterpart of で, too heavy for everyday tools such as a pen or a bus.
+  unlike: 〜によると | names a source of information.
+  match:
+    - '!(人)|(国)|(場合)|(日)|(季節)|(地域)|(場所)|(天気)|(店)|(地方)|<name> <noun> によって|により|によりまして !は !違う~ !異なる~ !変わる~ !さまざま !様々'
+    - '<noun> による <noun>'
+  useOf: ni-yotte
+  examples:
+    - 話し合いによって問題を解決した。 | We solved the problem through discussion.
+    - 台風による被害は予想より大きかった。 | The damage caused by the typhoon was worse than expected.
+  counterexamples:
+    - 習慣は国によって違う。
+
+- id: ni-yotte-agent
+  pattern: 〜によって〜られる
+  level: N3
+  covers: [によって]
+  meaning: by (the maker or doer)
+  formation: Noun + によって + a passive verb.
+  nuance: It names who created, discovered or carried out something. Verbs such as 作る, 書く and 建てる need it, because plain に could be read as "for".
+  unlike: 〜に | marks the doer in everyday passives that affect a person, such as 母に叱られた.
+  match:
+    - '<name>|(家)|(者)|(人々)|(たち)|(達)|(氏)|(博士)|(さん)|(政府)|(警察)|(彼)|(彼女)|(大工)|(職人)|(士)|(団体) によって|により … (れる~)|(られる~)'
+  useOf: ni-yotte
+  examples:
+    - この橋は有名な建築家によって設計された。 | This bridge was designed by a famous architect.
+    - 祭りは町の若者たちによって守られています。 | The festival is kept alive by the town's young people.
+  counterexamples:
+    - 答えは人によって違う。
+
+- id: ni-yotte-depending
+  pattern: 〜によって（違う）
+  level: N3
+  covers: [によって, による]
+  meaning: depending on
+  formation: Noun + によって + a word of difference or change, such as 違う or 変わる. による can end a sentence.
+  nuance: 'The outcome varies with the noun: another person, place or day gives another result. This use is common in speech as well as writing.'
+  unlike: 〜次第で | stresses that one factor decides how things will turn out.
+  match:
+    - '<noun>|(か) によって|により !は … (違う~)|(ちがう~)|(異なる~)|(変わる~)|(変える~)|(さまざま)|(様々)|(決まる~)|(決める~)|(それぞれ)|(いろいろ)|(差)|(違い)|(変化)'
+    - '(人)|(国)|(場合)|(日)|(季節)|(地域)|(場所)|(天気)|(店)|(地方) によって|により !は'
+    - '(人)|(場合)|(日)|(場所)|(天気)|(値段)|(状況)|(内容)|(条件)|(か) による|によります $'
+  useOf: ni-yotte
+  examples:
+    - あいさつの仕方は国によって違います。 | Ways of greeting differ from country to country.
+    - 行くかどうかは天気による。 | Whether we go depends on the weather.
+  counterexamples:
+    - 地震によって橋が壊れた。
+
+- id: ni-yotte-wa
+  pattern: 〜によっては
+  level: N3
+  covers: [によっては]
+  meaning: in some cases, depending on
+  formation: Noun + によっては, often followed by こともある or かもしれない.
+  nuance: Out of many possible cases, it picks one that sometimes arises. 場合によっては is a common way to warn of a possibility without committing to it.
+  unlike: 〜によって | with 違う says that all the cases vary.
+  match:
+    - '<noun>|(か) によっては'
+  examples:
+    - 場合によっては、旅行を中止するかもしれません。 | Depending on how things go, we may cancel the trip.
+    - 店によっては、カードが使えないこともある。 | Some shops don't take cards.
+
+- id: ni-yoru-to
+  pattern: 〜によると／〜によれば
+  level: N3
+  covers: [によると, によれば]
+  meaning: according to
+  formation: Noun + によると or によれば. The sentence usually ends in そうだ, らしい or ということだ.
+  nuance: It names where your information comes from, so you are not vouching for it yourself. によれば is slightly more formal.
+  unlike: 〜によって | gives a means, cause or doer rather than a source.
+  match:
+    - '<noun> によると|によれば|によりますと'
+  examples:
+    - 天気予報によると、明日は雪が降るそうだ。 | According to the forecast, it will snow tomorrow.
+    - 祖父の話によれば、ここは昔、海だったらしい。 | From what my grandfather says, this was once the sea.
+
+- id: ni-taishite
+  pattern: 〜に対して
+  level: N3
+  covers: [に対して]
+  meaning: towards, in response to
+  formation: Noun + に対して, or に対し in writing. Before another noun, に対する.
+  nuance: It marks the person or thing that an attitude, feeling or response is aimed at. It isn't used for direct physical actions such as handing something over.
+  unlike: 〜にとって | marks the one who judges, not the one on the receiving end.
+  match:
+    - '!(の) <noun> に対して|に対し|に対する|にたいして|にたいする|に対しまして は|も|の?'
+  examples:
+    - お客様に対して、そんな言葉を使ってはいけません。 | You must not use such language to a customer.
+    - 環境問題に対する関心が高まっている。 | Interest in environmental issues is growing.
+  counterexamples:
+    - 兄が静かなのに対して、弟はよくしゃべる。
+
+- id: no-ni-taishite
+  pattern: 〜のに対して
+  level: N3
+  covers: [に対して]
+  meaning: whereas, in contrast to
+  formation: Plain form + のに対して. Nouns and な-adjectives take なのに対して. それに対して opens a sentence.
+  nuance: It sets two facts side by side so that their difference stands out. The tone is objective, with none of the complaint of のに.
+  unlike: 〜反面 | contrasts two sides of one thing rather than two things.
+  match:
+    - '<plain>|(な) の に対して|に対し|にたいして'
+    - '^ それ|これ に対して|に対し <comma>'
+  examples:
+    - 兄が静かなのに対して、弟はよくしゃべる。 | The elder brother is quiet, whereas the younger talks a lot.
+    - 都市の人口が増えているのに対し、村の人口は減っている。 | City populations are rising, while those of villages are falling.
+
+- id: ni-kurabete
+  pattern: 〜に比べて
+  level: N3
+  covers: [に比べて]
+  meaning: compared with
+  formation: Noun + に比べて, に比べ or に比べると. と can replace に.
+  nuance: It sets up a standard and measures the topic against it. It sounds more observational than より, so it is common with figures and changes over time.
+  match:
+    - '<noun> に|と 比べて|比べ|比べると|比べれば|比べたら|くらべて|くらべ|くらべると|較べて !られる~ !もの !物 !みる~'
+  examples:
+    - 今年は去年に比べて雨が少ない。 | There has been less rain this year than last.
+    - 東京と比べると、この町は家賃が安いです。 | Compared with Tokyo, rents in this town are low.
+
+- id: ni-kanshite
+  pattern: 〜に関して／〜に関する
+  level: N3
+  covers: [に関して, に関する]
+  meaning: regarding, related to
+  formation: Noun + に関して. Before another noun, に関する or に関しての.
+  nuance: It introduces a subject together with the matters around it. It is stiffer than について and common in business, news and research.
+  unlike: 〜について | is the everyday choice and points more narrowly at the topic itself.
+  match:
+    - 'に関して|に関する|に関し|に関しまして|にかんして|にかんする は|も|の?'
+  examples:
+    - この件に関して、何かご質問はありますか。 | Are there any questions regarding this matter?
+    - 図書館で宇宙に関する本を借りた。 | I borrowed a book about space from the library.
+
+- id: ba-hodo
+  pattern: 〜ば〜ほど
+  level: N3
+  covers: [ば〜ほど]
+  meaning: the more, the more
+  formation: The ば form + the same word in its dictionary form + ほど. A な-adjective takes なら〜なほど or であればあるほど.
+  nuance: As one thing increases, another changes in step. The ば half can be left out with the same meaning.
+  match:
+    - 'ば <verb.dictionary>|<i-adj> ほど|程'
+    - 'ば <noun> <verb.dictionary> ほど|程'
+    - 'ば <verb> <verb.dictionary> ほど|程'
+    - 'なら|ならば <noun> (な) ほど|程'
+  examples:
+    - この本は読めば読むほど面白くなる。 | The more you read this book, the more interesting it gets.
+    - 説明は簡単なら簡単なほどいい。 | The simpler the explanation, the better.
+
+- id: hodo-degree
+  pattern: 〜ほど
+  level: N3
+  covers: [ほど]
+  meaning: so much that, to the extent that
+  formation: Plain verb, adjective or noun + ほど. Before another noun, ほどの.
+  nuance: It shows how great something is by naming what it could lead to, often with exaggeration, as in 死ぬほど. In 若い人ほど or 考えるほど, the further along the scale, the truer the statement.
+  unlike: 〜くらい | is more casual and can also belittle, which ほど never does.
+  match:
+    - '<plain>|(な) ほど|程'
+    - '<i-adj>|(な)|<verb.dictionary> <noun> ほど <i-adj>|<verb>|<adverb>|<comma>'
+  examples:
+    - 涙が出るほど笑った。 | I laughed until I cried.
+    - 今日は、立っていられないほど風が強いです。 | The wind is so strong today that you can hardly stay on your feet.
+  counterexamples:
+    - 駅まで十分ほどかかります。
+
+- id: kurai-wa-nai
+  pattern: 〜くらい〜はない
+  level: N3
+  covers: [くらい〜は〜ない]
+  meaning: nothing is as … as
+  formation: Noun + くらい or ほど + a description + noun + はない or はいない.
+  nuance: It makes a superlative by denying that anything else comes close. It voices personal feeling, so it doesn't suit measurable facts such as which mountain is highest.
+  match:
+    - '!<counter> <noun> くらい|ぐらい|ほど … (もの)|(こと)|(人)|(所)|(ところ)|(町)|(国)|(場所)|(物)|(男)|(女)|(日)|(季節)|(仕事)|(料理) は (ほかに)|(他に)? ない~|ありません|いない|いません'
+  examples:
+    - 母くらい料理が上手な人はいない。 | Nobody cooks as well as my mother.
+    - 仕事の後のお風呂ほど気持ちのいいものはありません。 | There's nothing as pleasant as a bath after work.
+
+- id: furi-o-suru
+  pattern: 〜ふりをする
+  level: N3
+  covers: [ふりをする]
+  meaning: pretend to
+  formation: Plain form + ふりをする. A な-adjective keeps な and a noun takes の.
+  nuance: Someone deliberately puts on an appearance that isn't true. 寝たふり and 見て見ぬふり (turning a blind eye) are set expressions.
+  match:
+    - '<plain>|(な)|(の)|<negative> ふり|振り|フリ を? する~'
+  examples:
+    - 母が部屋に来たので、寝たふりをした。 | My mother came into the room, so I pretended to be asleep.
+    - 知らないふりをしないでください。 | Please don't pretend you don't know.
+
+- id: you-ga-nai
+  pattern: 〜ようがない／〜ようもない
+  level: N3
+  covers: [ようがない, ようもない]
+  meaning: there is no way to
+  formation: Verb stem + ようがない or ようもない. Before a noun, ようのない.
+  nuance: You would do it if you could, but the means are missing. よう here is an old word for "way", not the volitional ending.
+  unlike: 〜られない | may be about ability, where ようがない says that nobody could in these circumstances.
+  match:
+    - '<verb.stem>|<verb.nai>|(答え)|(連絡し) よう が|も|の ない~|ありません'
+    - '言いよう|いいよう|しよう|やりよう|例えよう が|も|の ない~|ありません'
+    - 'どうしようもない|どうしようもなかった|どうしようもなく|どうしようもありません'
+  examples:
+    - 住所が分からないので、手紙の送りようがない。 | I don't know the address, so I have no way of sending a letter.
+    - ここまで壊れたら、直しようもありません。 | When it's this badly broken, there's no way to mend it.
+
+- id: wake-ga-nai
+  pattern: 〜わけがない
+  level: N3
+  covers: [わけがない]
+  meaning: there is no way that
+  formation: Plain form + わけがない. A な-adjective keeps な and a noun takes の or である. Speech often drops が.
+  nuance: Given what the speaker knows, the idea makes no sense. It is a forceful denial and can sound dismissive.
+  unlike: 〜わけではない | is a mild, partial denial.
+  match:
+    - '<plain>|(な)|(の) わけ|訳 が|は? ない~|ありません'
+  examples:
+    - こんな重い物を一人で運べるわけがない。 | There's no way one person could carry something this heavy.
+    - あんなに練習したんだから、負けるわけないよ。 | After all that practice, you can't possibly lose.
+
+- id: wake-de-wa-nai
+  pattern: 〜わけではない
+  level: N3
+  covers: [わけではない, というわけではない]
+  meaning: it's not that, it doesn't mean that
+  formation: Plain form + わけではない or というわけではない. In speech, わけじゃない.
+  nuance: It denies a conclusion that the listener might reasonably draw. With words like 全部 or いつも it means "not all" or "not always".
+  unlike: 〜わけがない | rejects the whole idea as impossible.
+  match:
+    - 'という|っていう? わけ|訳 では|じゃ|でも ない~|ありません'
+  examples:
+    - 肉が嫌いなわけではないが、あまり食べない。 | It's not that I dislike meat, but I don't eat much of it.
+    - 高ければいいというわけではありません。 | Being expensive doesn't make it good.
+
+- id: wake-ni-wa-ikanai
+  pattern: 〜わけにはいかない
+  level: N3
+  covers: [わけにはいかない]
+  meaning: can't very well, can't afford to
+  formation: Verb in the dictionary form + わけにはいかない.
+  nuance: You are physically able to, but duty, common sense or other people's feelings rule it out. It often implies that you would like to.
+  unlike: 〜できない | covers plain inability, such as not knowing how to swim.
+  match:
+    - '<verb> わけ|訳 に は|も? いか|いき|行か|行き|ゆか <+negative>'
+  examples:
+    - 大事な会議があるので、休むわけにはいかない。 | I have an important meeting, so I can't take the day off.
+    - こんな高い物をいただくわけにはいきません。 | I couldn't possibly accept something so expensive.
+
+- id: nai-wake-ni-wa-ikanai
+  pattern: 〜ないわけにはいかない
+  level: N3
+  covers: [ないわけにはいかない]
+  meaning: can't very well not, have to
+  formation: Verb in the ない form + わけにはいかない.
+  nuance: Not doing it would be socially or morally unacceptable. You go ahead because of how things stand, whatever you feel.
+  unlike: 〜なければならない | states an obligation without hinting that you have looked for a way out.
+  match:
+    - 'ない わけ|訳 に は|も? いか|いき|行か|行き|ゆか <+negative>'
+  examples:
+    - 親友の結婚式だから、出ないわけにはいかない。 | It's my best friend's wedding, so I can hardly stay away.
+    - 社長に頼まれたら、やらないわけにはいきません。 | When the president asks, you have to do it.
+
+- id: wake-da
+  pattern: 〜わけだ
+  level: N3
+  covers: [わけだ, というわけだ]
+  meaning: no wonder; so that means
+  formation: Plain form + わけだ or というわけだ. A な-adjective keeps な.
+  nuance: 'The pieces fit together: either a conclusion follows from the facts, or you have just learned the reason for something puzzling. どうりで, だから and つまり often lead into it.'
+  unlike: 〜はずだ | predicts something that you haven't confirmed yet.
+  match:
+    - '<plain>|(な) という|っていう? わけ|訳 だ|です|だった|でした|である|ね|か'
+    - 'という|っていう わけ|訳 だ|です|だった|でした|である|ね|か'
+  examples:
+    - 寒いわけだ。窓が開いている。 | No wonder it's cold. The window is open.
+    - つまり、来月から家賃が上がるというわけですね。 | So that means the rent goes up next month.
+  counterexamples:
+    - 遅れたわけを話してください。
+
+- id: o-chuushin-ni
+  pattern: 〜を中心に
+  level: N3
+  covers: [を中心に, を中心として]
+  meaning: centred on, mainly
+  formation: Noun + を中心に, を中心として or を中心にして. Before a noun, を中心とした or を中心とする.
+  nuance: It names the core of an area, group or activity while allowing that there is more around it. News and weather reports use it constantly.
+  match:
+    - 'を中心に|を中心として|を中心にして|を中心とした|を中心とする|を中心にした|を中心とし'
+  examples:
+    - 明日は関東地方を中心に、強い雨が降るでしょう。 | Heavy rain is expected tomorrow, mainly in the Kanto region.
+    - 学生を中心としたグループが海岸を掃除している。 | A group made up mostly of students is cleaning the beach.
+
+- id: o-komete
+  pattern: 〜を込めて
+  level: N3
+  covers: [を込めて]
+  meaning: with (a feeling) put into it
+  formation: A noun of feeling, such as 心, 愛, 感謝 or 願い, + を込めて. Before a noun, を込めた.
+  nuance: You pour a feeling into something that you make, give or do. It is warm in tone and common in letters and speeches.
+  match:
+    - 'を込めて|をこめて|を込め|を込めた|をこめた'
+  examples:
+    - 感謝の気持ちを込めて、手紙を書きました。 | I wrote the letter with heartfelt thanks.
+    - 母が心を込めて作った料理だ。 | My mother put her heart into this meal.
+
+- id: ippou-da
+  pattern: 〜一方だ
+  level: N3
+  covers: [一方だ]
+  meaning: keep on getting more or less
+  formation: A verb of change in the dictionary form + 一方だ.
+  nuance: A change runs in one direction with no sign of stopping. It is usually one that worries the speaker.
+  unlike: 〜つつある | reports a change under way without judging it.
+  match:
+    - '<verb.dictionary> 一方|いっぽう だ|です|だった|でした|である'
+    - '(増える)|(減る)|(なる)|(上がる)|(下がる)|(高まる)|(悪化する) 一方で'
+  examples:
+    - 物価は上がる一方だ。 | Prices just keep rising.
+    - 使わないので、英語は忘れる一方です。 | I never use my English, so it just keeps slipping away.
+  counterexamples:
+    - 父は厳しい一方で、優しいところもある。
+
+- id: ippou-de
+  pattern: 〜一方で／一方
+  level: N3
+  covers: [一方で, 一方]
+  meaning: while, on the other hand
+  formation: Plain form + 一方 or 一方で. It can also open a sentence.
+  nuance: It sets a second side of the matter next to the first. The two may be opposites or just things going on in parallel. The tone is balanced and written.
+  unlike: 〜反面 | needs two opposite qualities of the same thing.
+  match:
+    - '<plain>|(な) 一方|いっぽう で|では? !だ|です|だった|でした|である !の !通行 !的'
+    - '^ その? 一方 で|では? !の !が !は !を !通行 !的 !に'
+  examples:
+    - 彼女は会社で働く一方で、小説も書いている。 | While working for a company, she also writes novels.
+    - 兄は運動が得意だ。一方、弟は絵がうまい。 | The elder brother is good at sport. The younger, on the other hand, draws well.
+  counterexamples:
+    - この道は一方通行です。
+
+- id: ue-de-after
+  pattern: 〜た上で
+  level: N3
+  covers: [上で]
+  meaning: after first doing
+  formation: Verb in the た form, or noun + の, + 上で.
+  nuance: The first step is a necessary basis for the second, which is usually a decision. It is formal and common in instructions and business replies.
+  unlike: 〜てから | only puts two actions in order.
+  match:
+    - '<+past> 上で|うえで の?'
+    - '(相談)|(確認)|(検討)|(承知)|(納得)|(記入)|(了承)|(同意)|(覚悟)|(理解)|(話し合い)|(持参)|(署名)|(予約)|(面接)|(合意) の 上|うえ で?'
+  examples:
+    - 家族と相談した上で、お返事します。 | I'll give you my answer after talking it over with my family.
+    - 内容をご確認の上、サインしてください。 | Please check the contents and then sign.
+  counterexamples:
+    - 猫が机の上で寝ている。
+
+- id: ue-de-in-doing
+  pattern: 〜上で
+  level: N3
+  covers: [上で]
+  meaning: in doing, for the purpose of
+  formation: Verb in the dictionary form + 上で.
+  nuance: It names an undertaking, and the rest says what is important, useful or troublesome in it. What follows is a judgement, not an action.
+  unlike: 〜ために | can be followed by what you actually do to reach the goal.
+  match:
+    - '<verb.dictionary> 上で|うえで は|の|も?'
+  examples:
+    - 外国で暮らす上で、一番大切なのは健康だ。 | The most important thing in living abroad is your health.
+    - この資料は計画を立てる上で役に立ちます。 | These materials are useful in making a plan.
+  counterexamples:
+    - 橋の上で写真を撮った。
+
+- id: ue-ni
+  pattern: 〜上に
+  level: N3
+  covers: [上に]
+  meaning: on top of that, as well as
+  formation: Plain form + 上に. A な-adjective keeps な and a noun takes である.
+  nuance: It piles a second fact on the first, and both point the same way, good or bad. A request or invitation can't follow it.
+  unlike: 〜し | lists reasons loosely and is more casual.
+  match:
+    - '<plain>|(な) 上に|うえに'
+    - '<plain>|(な) 上|うえ <comma>'
+  examples:
+    - この部屋は狭い上に、駅からも遠い。 | This room is small, and far from the station as well.
+    - 道に迷った上に、雨まで降ってきた。 | I got lost, and on top of that it started to rain.
+  counterexamples:
+    - 机の上に本がある。
+
+- id: jou
+  pattern: 〜上
+  level: N3
+  covers: [上]
+  meaning: from the standpoint of, in terms of
+  formation: A noun of Chinese origin + 上, read じょう. Before another noun, 上の.
+  nuance: It limits a statement to one field, such as law, health or history. It is compact and formal.
+  unlike: 〜の上では | contrasts what a source shows with how things really are.
+  match:
+    - '(教育)|(法律)|(健康)|(歴史)|(理論)|(安全)|(経験)|(立場)|(職業)|(仕事)|(都合)|(計算)|(衛生)|(制度)|(形式)|(外見)|(表面)|(生活)|(経済)|(政治)|(宗教)|(性質)|(構造)|(文法)|(規則)|(手続き)|(関係)|(統計)|(医学)|(道徳)|(業務)|(管理)|(使用)|(技術)|(書類)|(契約)|(防犯) 上'
+    - '事実上|便宜上'
+  examples:
+    - 健康上の理由で、仕事を辞めました。 | I left my job for health reasons.
+    - その番組は子どもの教育上よくない。 | That programme is bad for children's upbringing.
+  counterexamples:
+    - 机の上に置いてください。
+
+- id: oki-ni
+  pattern: 〜おきに
+  level: N3
+  covers: [おきに]
+  meaning: at intervals of
+  formation: An amount of time or distance + おきに.
+  nuance: It measures the gap between repeats. With minutes or metres it equals "every", but with days or whole items the gap is skipped, so 一日おきに is every other day.
+  unlike: 〜ごとに | counts the whole cycle, so 一日ごとに is every day.
+  match:
+    - '<counter>|<number>|(一つ)|(ひとつ)|(月)|(一人) おきに|置きに'
+  examples:
+    - バスは十分おきに来ます。 | The buses come every ten minutes.
+    - 一日おきに花に水をやっている。 | I water the flowers every other day.
+
+- id: goto-ni
+  pattern: 〜ごとに
+  level: N3
+  covers: [ごとに]
+  meaning: every, each
+  formation: Noun, amount or dictionary-form verb + ごとに.
+  nuance: The same thing applies to each unit without exception. After a verb it often shows a change that advances with every repeat.
+  unlike: 〜おきに | measures the gap between repeats, so 一日おきに is every other day.
+  match:
+    - '<noun>|<verb.dictionary> ごとに|毎に'
+    - '日ごとに'
+  examples:
+    - オリンピックは四年ごとに開かれる。 | The Olympics are held every four years.
+    - この店は季節ごとにメニューが変わります。 | This restaurant changes its menu each season.
+
+- id: kakeru
+  pattern: 〜かける／〜かけの
+  level: N3
+  covers: [かける, かけ, かけの]
+  meaning: half done, about to
+  formation: Verb stem + かける. As a noun, stem + かけの or かけだ.
+  nuance: An action has begun but not finished. With verbs of sudden change, such as 死ぬ or 忘れる, it very nearly happened. In 話しかける and 呼びかける, かける instead means directing something at a person.
+  unlike: 〜始める | starts an action that then carries on.
+  match:
+    - '!(話し)|(呼び)|(問い)|(働き)|(語り)|(投げ)|(笑い)|(追い)|(見)|(押し)|(立て)|(吹き)|(微笑み) <verb.stem> かける~|かけ'
+    - '読みかける~|言いかける~|書きかける~|飲みかける~|死にかける~|消えかける~|やりかける~|読みかけ|書きかけ|飲みかけ|食べかけ|やりかけ|吸いかけ|使いかけ'
+    - '(読み)|(飲み)|(書き)|(作り)|(やり)|(使い)|(編み) かけ'
+  examples:
+    - 机の上に読みかけの本が置いてある。 | There's a half-read book on the desk.
+    - 彼は何か言いかけて、やめた。 | He started to say something, then stopped.
+  counterexamples:
+    - 友達に電話をかけた。
+    - 知らない人に話しかけられた。
+
+- id: kara-ni-kakete
+  pattern: 〜から〜にかけて
+  level: N3
+  covers: [から〜にかけて, にかけて]
+  meaning: from about … through to
+  formation: Noun + から + noun + にかけて. The から half can be left out.
+  nuance: It sketches a stretch of time or space whose edges are vague. Weather forecasts use it all the time.
+  unlike: 〜から〜まで | gives a definite start and end.
+  match:
+    - 'から … <noun> にかけて の|は? !ください !ある~ !おく~ !いる~ !くれる~'
+    - '(朝)|(夜)|(夕方)|(週末)|(明日)|(年末)|(春)|(夏)|(秋)|(冬)|(明け方)|(午後) にかけて'
+  examples:
+    - 今夜から明日の朝にかけて、雪が降るでしょう。 | Snow is expected from tonight into tomorrow morning.
+    - 首から肩にかけて痛みがあります。 | I have pain running from my neck into my shoulder.
+  counterexamples:
+    - コートを壁にかけてください。
+
+- id: kara-iu-to
+  pattern: 〜から言うと
+  level: N3
+  covers: [から言うと]
+  meaning: speaking in terms of
+  formation: Noun + から言うと, から言えば or から言って.
+  nuance: 'It chooses the angle from which a judgement is made, such as price, ability or experience. A person can''t come straight before it: say 私の立場から言うと.'
+  unlike: 〜から見ると | can follow a person directly.
+  match:
+    - '<noun> から 言うと|いうと|言えば|いえば|言って|いって|言ったら|いったら|言いますと !ください !いる~ !おく~ !くれる~ も?'
+  examples:
+    - 私の経験から言うと、この方法が一番早い。 | Speaking from experience, this way is the quickest.
+    - 値段から言えば、こちらのほうがお得です。 | In terms of price, this one is the better buy.
+  counterexamples:
+    - 私から言っておきます。
+
+- id: gatai
+  pattern: 〜がたい
+  level: N3
+  covers: [がたい]
+  meaning: hard to, all but impossible to
+  formation: Verb stem + がたい. It inflects as an い-adjective.
+  nuance: Your mind or feelings won't let you do it. It is rather formal and goes with verbs such as 信じる, 理解する, 許す and 忘れる.
+  unlike: 〜にくい | describes practical difficulty, such as a pen that is hard to write with.
+  match:
+    - '<verb>|<noun> がたい~'
+    - '<verb.stem> 難い~'
+    - '耐え難い~|堪え難い~|耐えがたい~|得難い~|得がたい~|忘れがたい~|忘れ難い~|信じがたい~|言い難い~'
+  examples:
+    - 彼がうそをついたとは信じがたい。 | I find it hard to believe that he lied.
+    - あの旅行は忘れがたい思い出になりました。 | That trip became an unforgettable memory.
+  counterexamples:
+    - 手伝ってもらえるとありがたい。
+
+- id: koso
+  pattern: 〜こそ
+  level: N3
+  covers: [こそ]
+  meaning: this one, precisely
+  formation: Noun + こそ, replacing は, が or を.
+  nuance: It puts a spotlight on one thing as the true or right one. With time words it expresses resolve after earlier failures, and こちらこそ returns thanks.
+  match:
+    - '<noun>|(に) こそ'
+    - 'こちらこそ|今度こそ'
+  examples:
+    - 今年こそ、たばこをやめるつもりだ。 | This year I really am going to give up smoking.
+    - これこそ私が探していた本です。 | This is the very book I've been looking for.
+
+- id: tabi-ni
+  pattern: 〜たびに
+  level: N3
+  covers: [たびに]
+  meaning: every time
+  formation: Verb in the dictionary form, or noun + の, + たびに.
+  nuance: Whenever one thing happens, another comes with it without fail. It suits repeats that are worth remarking on, not routines such as getting up each morning.
+  unlike: 〜ごとに | also covers regular intervals of time and distance.
+  match:
+    - '<verb.dictionary>|(の) たびに|度に|たび'
+    - 'そのたびに|その度に'
+  examples:
+    - この歌を聞くたびに、ふるさとを思い出す。 | Every time I hear this song, I think of home.
+    - 父は出張のたびに、お土産を買ってきてくれます。 | My father brings back a present from every business trip.
+
+- id: ta-mono-da
+  pattern: 〜たものだ
+  level: N3
+  covers: [たものだ]
+  meaning: used to (with nostalgia)
+  formation: Verb in the た form + ものだ. In speech, もんだ.
+  nuance: The speaker looks back with feeling on something done often long ago. よく and 昔は commonly go with it, and a single event doesn't fit.
+  unlike: 〜ていた | reports a past habit with no emotion.
+  match:
+    - '(よく)|(昔)|(頃)|(ころ)|(時代)|(とき)|(時)|(以前)|(かつて)|(当時)|(いつも)|(毎日) … <+past> もの|もん だ|です|である|だった|でした !から'
+  examples:
+    - 子どものころは、よくこの川で泳いだものだ。 | As a child I often used to swim in this river.
+    - 学生時代は、朝まで友達と話したものです。 | In my student days I would talk with friends until morning.
+  counterexamples:
+    - この時計は父にもらったものだ。
+
+- id: kke
+  pattern: 〜っけ
+  level: N3
+  covers: [っけ]
+  meaning: was it …? remind me
+  formation: The た form or だ + っけ. In polite speech, でしたっけ or ましたっけ.
+  nuance: You once knew but can't recall, so you ask the listener or yourself. It is conversational, and the past form is normal even for future plans.
+  unlike: 〜か | asks for information without implying that you knew it before.
+  match:
+    - '<past>|(だ)|<auxiliary> っけ'
+  examples:
+    - 会議は何時からでしたっけ。 | What time does the meeting start again?
+    - あれ、玄関の鍵、かけたっけ。 | Wait, did I lock the front door?
+
+- id: tsuide-ni
+  pattern: 〜ついでに
+  level: N3
+  covers: [ついでに]
+  meaning: while you're at it
+  formation: Verb in the dictionary or た form, or noun + の, + ついでに. It can also open a clause.
+  nuance: The first action is the main errand, and you use the opportunity for a second. It makes a request feel light, since the person is going anyway.
+  unlike: 〜ながら | has two actions going on at the same moment.
+  match:
+    - 'ついでに'
+  examples:
+    - 散歩のついでに、手紙を出してきた。 | I posted the letter while I was out for a walk.
+    - コンビニに行くなら、ついでに牛乳も買ってきて。 | If you're going to the convenience store, get some milk too.
+
+- id: tsumari
+  pattern: つまり
+  level: N3
+  covers: [つまり]
+  meaning: in other words, that is
+  formation: Put it before the restatement. The sentence often ends in ということだ or わけだ.
+  nuance: It says the same thing more simply or draws the conclusion. As a question, it asks the other person to get to the point.
+  unlike: すなわち | is formal and gives an exact equivalent rather than a summary.
+  match:
+    - '!(が) つまり !ます !ました !ません'
+  examples:
+    - 母の兄、つまり私のおじは医者です。 | My mother's brother, that is, my uncle, is a doctor.
+    - つまり、君は行きたくないんだね。 | In other words, you don't want to go.
+
+- id: te-goran
+  pattern: 〜てごらん
+  level: N3
+  covers: [てごらん]
+  meaning: go on, try it
+  formation: Verb in the て form + ごらん or ごらんなさい.
+  nuance: A kindly prompt from a parent, teacher or elder. Although it comes from an honorific word, it is never used to a superior.
+  unlike: 〜てみてください | is the form to use with other adults.
+  match:
+    - '<+te> ごらん|ご覧|御覧 なさい? !ください !下さい !に'
+  examples:
+    - 空を見てごらん。星がきれいだよ。 | Look at the sky. The stars are lovely.
+    - もう一度、自分で考えてごらんなさい。 | Try thinking it through once more by yourself.
+
+- id: te-tamaranai
+  pattern: 〜てたまらない
+  level: N3
+  covers: [てたまらない]
+  meaning: unbearably, dying to
+  formation: The て form of an adjective or of たい + たまらない. A な-adjective takes で.
+  nuance: A feeling, wish or bodily sensation is too strong to bear. It describes the speaker; for someone else add らしい or ようだ.
+  unlike: 〜てならない | is more formal and also goes with thoughts that arise by themselves, such as 気がする.
+  match:
+    - 'て|で たまら|堪ら|たまり <+negative>'
+    - 'て|で たまらない~'
+  examples:
+    - 蚊に刺されたところがかゆくてたまらない。 | The mosquito bite itches unbearably.
+    - 家族に会いたくてたまりません。 | I'm dying to see my family.
+
+- id: te-shikata-ga-nai
+  pattern: 〜てしかたがない／〜てしょうがない
+  level: N3
+  covers: [てしかたがない, てしょうがない, でしょうがない]
+  meaning: can't help feeling, terribly
+  formation: The て form of an adjective or a verb of feeling + しかたがない. しょうがない is more casual.
+  nuance: A feeling or sensation keeps welling up and you can do nothing about it. It can be pleasant as well as unpleasant.
+  unlike: 〜てもしかたがない | has も and says that an action is pointless.
+  match:
+    - 'て|で しかた|仕方|しよう が? ない~|ありません'
+    - 'て|で しょうが ない~|ありません'
+    - 'て|で しょうがない~|仕方ない~|しかたない~|仕方がない~'
+  examples:
+    - 昨日寝ていないので、眠くてしかたがない。 | I didn't sleep last night, so I'm terribly sleepy.
+    - 試験の結果が心配でしょうがない。 | I can't stop worrying about my exam results.
+  counterexamples:
+    - 今さら泣いてもしかたがない。
+
+- id: temo-shikata-ga-nai
+  pattern: 〜てもしかたがない／〜てもしょうがない
+  level: N3
+  covers: [てもしかたがない, てもしょうがない]
+  meaning: it's no use; it can't be helped if
+  formation: The て form + もしかたがない. もしょうがない is more casual.
+  nuance: Doing it would change nothing, so you may as well stop. After a passive or an unwanted outcome, it accepts that outcome as only to be expected.
+  unlike: 〜てしかたがない | has no も and describes an overwhelming feeling.
+  match:
+    - 'ても|でも|たって しかた|仕方|しよう が? ない~|ありません'
+    - 'ても|でも|たって しょうが ない~|ありません'
+    - 'ても|でも|たって しょうがない~|仕方ない~|しかたない~'
+  examples:
+    - 終わったことを後悔してもしかたがない。 | It's no use regretting what's over.
+    - あんなことを言ったら、怒られてもしょうがないよ。 | After saying a thing like that, you can't complain if you get told off.
+
+- id: temo-hajimaranai
+  pattern: 〜ても始まらない
+  level: N3
+  covers: [ても始まらない]
+  meaning: it gets you nowhere to
+  formation: Verb in the て form + も始まらない.
+  nuance: Worrying, complaining or regretting won't start you towards a solution. It usually comes with a push to do something useful instead.
+  unlike: 〜てもしかたがない | is more resigned and less of a call to move on.
+  match:
+    - 'ても|でも|たって 始まら|はじまら|始まり|はじまり <+negative>'
+  examples:
+    - ここで文句を言っても始まらない。 | Complaining here will get us nowhere.
+    - 一人で悩んでいても始まりませんよ。 | Brooding on it alone won't solve anything.
+
+- id: temo-kamawanai
+  pattern: 〜ても構わない
+  level: N3
+  covers: [ても構わない]
+  meaning: I don't mind if, it is fine to
+  formation: The て form + も構わない. Nouns and な-adjectives take でも.
+  nuance: It gives permission or accepts a less than ideal condition by saying that it causes no trouble. ても構いませんか is a considerate way to ask.
+  unlike: 〜てもいい | is plainer and more common among friends.
+  match:
+    - 'ても|でも|て 構わ|かまわ|構い|かまい <+negative>'
+  examples:
+    - ここに荷物を置いても構いませんか。 | Do you mind if I put my bags here?
+    - 駅に近ければ、部屋は狭くてもかまわない。 | I don't mind a small room as long as it's near the station.
+
+- id: te-sumu
+  pattern: 〜て済む／〜で済む
+  level: N3
+  covers: [て済む]
+  meaning: get by with only
+  formation: The て form, or noun + で, + 済む.
+  nuance: A matter is settled with less cost or trouble than it might have been. In the negative, it says that so little won't be enough.
+  unlike: 〜ずに済む | names the trouble that you were spared.
+  match:
+    - 'て|で 済む~'
+    - '(だけ)|<counter>|(けが)|(怪我)|(電話) で すむ~'
+  examples:
+    - 事故にあったが、軽いけがで済んだ。 | I was in an accident but got away with minor injuries.
+    - これは謝って済む問題ではない。 | This isn't something an apology can settle.
+  counterexamples:
+    - 遅れてすみません。
+
+- id: zu-ni-sumu
+  pattern: 〜ないで済む／〜ずに済む
+  level: N3
+  covers: [ないで済む, なくて済む, ずに済む]
+  meaning: get by without having to
+  formation: Verb in the ない form + で済む, or なくて済む. ずに済む is a little more formal.
+  nuance: You expected some trouble or expense and are spared it. The feeling is relief.
+  unlike: 〜なくてもいい | only says that something is unnecessary.
+  match:
+    - 'ないで|なくて|なくても|ずに 済む~|すむ~ !ません'
+    - 'ないで|なくて|なくても|ずに すんだ'
+  examples:
+    - 友達が辞書をくれたので、買わずに済んだ。 | A friend gave me a dictionary, so I didn't have to buy one.
+    - 予約しておけば、並ばないで済みます。 | If you book ahead, you won't have to queue.
+  counterexamples:
+    - お役に立てなくてすみません。
+
+- id: te-hajimete
+  pattern: 〜てはじめて
+  level: N3
+  covers: [てはじめて]
+  meaning: only after, not until
+  formation: Verb in the て form + はじめて.
+  nuance: An experience brings a realisation or a possibility that wasn't there before. 分かる, 知る and 気づく often follow.
+  unlike: 〜てから | gives the order of events without saying that the first was needed.
+  match:
+    - '<verb> !(生まれ) <+te> はじめて|初めて !の !だ !です'
+  examples:
+    - 病気になってはじめて、健康の大切さが分かった。 | Only when I fell ill did I understand how much health matters.
+    - 人に言われて初めて、自分の癖に気づきました。 | I didn't notice my habit until someone pointed it out.
+  counterexamples:
+    - 生まれて初めて雪を見た。
+
+- id: to-iu-koto-da-hearsay
+  pattern: 〜ということだ／〜とのことだ
+  level: N3
+  covers: [ということだ, とのことだ]
+  meaning: I'm told that, the word is
+  formation: Plain form + ということだ or とのことだ.
+  nuance: It passes on information from a particular source, more formally than そうだ. とのことです is the usual way to relay a message at work.
+  unlike: 〜そうだ | can't be put in the past, while ということでした can.
+  match:
+    - 'とのこと だ|です|だった|でした|である?'
+    - '(によると)|(によれば)|(話では)|(ニュースでは)|(予報では)|(によりますと) … ということ だ|です|だった|でした|である'
+    - '!(つまり) <plain> ということ だ|です|だった|でした|である !か !ね'
+  useOf: to-iu-koto-da
+  examples:
+    - ニュースによると、来月から電気代が上がるということだ。 | According to the news, electricity prices go up next month.
+    - 部長は少し遅れるとのことです。 | The manager says she will be a little late.
+
+- id: to-iu-koto-da-meaning
+  pattern: 〜ということだ（つまり）
+  level: N3
+  covers: [ということだ]
+  meaning: that means, in other words
+  formation: Plain form or noun + ということだ, often after つまり. In speech, ってことだ.
+  nuance: It spells out what a fact or remark amounts to. With ね or か it checks that you have understood correctly.
+  unlike: 〜わけだ | adds the feeling that the reasoning now makes sense.
+  match:
+    - '(つまり)|(要するに)|(というのは)|(ということは)|(とは) … ということ|ってこと だ|です|だった|でした|である'
+    - '<plain>|<noun> ということ|ってこと だ|です|だった|でした|である'
+  useOf: to-iu-koto-da
+  examples:
+    - つまり、この計画は中止だということですね。 | In other words, the plan is off.
+    - 返事がないのは、来ないということだ。 | No reply means he isn't coming.
+
+- id: to-wa-kagiranai
+  pattern: 〜とは限らない
+  level: N3
+  covers: [とは限らない, 必ずしも〜とは限らない]
+  meaning: not necessarily, not always
+  formation: Plain form + とは限らない, often with 必ずしも or いつも before it.
+  nuance: It challenges a common assumption by pointing out that there are exceptions. It doesn't claim that the opposite is true.
+  unlike: 〜ないとも限らない | warns that something unlikely might still happen.
+  match:
+    - 'とは 限ら|かぎら|限り|かぎり <+negative>'
+    - '必ずしも … とは 限ら|かぎら|限り|かぎり <+negative>'
+  examples:
+    - 高い料理がおいしいとは限らない。 | Expensive food isn't necessarily good.
+    - 先生の言うことが必ずしも正しいとは限りません。 | What a teacher says is not always right.
+
+- id: nagara-mo
+  pattern: 〜ながら（も）
+  level: N3
+  covers: [ながらも]
+  meaning: although, despite being
+  formation: Verb stem, い-adjective, な-adjective or noun + ながらも. も can be dropped after words of state.
+  nuance: Two things that seem incompatible are true of the same subject at once. It is a little literary, and survives in set phrases such as 残念ながら.
+  unlike: 〜ながら | after an action verb means doing two things at the same time.
+  match:
+    - 'ながらも'
+    - '<i-adj>|<negative>|<na-adj>|(知り)|(思い)|(あり)|(子ども)|(子供) ながら'
+    - '<te> (い) ながら'
+  examples:
+    - 狭いながらも、楽しい我が家だ。 | It may be small, but it's our own happy home.
+    - 体に悪いと知りながら、つい夜更かしをしてしまう。 | I know it's bad for me, yet I keep staying up late.
+  counterexamples:
+    - 音楽を聞きながら歩く。
+
+- id: ni-shitemo
+  pattern: 〜にしても
+  level: N3
+  covers: [にしても]
+  meaning: even granting that
+  formation: Plain form or noun + にしても. Nouns and な-adjectives drop だ.
+  nuance: You accept a fact or an excuse and still find something to object to. After a noun, it can offer one case as typical of the rest.
+  unlike: 〜としても | supposes something that may well be untrue, and needn't lead to a complaint.
+  match:
+    - '<plain>|<na-adj>|(冗談)|<pronoun>|<name>|(さん)|(の)|(子ども)|(子供) にしても !いい !よい !らう'
+  examples:
+    - 遅れるにしても、連絡ぐらいするべきだ。 | Even if you're going to be late, you should at least call.
+    - 冗談にしても、言いすぎですよ。 | Even as a joke, that's going too far.
+  counterexamples:
+    - 会議は明日の午後にしてもいいですか。
+
+- id: ni-shitemo-ni-shitemo
+  pattern: 〜にしても〜にしても／〜にしろ〜にしろ
+  level: N3
+  covers: [にしても〜にしても, にせよ〜にせよ, にしろ〜にしろ]
+  meaning: whether A or B
+  formation: Two nouns or plain forms, each followed by にしても, にしろ or にせよ.
+  nuance: It takes two opposites or two examples and says that the same conclusion holds for both. にしろ is firmer, and にせよ more written.
+  unlike: 〜やら〜やら | lists a jumble of things without drawing one conclusion for them.
+  match:
+    - 'にしても … にしても'
+    - 'にしろ … にしろ'
+    - 'にせよ … にせよ'
+  examples:
+    - 行くにしても行かないにしても、早めに返事をください。 | Whether you're going or not, please reply soon.
+    - 電車にしろバスにしろ、一時間はかかる。 | By train or by bus, it takes at least an hour.
+
+- id: ni-totte
+  pattern: 〜にとって
+  level: N3
+  covers: [にとって]
+  meaning: for, to (someone)
+  formation: Noun + にとって. Before another noun, にとっての.
+  nuance: It names the person from whose position something is important, hard or valuable. An evaluation follows, never that person's action or a word such as 好き or 賛成.
+  unlike: 〜のために | means doing something for a person's benefit.
+  match:
+    - '<noun> にとって|に取って|にとりまして は|も|の? !おく~ !ある~ !ください !代わる~ !みる~'
+  examples:
+    - 私にとって、この犬は家族と同じです。 | To me, this dog is family.
+    - 子どもにとっては、遊びも大切な勉強だ。 | For children, play is an important way of learning too.
+  counterexamples:
+    - 料理を皿にとってください。
+
+- id: ni-chigainai
+  pattern: 〜に違いない
+  level: N3
+  covers: [に違いない]
+  meaning: must be, surely
+  formation: Plain form + に違いない. Nouns and な-adjectives drop だ.
+  nuance: The speaker has no proof but is convinced by the signs. It is common in writing and inner thoughts; conversation prefers きっと〜と思う.
+  unlike: 〜はずだ | rests on logic or known arrangements, and に違いない may rest on intuition.
+  match:
+    - 'に 違い|ちがい ない~|ありません'
+    - 'に 違いない~|ちがいない~'
+  examples:
+    - 電気がついているから、だれかいるに違いない。 | The light is on, so someone must be in.
+    - あの人は日本に長く住んでいたに違いありません。 | She must have lived in Japan for a long time.
+
+- id: ni-kagiru
+  pattern: 〜に限る
+  level: N3
+  covers: [に限る]
+  meaning: nothing beats
+  formation: Noun, or verb in the dictionary or ない form, + に限る.
+  nuance: It is a personal verdict on the best thing for a situation, usually set up with は or なら. On notices, the same words mean "limited to".
+  unlike: 〜に越したことはない | is common-sense caution rather than personal enthusiasm.
+  match:
+    - '<noun>|<verb.dictionary>|<negative> に 限る|かぎる|限ります|かぎります !こと'
+  examples:
+    - 寒い日は鍋に限る。 | On a cold day, nothing beats a hotpot.
+    - 疲れたときは、早く寝るに限ります。 | When you're tired, the best thing is an early night.
+
+- id: wa-mochiron
+  pattern: 〜はもちろん／〜はもとより
+  level: N3
+  covers: [はもちろん, はもとより]
+  meaning: not to mention, let alone
+  formation: Noun + はもちろん + another noun + も. はもとより is the formal version.
+  nuance: The first item goes without saying, and the news is that the second is included too.
+  unlike: 〜はおろか | is mostly negative and expresses dismay.
+  match:
+    - '<noun> はもちろん|は勿論 のこと? … も|まで|さえ|でも'
+    - 'はもとより|は元より'
+  examples:
+    - この店は週末はもちろん、平日も混んでいる。 | This place is crowded on weekdays, not to mention weekends.
+    - その作家は国内はもとより、海外でも人気がある。 | That writer is popular abroad as well as at home.
+  counterexamples:
+    - 私はもちろん行きます。
+
+- id: wa-betsu-to-shite
+  pattern: 〜は別として
+  level: N3
+  covers: [は別として]
+  meaning: apart from, leaving aside
+  formation: Noun or a question with か + は別として or は別にして.
+  nuance: It makes an exception of one thing, or shelves one question, so that the main statement can stand.
+  unlike: 〜はともかく | implies that the first matter is less important, or not worth defending.
+  match:
+    - 'は 別|べつ として|にして|にしても|としても'
+    - 'は 別に して も?'
+  examples:
+    - 値段は別として、このホテルは最高だ。 | Price aside, this hotel is superb.
+    - 勝てるかどうかは別にして、全力でやろう。 | Whether or not we can win, let's give it everything.
+
+- id: ba-ii
+  pattern: 〜ばいい／〜たらいい
+  level: N3
+  covers: [ばいい, たらいい]
+  meaning: just need to; it would be good if
+  formation: The ば or たら form + いい.
+  nuance: With something you control, it says that this one step is enough, and with a question word it asks for advice. With something beyond your control it is a hope, often followed by な or のに.
+  unlike: 〜ほうがいい | urges one choice over another and hints at trouble otherwise.
+  match:
+    - 'ば|たら|だら いい|よい|良い|よろしい'
+  examples:
+    - 分からなければ、先生に聞けばいい。 | If you don't understand, just ask the teacher.
+    - 明日、晴れたらいいなあ。 | I hope it's sunny tomorrow.
+
+- id: ba-yokatta
+  pattern: 〜ばよかった
+  level: N3
+  covers: [ばよかった]
+  meaning: I wish I had, should have
+  formation: The ば or たら form + よかった. なければよかった regrets something that you did.
+  nuance: You regret your own choice now that it is too late. With のに added, it is about what someone else should have done.
+  unlike: 〜てよかった | is gladness about what really happened.
+  match:
+    - 'ば|たら|だら よかった|良かった'
+  examples:
+    - 傘を持ってくればよかった。 | I wish I'd brought an umbrella.
+    - あんなこと、言わなければよかったです。 | I wish I hadn't said that.
+
+- id: ba-noni
+  pattern: 〜ば〜のに
+  level: N3
+  covers: [ば〜のに]
+  meaning: if only …, then
+  formation: The ば or たら form + a result + のに at the end.
+  nuance: It imagines how things would be under a condition that isn't met. のに supplies the regret, and 〜ばいいのに can be a nudge or a mild reproach.
+  unlike: 〜のに | in mid-sentence contrasts two real facts.
+  match:
+    - 'ば|たら|なら !ならない !いけない … のに $'
+  examples:
+    - もう少し安ければ、買うのに。 | If only it were a bit cheaper, I'd buy it.
+    - 言ってくれれば、手伝ったのに。 | If you'd told me, I would have helped.
+
+- id: buri-interval
+  pattern: 〜ぶり（に）
+  level: N3
+  covers: [ぶり, ぶりに]
+  meaning: for the first time in
+  formation: A length of time + ぶりに, ぶりの or ぶりだ.
+  nuance: Something happens again after a gap that felt long. The number gives the length of the gap, not the date of the last time.
+  unlike: 〜以来 | follows the point in time when it last happened.
+  match:
+    - '<counter>|(年)|(月)|(半年)|(しばらく) ぶり|振り に?'
+  examples:
+    - 五年ぶりに国へ帰った。 | I went back to my country for the first time in five years.
+    - 二週間ぶりの雨ですね。 | It's the first rain in two weeks, isn't it?
+  counterexamples:
+    - 彼の仕事ぶりは見事だ。
+
+- id: buri-manner
+  pattern: 〜ぶり／〜っぷり
+  level: N3
+  covers: [っぷり, ぶり]
+  meaning: the way someone does it
+  formation: Verb stem or an action noun + ぶり. っぷり is livelier.
+  nuance: It turns a person's manner into something you can watch and comment on. っぷり often admires gusto, as in eating or drinking.
+  unlike: 〜方 | is the method of doing something, not the impression that it makes.
+  match:
+    - 'っぷり'
+    - '飲みっぷり|食べっぷり|話しぶり|暮らしぶり|仕事ぶり'
+    - '<サ変接続>|(働き)|(話し)|(暮らし) ぶり'
+  examples:
+    - 彼の食べっぷりは、見ていて気持ちがいい。 | It's a pleasure to watch him tuck in.
+    - 新人の仕事ぶりに、みんな感心した。 | Everyone was impressed by the way the newcomer worked.
+  counterexamples:
+    - 三年ぶりに会った。
+
+- id: beki-da
+  pattern: 〜べきだ
+  level: N3
+  covers: [べきだ, べき]
+  meaning: should, ought to
+  formation: Verb in the dictionary form + べきだ. する gives するべき or すべき. Before a noun, べき alone.
+  nuance: It states what is right as a matter of duty or good sense. It is a strong opinion, so it isn't used for laws or for advising a superior.
+  unlike: 〜ほうがいい | is practical advice, with no moral weight.
+  match:
+    - 'べき だ|です|である?'
+  examples:
+    - 約束は守るべきだ。 | You should keep your promises.
+    - 今やるべきことを紙に書いた。 | I wrote down the things I ought to do now.
+
+- id: beki-de-wa-nai
+  pattern: 〜べきではない
+  level: N3
+  covers: [べきではない]
+  meaning: should not
+  formation: Verb in the dictionary form + べきではない. In speech, べきじゃない.
+  nuance: It judges an action to be wrong in principle. The negative goes on べき, never on the verb before it.
+  unlike: 〜てはいけない | forbids something directly rather than giving an opinion.
+  match:
+    - 'べき では|じゃ|で ない|ありません !か !だろうか !でしょうか'
+  examples:
+    - 人を見た目で判断するべきではない。 | You shouldn't judge people by their looks.
+    - 子どもの前で、そんな話をすべきではありません。 | One shouldn't talk about such things in front of children.
+
+- id: beki-datta
+  pattern: 〜べきだった／〜べきではなかった
+  level: N3
+  covers: [べきだった, べきではなかった]
+  meaning: should have, should not have
+  formation: Verb in the dictionary form + べきだった or べきではなかった.
+  nuance: Looking back, the right course was the one not taken. About yourself it is self-reproach, and about others criticism.
+  unlike: 〜ばよかった | is a softer, personal wish that you had chosen differently.
+  match:
+    - 'べき だった|でした|であった'
+    - 'べき では|じゃ|で なかった|ありませんでした'
+  examples:
+    - もっと早く医者に行くべきだった。 | I should have seen a doctor sooner.
+    - 彼にお金を貸すべきではなかった。 | I should never have lent him money.
+
+- id: mon-excuse
+  pattern: 〜もの／〜もん
+  level: N3
+  covers: [もの, もん, んだもん]
+  meaning: because, you see
+  formation: Plain form + もの or もん at the end of a sentence, often as だって〜んだもん.
+  nuance: It gives a personal excuse and expects sympathy. もん sounds childlike or playfully sulky and もの softer, so keep both for people close to you.
+  unlike: 〜から | gives a reason without pleading.
+  match:
+    - '(んだ)|(のだ)|(です)|(だ)|(ます) もの|もん $'
+    - '<plain> もん $'
+    - '(だって) … <plain> もの $'
+  examples:
+    - 「どうして食べないの？」「だって、辛いんだもん。」 | "Why aren't you eating?" "Because it's spicy!"
+    - 知らなくて当然よ。だれも教えてくれなかったんですもの。 | Of course I didn't know. Nobody told me.
+  counterexamples:
+    - これは私が作ったものです。
+
+- id: o-hajime
+  pattern: 〜をはじめ
+  level: N3
+  covers: [をはじめ]
+  meaning: starting with, including above all
+  formation: Noun + をはじめ or をはじめとして. Before a noun, をはじめとする.
+  nuance: It names the leading example of a large group, and the group as a whole follows. Speeches use it to put the most important person first.
+  unlike: 〜など | gives examples without ranking any of them first.
+  match:
+    - '<noun> をはじめ|を始め として|とする|とした|とし'
+    - '<noun> をはじめ|を始め <comma>|<noun>|<adverb>|<連体詞>'
+  examples:
+    - 京都には金閣寺をはじめ、有名な寺がたくさんある。 | Kyoto has many famous temples, Kinkakuji foremost among them.
+    - 校長先生をはじめとする先生方に感謝します。 | I thank the principal and all the other teachers.
+  counterexamples:
+    - 先月、ピアノをはじめた。
+
+- id: o-tooshite
+  pattern: 〜を通して／〜を通じて
+  level: N3
+  covers: [を通して, を通じて]
+  meaning: through, by way of
+  formation: Noun + を通して or を通じて.
+  nuance: A person, medium or experience is the channel by which something reaches you. を通して suggests using it deliberately, and を通じて is a little more formal.
+  unlike: 〜によって | names a direct method or cause rather than a go-between.
+  match:
+    - '!(年)|(年間)|(一生)|(生涯)|(四季)|(目)|(火)|(糸)|(袖)|(日)|(期間) <noun> を通して|を通じて|をとおして|をつうじて|を通じ|を通し <comma>|<noun>|<verb>|<i-adj>|<adverb>|<連体詞>|(の)|<prefix>|(しか)|(も)'
+  examples:
+    - ボランティア活動を通して、多くのことを学んだ。 | I learned a great deal through volunteering.
+    - 二人は共通の友人を通じて知り合いました。 | The two met through a mutual friend.
+  counterexamples:
+    - 書類に目を通してください。
+
+- id: o-tsuujite-throughout
+  pattern: 〜を通じて（期間）
+  level: N3
+  covers: [を通じて, を通して]
+  meaning: throughout
+  formation: A period, such as 一年 or 一生, + を通じて or を通して.
+  nuance: The same state holds from the start of the period to its end. It is typical of descriptions of climates and careers.
+  match:
+    - '(年)|(一年)|(年間)|(一生)|(生涯)|(四季)|(日)|(期間)|(週間)|(時代) を通して|を通じて|をとおして|をつうじて|を通じ'
+  examples:
+    - この島は一年を通じて暖かい。 | This island is warm all year round.
+    - 彼は生涯を通して、平和のために働いた。 | He worked for peace throughout his life.
+
+- id: n-datte
+  pattern: 〜んだって
+  level: N3
+  covers: [んだって]
+  meaning: I hear that
+  formation: Plain form + んだって. Nouns and な-adjectives take なんだって.
+  nuance: It passes on news among friends. With a rising tone it checks a rumour with the person concerned.
+  unlike: 〜そうだ | reports the same thing in a neutral or polite setting.
+  match:
+    - 'んだって|んですって $'
+    - 'んだってね|んですってね|んだってさ|んだってよ'
+  examples:
+    - 田中さん、来月結婚するんだって。 | I hear Tanaka is getting married next month.
+    - 新しい仕事が決まったんだって？ | Is it true you've got a new job?
+
+- id: ageru-finish
+  pattern: 〜上げる
+  level: N3
+  covers: [上げる]
+  meaning: finish up, complete
+  formation: Verb stem + 上げる.
+  nuance: Effort carries a piece of work through to a finished product. With verbs of movement, such as 持ち上げる, it keeps its literal sense of "up".
+  unlike: 〜終わる | says only that the action stopped, with no sense of achievement.
+  match:
+    - '(書き)|(作り)|(育て)|(編み)|(調べ)|(まとめ)|(焼き)|(描き)|(磨き)|(鍛え)|(築き)|(歌い)|(縫い)|(織り)|(やり)|(勤め)|(練り) 上げる~|あげる~'
+    - '書き上げる~|書きあげる~|作り上げる~|作りあげる~|育て上げる~|編み上げる~|調べ上げる~|まとめ上げる~|焼き上げる~|磨き上げる~|鍛え上げる~|築き上げる~|仕上げる~'
+  examples:
+    - 一晩でレポートを書き上げた。 | I got the whole report written in one night.
+    - みんなで一つの作品を作り上げました。 | Together we created a single work.
+  counterexamples:
+    - 荷物を棚に上げた。
+
+- id: agaru-finish
+  pattern: 〜上がる
+  level: N3
+  covers: [上がる]
+  meaning: be finished, come out ready
+  formation: Verb stem + 上がる.
+  nuance: The thing being made reaches its finished state, and nobody is named as the maker. With 晴れる or 震える it means "thoroughly".
+  unlike: 〜上げる | takes an object and credits the person who completes it.
+  match:
+    - '(焼き)|(炊き)|(でき)|(出来)|(書き)|(編み)|(刷り)|(ゆで)|(晴れ)|(震え)|(染め) 上がる~|あがる~'
+    - '焼き上がる~|炊き上がる~|出来上がる~|でき上がる~|できあがる~|仕上がる~|晴れ上がる~|震え上がる~|刷り上がる~'
+  examples:
+    - パンが焼き上がりました。 | The bread is out of the oven.
+    - 写真は明日の午後にでき上がる。 | The photos will be ready tomorrow afternoon.
+  counterexamples:
+    - 二階に上がってください。
+
+- id: kiru
+  pattern: 〜切る
+  level: N3
+  covers: [切る, きる]
+  meaning: do completely, to the very end
+  formation: Verb stem + 切る.
+  nuance: 'Nothing is left over: you use it all, or keep going to the finish. With states such as 疲れる it means "utterly", and 言い切る is to state flatly.'
+  unlike: 〜終わる | just marks the end, without stressing that the whole amount was got through.
+  match:
+    - '!(で) <verb.stem> 切る~|きる~'
+    - '使い切る~|使いきる~|疲れ切る~|疲れきる~|言い切る~|読み切る~|走り切る~|売り切る~|分かり切る~|わかりきる~|冷え切る~|出し切る~|やり切る~|逃げ切る~'
+  examples:
+    - 長い小説を三日で読み切った。 | I got through the long novel in three days.
+    - 父は疲れきった顔で帰ってきました。 | My father came home looking utterly exhausted.
+  counterexamples:
+    - はさみで紙を切った。
+
+- id: kirenai
+  pattern: 〜切れない
+  level: N3
+  covers: [切れない]
+  meaning: can't do it all, too many to
+  formation: Verb stem + 切れない. The affirmative is 切れる.
+  nuance: There is too much for the action ever to be completed. With 待つ or あきらめる, your feelings won't let you see it through.
+  unlike: 〜られない | says that you can't do it at all, not that you can't finish.
+  match:
+    - '<verb.stem> 切れ|きれ <+negative>'
+    - '数え切れ|数えきれ|待ちきれ|待ち切れ|言い切れ|使い切れ|使いきれ|読み切れ|抱えきれ|耐えきれ <+negative>'
+  examples:
+    - こんなにたくさん、一人では食べ切れない。 | I can't eat all this by myself.
+    - 空には数えきれないほどの星があった。 | There were more stars in the sky than I could count.
+  counterexamples:
+    - このナイフはよく切れない。
+
+- id: au
+  pattern: 〜合う
+  level: N3
+  covers: [合う]
+  meaning: each other, together
+  formation: Verb stem + 合う.
+  nuance: Two or more people direct the same action at one another. お互いに often reinforces it, and the partner takes と.
+  unlike: 一緒に | means doing something side by side, not to each other.
+  match:
+    - '<verb.stem> 合う~|あう~'
+    - '話し合う~|話しあう~|助け合う~|助けあう~|愛し合う~|語り合う~|分け合う~|分かち合う~|抱き合う~|見つめ合う~|支え合う~|競い合う~|譲り合う~|言い合う~|殴り合う~|励まし合う~|出し合う~'
+  examples:
+    - 困ったときは、お互いに助け合いましょう。 | Let's help each other when we're in trouble.
+    - 二人は夜遅くまで夢を語り合った。 | The two of them shared their dreams until late at night.
+  counterexamples:
+    - この服は私に合わない。
+
+- id: komu
+  pattern: 〜込む
+  level: N3
+  covers: [込む]
+  meaning: into; deeply, thoroughly
+  formation: Verb stem + 込む.
+  nuance: With verbs of movement, the action goes into something. With verbs such as 考える, 話す and 信じる, you sink into the action and stay there.
+  match:
+    - '<verb.stem> 込む~|こむ~'
+    - '飛び込む~|考え込む~|書き込む~|話し込む~|思い込む~|信じ込む~|詰め込む~|押し込む~|駆け込む~|流れ込む~|座り込む~|黙り込む~|眠り込む~|持ち込む~|吸い込む~|飲み込む~|煮込む~|入り込む~|差し込む~|冷え込む~|逃げ込む~|投げ込む~|教え込む~|使い込む~|積み込む~|のぞき込む~|乗り込む~|運び込む~|しみ込む~|染み込む~'
+  examples:
+    - 子どもたちは次々とプールに飛び込んだ。 | One after another, the children jumped into the pool.
+    - 彼は手紙を読んで、考え込んでしまった。 | He read the letter and sank into thought.
+  counterexamples:
+    - 朝の電車はいつも込む。
+
+- id: naosu
+  pattern: 〜直す
+  level: N3
+  covers: [直す]
+  meaning: do over again
+  formation: Verb stem + 直す.
+  nuance: You repeat an action because the first try was wrong or didn't work. The aim is a better result, not just another go.
+  unlike: また | repeats something without implying that anything needs correcting.
+  match:
+    - '<verb.stem> 直す~|なおす~'
+    - 'やり直す~|やりなおす~|書き直す~|考え直す~|見直す~|かけ直す~|読み直す~|作り直す~|言い直す~|聞き直す~|建て直す~|思い直す~|出直す~|塗り直す~'
+  examples:
+    - 字が汚いので、もう一度書き直した。 | My handwriting was messy, so I wrote it out again.
+    - 後でこちらから電話をかけ直します。 | I'll call you back later.
+  counterexamples:
+    - 壊れた時計を直した。
+
+- id: toosu
+  pattern: 〜通す
+  level: N3
+  covers: [通す]
+  meaning: keep on to the end
+  formation: Verb stem + 通す.
+  nuance: You keep up one action or stance from start to finish, even when it gets hard. The stress is on never breaking off.
+  unlike: 〜切る | stresses that nothing remains rather than that you persisted.
+  match:
+    - '<verb.stem> 通す~|とおす~'
+    - 'やり通す~|読み通す~|押し通す~|守り通す~|貫き通す~|歩き通す~|隠し通す~'
+  examples:
+    - 一度決めたことは、最後までやり通しなさい。 | Once you've decided on something, see it through.
+    - 彼は四十キロの道を歩き通した。 | He walked the whole forty kilometres.
+  counterexamples:
+    - 針に糸を通す。
+
+- id: saichuu-ni
+  pattern: 〜最中に
+  level: N3
+  covers: [最中に]
+  meaning: right in the middle of
+  formation: Verb in the ている form, or noun + の, + 最中に. 最中だ ends a sentence.
+  nuance: An activity is at its height when something else, usually unwelcome, breaks in.
+  unlike: 〜間に | is neutral and can follow states as well as activities.
+  match:
+    - '<plain>|(の) 最中|さいちゅう に|だ|です|だった|でした|である?'
+  examples:
+    - 会議の最中に、携帯電話が鳴った。 | My phone rang right in the middle of the meeting.
+    - 今、原因を調べている最中です。 | We're in the middle of looking into the cause.
+
+- id: sai-ni
+  pattern: 〜際（に）
+  level: N3
+  covers: [際に]
+  meaning: when, on the occasion of
+  formation: Verb in the dictionary or た form, or noun + の, + 際, 際に or 際は.
+  nuance: A formal とき for a particular occasion or procedure. You will hear it in announcements and read it in instructions.
+  unlike: 〜に際して | is kept for the start of a major, one-off event.
+  match:
+    - '<plain>|(の)|(その) 際 に|は|には?'
+  examples:
+    - お降りの際は、足元にご注意ください。 | Please watch your step when getting off.
+    - 部屋を借りる際に、身分証明書が必要です。 | You need identification when renting a room.
+
+- id: ka-nanika
+  pattern: 〜か何か
+  level: N3
+  covers: [か何か]
+  meaning: or something
+  formation: Noun + か何か. Particles such as を are often dropped after it.
+  nuance: You name one likely thing and leave room for others like it. It softens an offer, or shows that you aren't sure of the details.
+  unlike: 〜など | gives a definite example out of several.
+  match:
+    - '<noun> か何か|かなにか|かなんか'
+  examples:
+    - お茶か何か飲みませんか。 | Would you like some tea or something?
+    - 彼は風邪か何かで休んでいる。 | He's off with a cold or something.
+
+- id: sate
+  pattern: さて
+  level: N3
+  covers: [さて]
+  meaning: well now, now then
+  formation: Put it at the start of a sentence.
+  nuance: It closes one stage and moves on to the next. In a letter it marks the turn from greetings to business, and said to yourself it gets you moving.
+  unlike: ところで | jumps to an unrelated topic rather than to the next step.
+  match:
+    - '^ さて !は !おき'
+  examples:
+    - さて、そろそろ帰りましょうか。 | Well then, shall we be getting home?
+    - さて、次の問題に移ります。 | Now, on to the next question.
+
+- id: ta-totan
+  pattern: 〜たとたん（に）
+  level: N3
+  covers: [たとたん]
+  meaning: the moment that
+  formation: Verb in the た form + とたん or とたんに.
+  nuance: Something unexpected happens the instant the first action is done. It reports a surprise, so the second half can't be your own plan or a request.
+  unlike: 〜次第 | is for what you intend to do as soon as something is ready.
+  match:
+    - '<+past> とたん|途端 に?'
+    - '<+past> とたんに|途端に'
+    - 'そのとたん|その途端 に?'
+  examples:
+    - 窓を開けたとたん、猫が飛び出した。 | The moment I opened the window, the cat shot out.
+    - 立ち上がった途端に、目まいがしました。 | I felt dizzy the instant I stood up.
+
+- id: to-iu-no-wa-definition
+  pattern: 〜というのは
+  level: N3
+  covers: [というのは]
+  meaning: what is meant by
+  formation: A word or statement + というのは. In writing, とは; in speech, っていうのは.
+  nuance: It holds up an expression to define it, ask about it or comment on it. Definitions end in ことだ or という意味だ.
+  unlike: 〜は | talks about the thing itself and assumes that the listener knows the word.
+  match:
+    - '<noun>|<plain> というのは|と言うのは|っていうのは'
+  examples:
+    - 「各停」というのは、全部の駅に止まる電車のことです。 | "Kakutei" means a train that stops at every station.
+    - 会社を辞めるというのは本当ですか。 | Is it true that you're leaving the company?
+
+- id: nazenara
+  pattern: なぜなら／というのは
+  level: N3
+  covers: [なぜなら, というのは]
+  meaning: the reason is that
+  formation: Put it at the start of a sentence, and end that sentence with からだ.
+  nuance: The conclusion comes first and its reason second. なぜなら suits essays and speeches, while というのは and というのも explain circumstances more gently.
+  unlike: だから | goes the other way, from reason to result.
+  match:
+    - 'なぜなら|何故なら|なぜならば|なぜかというと|なぜかと言うと|どうしてかというと'
+    - '^ というのは|というのも'
+  examples:
+    - 私は反対です。なぜなら、お金がかかりすぎるからです。 | I'm against it, because it would cost too much.
+    - 明日は休ませてください。というのは、母が入院するんです。 | Please let me have tomorrow off. The thing is, my mother is going into hospital.
+
+- id: to-ittemo
+  pattern: 〜といっても
+  level: N3
+  covers: [といっても, と言っても]
+  meaning: although I say that, admittedly
+  formation: Noun or plain form + といっても.
+  nuance: A word may raise expectations, so you quickly scale them down. The second half often has だけ or a small amount.
+  unlike: 〜からといって | rejects a reason as insufficient, rather than correcting an impression.
+  match:
+    - '!(何)|(なん) <noun>|<plain> といっても|と言っても|とはいっても|とは言っても !いい !よい !過言'
+    - '^ といっても|と言っても|とはいっても|とは言っても'
+  examples:
+    - 料理ができるといっても、卵焼きぐらいです。 | When I say I can cook, I mean little more than an omelette.
+    - 庭といっても、木が一本あるだけだ。 | I call it a garden, but it has just one tree.
+  counterexamples:
+    - 夏は何といっても海だ。
+
+- id: tokoroga
+  pattern: ところが
+  level: N3
+  covers: [ところが]
+  meaning: but, to my surprise
+  formation: Put it at the start of a sentence.
+  nuance: What really happened went against what the last sentence led you to expect. A fact follows, never an opinion, plan or request.
+  unlike: しかし | makes any kind of contrast and needs no surprise.
+  match:
+    - '^ ところが'
+  examples:
+    - 晴れると思っていた。ところが、昼から大雨になった。 | I thought it would be fine. But at midday it began to pour.
+    - 急いで店に行きました。ところが、休みでした。 | I hurried to the shop, only to find it closed.
+  counterexamples:
+    - 彼には優しいところがある。
+
+- id: tokorode
+  pattern: ところで
+  level: N3
+  covers: [ところで]
+  meaning: by the way
+  formation: Put it at the start of a sentence.
+  nuance: It drops the present topic and brings up another, often as a question. The new topic may be what you wanted to ask all along.
+  unlike: ちなみに | adds a side note on the same topic.
+  match:
+    - '^ ところで'
+  examples:
+    - ところで、夏休みの予定は決まりましたか。 | By the way, have you settled your summer plans?
+    - いい天気ですね。ところで、お母さんはお元気ですか。 | Lovely weather. By the way, how is your mother?
+  counterexamples:
+    - 静かなところで話そう。
+
+- id: to-mieru
+  pattern: 〜とみえる／〜とみえて
+  level: N3
+  covers: [とみえる, とみえて]
+  meaning: it seems, evidently
+  formation: Plain form + とみえる. In mid-sentence, とみえて followed by the evidence.
+  nuance: You infer someone's state or a past event from what you can observe. It is somewhat bookish and isn't used about yourself.
+  unlike: 〜に見える | describes outward appearance, which may be misleading.
+  match:
+    - '<plain> と みえる~|見える~'
+  examples:
+    - 夜中に雨が降ったとみえて、道がぬれている。 | It evidently rained in the night, for the road is wet.
+    - 返事がないところをみると、忙しいと見える。 | Since there's no reply, it would seem he's busy.
+  counterexamples:
+    - 山がはっきりと見える。
+
+- id: to-tomo-ni
+  pattern: 〜とともに
+  level: N3
+  covers: [と共に]
+  meaning: together with; as
+  formation: Noun or dictionary-form verb + とともに.
+  nuance: After a person it is a formal と一緒に. After an event, it says that a second change or fact goes along with the first.
+  unlike: 〜につれて | is only for two gradual changes.
+  match:
+    - '<noun>|<plain> とともに|と共に'
+  examples:
+    - 時代とともに、言葉も変わっていく。 | Language changes with the times.
+    - 家族と共に、新しい町へ引っ越しました。 | I moved to a new town together with my family.
+
+- id: to-douji-ni
+  pattern: 〜と同時に
+  level: N3
+  covers: [と同時に]
+  meaning: at the same time as
+  formation: Noun or dictionary-form verb + と同時に. For qualities, であると同時に.
+  nuance: Two events coincide, or one thing has two sides at once. It is factual and carries no surprise.
+  unlike: 〜たとたん | presents the second event as unexpected.
+  match:
+    - 'と同時に|とどうじに'
+  examples:
+    - ドアが開くと同時に、客が店に入ってきた。 | Customers came in as soon as the doors opened.
+    - 卒業はうれしいと同時に、少し寂しい。 | Graduating is happy and a little sad at the same time.
+
+- id: ni-kawatte
+  pattern: 〜に代わって
+  level: N3
+  covers: [に代わって, にかわって]
+  meaning: on behalf of, in place of
+  formation: Noun + に代わって or に代わり. Before another noun, に代わる.
+  nuance: One person stands in for another, or something new takes over from something old. It is formal, and common in speeches.
+  unlike: 〜の代わりに | is the everyday form and also covers simple substitutes, such as honey for sugar.
+  match:
+    - '<noun> に 代わって|かわって|代わり|かわり|代わりまして|替わって !いる~ !ください !は !ます !ました !しまう~ !いく~ !ない'
+    - '<noun> に 代わる <noun>'
+  examples:
+    - 社長に代わって、私がごあいさついたします。 | I will say a few words on behalf of the president.
+    - 石油に代わるエネルギーが必要だ。 | We need a source of energy to replace oil.
+
+- id: kawari-ni
+  pattern: 〜代わりに
+  level: N3
+  covers: [代わりに, かわりに]
+  meaning: instead of; in return for
+  formation: Noun + の, or a plain form, + 代わりに. その代わり opens a sentence.
+  nuance: 'One thing takes the place of another. After a clause it often strikes a balance: a favour for a favour, or a drawback for a benefit.'
+  unlike: 〜に代わって | is formal and limited to taking over a role.
+  match:
+    - '<plain>|(な)|(の) 代わりに|かわりに|替わりに|代りに'
+    - '<plain>|(な) 代わり|かわり <comma>'
+    - 'その代わり|そのかわり に?'
+    - '^|<comma> 代わりに|かわりに'
+  examples:
+    - 砂糖の代わりに、はちみつを入れた。 | I put in honey instead of sugar.
+    - 英語を教える代わりに、日本語を教えてもらっています。 | I teach her English, and in return she teaches me Japanese.
+
+- id: bakari-de-naku
+  pattern: 〜ばかりでなく
+  level: N3
+  covers: [ばかりでなく]
+  meaning: not only … but also
+  formation: Noun or plain form + ばかりでなく, usually with も in the second half. A な-adjective keeps な.
+  nuance: The obvious thing is not the whole story, and the range goes further. It is a little more formal than だけでなく.
+  unlike: 〜ばかりか | adds surprise at the second item and can't lead to a request.
+  match:
+    - 'ばかりでなく|ばかりではなく|ばかりじゃなく て?'
+  examples:
+    - 彼は英語ばかりでなく、中国語も話せる。 | He speaks not only English but Chinese too.
+    - この道具は便利なばかりでなく、値段も安い。 | This tool is not only handy but cheap as well.
+
+- id: mushiro
+  pattern: むしろ
+  level: N3
+  covers: [むしろ]
+  meaning: rather, if anything
+  formation: Put it before the preferred choice, often after より or というより.
+  nuance: Having weighed two options, you come down on the less expected side.
+  unlike: かえって | says that an action backfired.
+  match:
+    - 'むしろ|寧ろ'
+  examples:
+    - 休みの日は、出かけるよりむしろ家にいたい。 | On days off I'd rather stay home than go out.
+    - 迷惑ではありません。むしろ、うれしいです。 | It's no trouble. If anything, I'm glad.
+
+- id: metta-ni-nai
+  pattern: めったに〜ない
+  level: N3
+  covers: [めったに〜ない]
+  meaning: rarely, hardly ever
+  formation: めったに + a negative verb.
+  nuance: It does happen, but so seldom that it is notable when it does. めったにない also praises a chance as precious.
+  unlike: あまり〜ない | is milder and covers degree as well as frequency.
+  match:
+    - 'めったに|滅多に … <+negative>'
+  examples:
+    - この辺では、雪はめったに降らない。 | It hardly ever snows around here.
+    - こんなチャンスはめったにありません。 | Chances like this are rare.
+
+- id: you-to-suru
+  pattern: 〜ようとする
+  level: N3
+  covers: [ようとする, うとした]
+  meaning: try to; be about to
+  formation: Verb in the volitional form + とする.
+  nuance: Someone is on the point of acting or is making the attempt, and has not yet succeeded. With たら or とき an interruption usually follows. With things, としている means that an event is imminent.
+  unlike: 〜てみる | means that you really do it, to see what it is like.
+  match:
+    - '<+volitional> と する~'
+  examples:
+    - 家を出ようとしたとき、電話が鳴った。 | The phone rang just as I was about to leave.
+    - 赤ちゃんが一生懸命立とうとしています。 | The baby is trying hard to stand up.
+
+- id: you-to-shinai
+  pattern: 〜ようとしない
+  level: N3
+  covers: [ようとしない]
+  meaning: won't, makes no effort to
+  formation: Verb in the volitional form + としない. は or も after と strengthens it.
+  nuance: Someone shows no willingness to do what is expected. It is an observer's criticism, so you don't normally say it of yourself.
+  unlike: 〜ない | alone states the fact without suggesting stubbornness.
+  match:
+    - '<+volitional> と は|も? し|せ <+negative> <+past>?'
+  examples:
+    - 息子は何度言っても、部屋を片付けようとしない。 | However often I tell him, my son won't tidy his room.
+    - 彼女は理由を話そうとしませんでした。 | She wouldn't say why.
+
+- id: you-na-ki-ga-suru
+  pattern: 〜ような気がする
+  level: N3
+  covers: [ような気がする]
+  meaning: have a feeling that
+  formation: Plain form + ような気がする. ような can be left out.
+  nuance: It offers an impression that you can't back up. It is also a tactful way to disagree or point out a mistake.
+  unlike: 〜と思う | presents a judgement that you stand behind.
+  match:
+    - 'ような 気|き が|も する~'
+    - '<plain>|(な) 気 が|も する~'
+  examples:
+    - この人には、前に会ったような気がする。 | I have a feeling I've met this person before.
+    - 今日は何かいいことがある気がします。 | I feel as though something good will happen today.
+
+- id: chuu-during
+  pattern: 〜中（ちゅう）
+  level: N3
+  covers: [中]
+  meaning: in the middle of, during
+  formation: A noun for an activity or period + 中, read ちゅう.
+  nuance: The activity is under way, which makes it common on signs such as 営業中. With に it sets the time within which something happens.
+  unlike: 〜中（じゅう） | means all through a time or all over a place.
+  match:
+    - '<サ変接続>|(午前)|(休み)|(夏休み)|(期間)|(休暇)|(留守)|(今週)|(今月)|(来週)|(来月)|(話し)|(戦争) 中'
+    - '午前中|話し中|話中'
+  examples:
+    - この道は今、工事中です。 | This road is under repair at the moment.
+    - 授業中に寝てはいけません。 | You mustn't sleep in class.
+  counterexamples:
+    - かばんの中に本がある。
+
+- id: juu-throughout
+  pattern: 〜中（じゅう）
+  level: N3
+  covers: [中]
+  meaning: all through, all over
+  formation: A noun for a period or place + 中, read じゅう.
+  nuance: 'It covers the whole of a time or area with no gaps. 今日中に and 今年中に are deadlines: before that period is out.'
+  unlike: 〜中（ちゅう） | says that an activity is in progress.
+  match:
+    - '(一日)|(日)|(一年)|(年)|(晩)|(一晩)|(世界)|(日本)|(町)|(家)|(体)|(国)|(部屋)|(村)|(学校)|(今日)|(今年)|(街)|(顔)|(夏)|(冬) 中|じゅう'
+    - '世界中|日本中|一日中|一晩中|一年中|体中|家中|国中'
+  examples:
+    - 昨日は一日中、雨が降っていた。 | It rained all day yesterday.
+    - この歌は世界中で歌われています。 | This song is sung all over the world.
+  counterexamples:
+    - 家の中は暖かい。
+
+- id: betsu-ni-nai
+  pattern: 別に〜ない
+  level: N3
+  covers: [別に〜ない]
+  meaning: not particularly, not really
+  formation: 別に + a negative, often わけではない.
+  nuance: It denies that there is anything special where the listener supposes there is. On its own as an answer, 別に sounds curt.
+  unlike: 全然〜ない | denies something totally rather than playing it down.
+  match:
+    - '!(と)|(は)|<noun> 別に|べつに … <+negative>'
+    - '<pronoun> (は) 別に|べつに … <+negative>'
+  examples:
+    - 別に怒っていないよ。 | I'm not angry or anything.
+    - 今は別に欲しい物はありません。 | There's nothing I particularly want just now.
+  counterexamples:
+    - 年齢別に分ける必要はない。
+
+- id: muke
+  pattern: 〜向け
+  level: N3
+  covers: [向け]
+  meaning: aimed at, made for
+  formation: Noun + 向け, followed by の, に or だ.
+  nuance: The maker or sender had this audience or market in mind from the start.
+  unlike: 〜向き | says that something happens to suit them, whatever was intended.
+  match:
+    - '<noun> 向け|むけ !て !た !られる~'
+  examples:
+    - これは子ども向けの番組です。 | This is a programme for children.
+    - この工場では、海外向けに車を作っている。 | This factory makes cars for the overseas market.
+  counterexamples:
+    - カメラをこちらに向けてください。
+
+- id: muki
+  pattern: 〜向き
+  level: N3
+  covers: [向き]
+  meaning: suitable for
+  formation: Noun + 向き, followed by の or だ.
+  nuance: By its nature the thing suits a kind of person or purpose. After a compass point it means "facing" instead.
+  unlike: 〜向け | says that it was deliberately made for them.
+  match:
+    - '!(南)|(北)|(東)|(西)|(上)|(下)|(前)|(横)|(後ろ)|(右)|(左)|(内)|(外)|(逆)|(反対) <noun> 向き|むき'
+  examples:
+    - この山は道がなだらかで、初心者向きだ。 | This mountain has gentle paths and suits beginners.
+    - 軽くて涼しい、夏向きの服を探しています。 | I'm looking for light, cool clothes suitable for summer.
+  counterexamples:
+    - 南向きの部屋に住んでいる。
+
+- id: kesshite-nai
+  pattern: 決して〜ない
+  level: N3
+  covers: [決して〜ない]
+  meaning: never, by no means
+  formation: 決して + a negative or a prohibition.
+  nuance: It puts the speaker's will or conviction behind the denial. It suits vows, warnings and firm corrections, and is more formal than 絶対に.
+  unlike: 全然〜ない | measures degree and carries no resolve.
+  match:
+    - '決して|けっして … <+negative>'
+    - '決して|けっして … <verb.dictionary> な $'
+  examples:
+    - ご親切は決して忘れません。 | I will never forget your kindness.
+    - この仕事は決して楽ではない。 | This job is by no means easy.
+
+- id: mattaku-nai
+  pattern: 全く〜ない
+  level: N3
+  covers: [全く〜ない]
+  meaning: not at all
+  formation: 全く + a negative.
+  nuance: It rules out even the smallest amount. It does the work of 全然 in writing and formal speech.
+  unlike: あまり〜ない | leaves room for a little.
+  match:
+    - '全く|まったく !<comma> !同じ … <+negative>'
+  examples:
+    - 彼の話は全く理解できなかった。 | I couldn't understand him at all.
+    - お酒はまったく飲みません。 | I don't drink at all.
+
+- id: totemo-nai
+  pattern: とても〜ない
+  level: N3
+  covers: [とても〜ない]
+  meaning: can't possibly
+  formation: とても + the negative of a potential verb or of できる.
+  nuance: Here とても doesn't mean "very". The speaker has sized up the task and finds it far beyond reach.
+  unlike: あまり〜ない | is the way to say "not very".
+  match:
+    - 'とても (じゃないが)|(じゃないけど)? <verb> (られ)|(れ)|(きれ)|(切れ)? <+negative>'
+    - 'とても !<i-adj> !<na-adj> … (でき)|(出来)|(られ)|(思え)|(見え)|(買え)|(言え)|(行け)|(きれ)|(そうに)|(そうも) <+negative>'
+  examples:
+    - こんな高い車は、とても買えない。 | I couldn't possibly afford such an expensive car.
+    - あの人が八十歳だなんて、とても信じられません。 | I simply can't believe she is eighty.
+  counterexamples:
+    - この店はとても高いので行かない。
+
+- id: kekka
+  pattern: 〜結果／その結果
+  level: N3
+  covers: [結果, その結果]
+  meaning: as a result of
+  formation: Verb in the た form, or noun + の, + 結果. その結果 opens a sentence.
+  nuance: It reports what an effort or process led to. The tone is factual, and the outcome can be good or bad.
+  unlike: 〜あげく | is for a long struggle that ends badly.
+  match:
+    - '<past>|(の) 結果 <comma>'
+    - '<past> 結果 <noun>|<adverb>'
+    - '^ その結果 !は !が !を !に'
+  examples:
+    - よく話し合った結果、計画を変えることにした。 | After thorough discussion, we decided to change the plan.
+    - 毎日走った。その結果、五キロやせた。 | I ran every day. As a result, I lost five kilos.
+  counterexamples:
+    - 試験の結果が心配だ。
+
+- id: tochuu-de
+  pattern: 〜途中で／〜途中に
+  level: N3
+  covers: [途中で, 途中に]
+  meaning: on the way, partway through
+  formation: Verb in the dictionary or ている form, or noun + の, + 途中で or 途中に.
+  nuance: A journey or activity has begun but isn't over. Use で for something that happens then, and に for something located along the route.
+  unlike: 〜最中に | is about the height of an activity and isn't used for routes.
+  match:
+    - '<plain>|(の) 途中|とちゅう で|に?'
+    - '途中|とちゅう で|に'
+  examples:
+    - 学校へ行く途中で、財布を拾った。 | I found a wallet on my way to school.
+    - 駅へ向かう途中に、小さなパン屋があります。 | There's a little bakery on the way to the station.
+
+- id: sude-ni
+  pattern: すでに
+  level: N3
+  covers: [すでに]
+  meaning: already
+  formation: Put it before a verb in the た or ている form, or before a state.
+  nuance: It reports that something was complete by the time in question, often too late to change. It is more formal and objective than もう.
+  unlike: もう | is conversational and can also mean "soon" or "more".
+  match:
+    - 'すでに|既に'
+  examples:
+    - 駅に着いたとき、電車はすでに出ていた。 | When I reached the station, the train had already left.
+    - チケットは既に売り切れています。 | The tickets are already sold out.
+
+- id: sunawachi
+  pattern: すなわち
+  level: N3
+  covers: [すなわち, 即ち]
+  meaning: namely, that is to say
+  formation: Put it between two words or statements.
+  nuance: It declares that two expressions mean exactly the same thing. It belongs to essays, lectures and definitions.
+  unlike: つまり | is at home in conversation and can sum up loosely.
+  match:
+    - 'すなわち|即ち'
+  examples:
+    - 日本の首都、すなわち東京には人口が集中している。 | The population is concentrated in Japan's capital, namely Tokyo.
+    - 言葉を学ぶことは、すなわち文化を学ぶことだ。 | To learn a language is to learn a culture.
+
+- id: suruto
+  pattern: すると／そうすると
+  level: N3
+  covers: [すると, そうすると]
+  meaning: and then; in that case
+  formation: Put it at the start of a sentence.
+  nuance: In a story, it brings in what happened or was discovered right after an action. In conversation it draws a conclusion from what you've just heard. What follows is never the speaker's own deliberate act.
+  unlike: そこで | leads to an action that someone chooses to take.
+  match:
+    - '^ すると|そうすると'
+  examples:
+    - 箱を開けた。すると、白い煙が出てきた。 | He opened the box, and out came white smoke.
+    - 会議は三時からですか。そうすると、あと一時間ありますね。 | The meeting is at three? Then we have another hour.
+  counterexamples:
+    - 運動すると、おなかがすく。
+
+- id: sokode
+  pattern: そこで
+  level: N3
+  covers: [そこで]
+  meaning: so, and therefore
+  formation: Put it at the start of a sentence.
+  nuance: The previous sentence describes a situation or problem, and そこで brings in what someone decided to do about it.
+  unlike: だから | can lead to any result, including states and opinions.
+  match:
+    - '^ そこで:conjunction'
+    - '^ そこで <comma>'
+  examples:
+    - 道が分からなくなった。そこで、交番で聞くことにした。 | I lost my way, so I decided to ask at the police box.
+    - 客が減ってきました。そこで、新しいメニューを考えました。 | Customers were falling off, so we came up with a new menu.
+  counterexamples:
+    - 私はそこで彼に会った。
+
+- id: sono-tame
+  pattern: そのため（に）
+  level: N3
+  covers: [そのために]
+  meaning: for that reason; to that end
+  formation: Put it at the start of a sentence. For a purpose, そのためには is common.
+  nuance: It points back to the last sentence as either a cause or a goal. It is objective and suits reports and explanations.
+  unlike: だから | is more personal and can lead to a request or invitation.
+  match:
+    - 'そのため|その為 に|には? !の !だ !です'
+  examples:
+    - 昨夜、大雪が降った。そのため、学校は休みになった。 | It snowed heavily last night, so school was cancelled.
+    - 留学したい。そのために、毎月貯金している。 | I want to study abroad, and to that end I save every month.
+
+- id: soretomo
+  pattern: それとも
+  level: N3
+  covers: [それとも]
+  meaning: or (in questions)
+  formation: A question + それとも + another question.
+  nuance: It asks the listener to choose between alternatives, or shows you wavering between them. It isn't used in statements or instructions.
+  unlike: または | offers options in statements and instructions.
+  match:
+    - 'それとも'
+  examples:
+    - コーヒーにしますか。それとも、紅茶にしますか。 | Will you have coffee, or tea?
+    - 就職するか、それとも進学するか、迷っている。 | I can't decide whether to get a job or go on studying.
+
+- id: tatte
+  pattern: 〜たって
+  level: N3
+  covers: [たって]
+  meaning: even if (casual)
+  formation: Verb in the た form + って. An い-adjective takes くたって.
+  nuance: It is the spoken version of ても, often with a shrug that the effort is useless. Keep it for people you know well.
+  unlike: 〜って | at the end of a sentence passes on what someone said.
+  match:
+    - '<verb> たって:接続助詞|だって:接続助詞'
+    - '<i-adj.te>|(なく) たって'
+    - '<verb.te>|<verb.stem> たって|だって <comma>|(無駄)|(だめ)|(むだ)|(いい)|(平気)'
+  examples:
+    - 今から走ったって、間に合わないよ。 | Even if you run now, you won't make it.
+    - 高くたって、欲しい物は欲しい。 | Even if it's expensive, I want what I want.
+  counterexamples:
+    - 彼はもう帰ったって言っていた。
+
+- id: tsui
+  pattern: つい
+  level: N3
+  covers: [つい]
+  meaning: without meaning to, in spite of oneself
+  formation: つい + a verb, usually ending in てしまう.
+  nuance: Habit or temptation gets the better of you, although you know better. Before a time word, as in ついさっき, it means "only just" instead.
+  unlike: うっかり | is for a slip caused by not paying attention.
+  match:
+    - 'つい:adverb|ついつい !さっき !先ほど !先日 !最近 !この !今 !昨日 !先 !て !た !に'
+  examples:
+    - 安かったので、つい買いすぎてしまった。 | It was cheap, and I couldn't help buying too much.
+    - 禁煙中なのに、ついたばこに手が伸びる。 | I'm meant to be quitting, but my hand keeps reaching for a cigarette.
+  counterexamples:
+    - 駅についた。
+    - ついさっき帰りました。
+
+- id: te-iru-baai-ja-nai
+  pattern: 〜ている場合じゃない
+  level: N3
+  covers: [ている場合じゃない]
+  meaning: this is no time to be doing
+  formation: Verb in the ている form + 場合じゃない or 場合ではない.
+  nuance: Something urgent makes the present activity inappropriate. It jolts the listener, or yourself, into action.
+  unlike: 〜どころではない | says that circumstances leave you no room to do it, even if you want to.
+  match:
+    - 'ている|でいる|てる|でる 場合 じゃ|では ない~|ありません'
+  examples:
+    - 明日は試験だ。遊んでいる場合じゃない。 | The exam is tomorrow. This is no time for playing.
+    - 泣いている場合ではありません。早く探しましょう。 | This is no time for tears. Let's start looking.
+
+- id: te-kara-de-nai-to
+  pattern: 〜てからでないと／〜てからでなければ
+  level: N3
+  covers: [てからでなければ, てからでないと]
+  meaning: not until after
+  formation: Verb in the て form + からでないと or からでなければ, followed by a negative or a difficulty.
+  nuance: The first step is a precondition, and without it the second can't happen. It is a polite way to explain a delay or a rule.
+  unlike: 〜てから | gives the order without making it a requirement.
+  match:
+    - '<+te> から で|じゃ ないと|なければ|なくては|なきゃ'
+  examples:
+    - 上司に相談してからでないと、お答えできません。 | I can't answer until I've spoken to my manager.
+    - 実物を見てからでなければ、買うかどうか決められない。 | I can't decide whether to buy it until I've seen it.
+
+- id: te-wa-ikenai-kara
+  pattern: 〜てはいけないから／〜といけないから
+  level: N3
+  covers: [てはいけないから]
+  meaning: in case, so as not to
+  formation: Verb in the て form + はいけないから, or the dictionary form + といけないから. ので can replace から.
+  nuance: It names a mishap that you want to guard against, and the precaution follows. Nothing is being forbidden.
+  unlike: 〜てはいけない | on its own is a prohibition.
+  match:
+    - '(忘れ)|(遅れ)|(なっ)|(あっ)|(ひい)|(引い)|(間違え)|(なくし)|(濡れ)|(ぬれ)|(降っ)|(かけ)|(遅刻し)|(迷っ)|(起こし)|(寝坊し) ては いけない から|ので'
+    - '<verb.dictionary> と いけない|いけません から|ので'
+  examples:
+    - 忘れてはいけないから、メモしておこう。 | I'll make a note so that I don't forget.
+    - 雨が降るといけないので、傘を持っていきなさい。 | Take an umbrella in case it rains.
+  counterexamples:
+    - 宿題をしないといけないから、帰ります。
+
+- id: temo-nakutemo
+  pattern: 〜ても〜なくても
+  level: N3
+  covers: [ても〜なくても]
+  meaning: whether or not
+  formation: The て form + も, then the same word in the なくても form.
+  nuance: Both possibilities are named to show that neither affects the outcome.
+  unlike: 〜かどうか | embeds a question whose answer does matter.
+  match:
+    - 'ても|でも <comma>? <verb>|<i-adj> なくても'
+    - 'ても|でも <comma>? <noun> (し)|(で)|(じゃ) なくても'
+    - 'あっても <comma>? なくても'
+    - 'でも <comma>? (そうで) なくても'
+  examples:
+    - 雨が降っても降らなくても、試合は行います。 | The match will go ahead whether it rains or not.
+    - 食べても食べなくても、料金は同じだ。 | The price is the same whether you eat or not.
+
+- id: to-ieba
+  pattern: 〜といえば
+  level: N3
+  covers: [といえば, と言えば]
+  meaning: speaking of; when you think of
+  formation: Noun + といえば. というと is used in the same way.
+  nuance: It picks up a word from the conversation and moves to something that it brings to mind. It also introduces the most typical example of a thing.
+  unlike: そういえば | needs no noun and brings up something that you have just remembered.
+  match:
+    - '<noun> といえば|と言えば'
+    - '<noun> というと|と言うと|といったら|と言ったら <comma>? (やはり)|(やっぱり)|(まず)'
+    - '<noun> というと'
+  examples:
+    - 日本の春といえば、やはり桜だ。 | Spring in Japan means cherry blossom, of course.
+    - 京都と言えば、来月姉が京都で結婚するんです。 | Speaking of Kyoto, my sister is getting married there next month.
+
+- id: toori
+  pattern: 〜とおり（に）／〜どおり
+  level: N3
+  covers: [とおり, とおりに]
+  meaning: just as, exactly the way
+  formation: Verb in the dictionary or た form, or noun + の, + とおり. Straight after a noun it becomes どおり.
+  nuance: What happens matches a model, an instruction or a prediction in every detail.
+  unlike: 〜ように | only needs a resemblance, not an exact match.
+  match:
+    - '<verb>|<past>|(の)|(その) とおり に|の?'
+    - '(言う)|(いう)|(思う)|(おっしゃる)|(する)|(やる)|(いる)|(ある)|<past>|(その) 通り に|の? !を'
+    - '(説明)|(予想)|(以下)|(次)|(ご覧)|(ご存じ)|(ご存知)|(指示)|(図)|(書)|(計画)|(約束)|(レシピ)|(地図)|(見本) (の) 通り に?'
+    - '<noun> どおり に|の?'
+    - '(予定)|(予想)|(計画)|(時間)|(約束)|(期待)|(希望)|(指示)|(説明)|(思い)|(いつも)|(予報)|(想像)|(命令)|(規則) 通り に|の?'
+    - 'そのとおり|思い通り|思いどおり'
+  examples:
+    - 私が言うとおりに書いてください。 | Please write exactly what I say.
+    - 飛行機は予定どおり出発した。 | The plane left on schedule.
+  counterexamples:
+    - この通りは車が多い。
+
+- id: to-shitemo
+  pattern: 〜としても／〜としたって
+  level: N3
+  covers: [としても, としたって]
+  meaning: even supposing
+  formation: Plain form + としても. In speech, としたって.
+  nuance: You grant a supposition, often an unlikely one, and say that it would make no difference. たとえ or 仮に often comes first.
+  unlike: 〜ても | can also be used of things that really happened.
+  match:
+    - '!<volitional> <plain> としても|としたって'
+  examples:
+    - 今すぐ出たとしても、もう間に合わない。 | Even if we left right now, we wouldn't make it.
+    - 冗談だとしたって、ひどすぎるよ。 | Even supposing it was a joke, it's too cruel.
+  counterexamples:
+    - 彼は歌手としても有名だ。
+
+- id: tote
+  pattern: 〜とて
+  level: N3
+  covers: [とて]
+  meaning: even; even if
+  formation: Noun + とて, or the た form + とて.
+  nuance: It is an old-fashioned でも or だって, saying that this case is no exception. You will meet it in novels and speeches rather than conversation.
+  unlike: 〜だって | says the same in everyday speech.
+  match:
+    - '!(こと) <noun>|<past>|(から)|(だ) とて !も'
+  examples:
+    - 私とて、好きで反対しているわけではない。 | I don't enjoy opposing it any more than anyone else would.
+    - 今さら悔やんだとて、どうにもならない。 | Regret it as you may, nothing can be done now.
+  counterexamples:
+    - この花はとてもきれいだ。
+
+- id: doushitemo
+  pattern: どうしても
+  level: N3
+  covers: [どうしても]
+  meaning: no matter what; try as one may
+  formation: どうしても + a wish or necessity, or + a negative.
+  nuance: With たい or なければ, you won't give the thing up. With a negative, every attempt has failed.
+  unlike: ぜひ | is an eager wish or invitation, and never goes with a negative.
+  match:
+    - 'どうしても'
+  examples:
+    - どうしても、この大学に入りたい。 | I want to get into this university, whatever it takes.
+    - あの人の名前がどうしても思い出せません。 | I can't remember her name for the life of me.
+
+- id: nakanaka-quite
+  pattern: なかなか
+  level: N3
+  covers: [なかなか]
+  meaning: quite, better than expected
+  formation: なかなか + an affirmative adjective, or なかなかの + noun.
+  nuance: It admits that something is more impressive or more demanding than you thought. Since it sounds like an assessment, avoid it when praising a superior.
+  unlike: なかなか〜ない | says that something is slow or difficult to happen.
+  match:
+    - 'なかなか|中々 <i-adj.dictionary>|<na-adj>|(の)|(よかっ)|(おいしかっ)|(面白かっ)|(おもしろかっ)|(おいしそう) !に'
+  examples:
+    - この映画はなかなか面白い。 | This film is really rather good.
+    - 初めてにしては、なかなか上手ですね。 | That's pretty good for a first attempt.
+  counterexamples:
+    - バスがなかなか来ない。
+
+- id: ni-hanshite
+  pattern: 〜に反して
+  level: N3
+  covers: [に反する, に反して]
+  meaning: contrary to, against
+  formation: Noun + に反して or に反し. Before a noun or at the end of a sentence, に反する.
+  nuance: The outcome runs opposite to a forecast or hope, or an act goes against a rule or someone's will. It is formal.
+  unlike: 〜に対して | contrasts two things without one defying the other.
+  match:
+    - 'に 反する~|反す~'
+    - 'に反して|に反し|にはんして'
+  examples:
+    - 予想に反して、試験は簡単だった。 | Contrary to expectations, the exam was easy.
+    - 規則に反する行為は認められません。 | Conduct that breaks the rules is not permitted.
+
+- id: de-yuumei
+  pattern: 〜で有名
+  level: N3
+  covers: [は〜で有名]
+  meaning: famous for
+  formation: Noun + で有名だ. A clause takes ことで有名だ or ので有名だ.
+  nuance: 'で gives the reason for the fame: a product, sight or achievement.'
+  unlike: 〜として有名 | says what the subject itself is famous as.
+  match:
+    - '<noun> で|ので 有名'
+    - '<plain> ので 有名'
+  examples:
+    - 静岡はお茶で有名です。 | Shizuoka is famous for its tea.
+    - あの先生は宿題が多いことで有名だ。 | That teacher is famous for setting lots of homework.
+
+- id: masaka
+  pattern: まさか
+  level: N3
+  covers: [まさか]
+  meaning: surely not, I never imagined
+  formation: まさか + とは思わなかった, or + a negative guess such as ないだろう.
+  nuance: It rejects something as too unlikely, or shows shock that it happened anyway. Alone, it means "No way!"
+  unlike: もしかしたら | takes a small possibility seriously rather than dismissing it.
+  match:
+    - 'まさか'
+  examples:
+    - まさか自分が優勝するとは思わなかった。 | I never dreamed that I would win.
+    - まさか、約束を忘れたんじゃないでしょうね。 | Surely you haven't forgotten your promise?
+
+- id: mi-noun
+  pattern: 〜み
+  level: N3
+  covers: [み]
+  meaning: '-ness (as it is felt)'
+  formation: The stem of certain adjectives + み.
+  nuance: It makes a noun for a quality that you sense or experience, such as sweetness, warmth or sorrow. Only a limited set of adjectives takes it.
+  unlike: 〜さ | goes on nearly any adjective and gives a measurable degree.
+  match:
+    - '重み|甘み|深み|厚み|強み|弱み|苦み|痛み:noun|悲しみ:noun|苦しみ:noun|温かみ|暖かみ|ありがたみ|丸み|赤み|面白み|おもしろみ|辛み|うまみ|高み'
+    - '<i-adj.stem>|(真剣)|(新鮮) み:noun'
+  examples:
+    - このスープは野菜の甘みがよく出ている。 | The sweetness of the vegetables really comes through in this soup.
+    - 経験者の言葉には重みがある。 | The words of someone who has been through it carry weight.
+
+- id: moshika-shitara
+  pattern: もしかしたら
+  level: N3
+  covers: [もしかしたら]
+  meaning: perhaps, just possibly
+  formation: もしかしたら or もしかすると + かもしれない. もしかして goes with questions.
+  nuance: It warns at the start that what follows is only a slim possibility. もしかして makes a guess about the listener sound tentative and polite.
+  unlike: たぶん | is for something that you think is likely.
+  match:
+    - 'もしかしたら|もしかすると|もしかして|ひょっとしたら|ひょっとすると|ひょっとして'
+  examples:
+    - もしかしたら、明日は行けないかもしれません。 | I might possibly not be able to come tomorrow.
+    - もしかして、山田さんの妹さんですか。 | Are you Yamada's sister, by any chance?
+
+- id: moshimo
+  pattern: もしも〜なら／もしも〜たら
+  level: N3
+  covers: [もしも〜なら]
+  meaning: if by any chance
+  formation: もしも + a conditional in なら, たら or ば.
+  nuance: It is a stronger もし that stresses how hypothetical the case is. It suits daydreams and emergencies, and もしものとき is a gentle way to say "if the worst happens".
+  match:
+    - 'もしも … なら|たら|だら|ば|ならば'
+  examples:
+    - もしも空を飛べるなら、どこへ行きたい？ | If you could fly, where would you go?
+    - もしも地震が起きたら、まず頭を守ってください。 | If an earthquake should strike, protect your head first.
+
+- id: wazawaza
+  pattern: わざわざ
+  level: N3
+  covers: [わざわざ]
+  meaning: going to the trouble of
+  formation: わざわざ + a verb.
+  nuance: Someone makes a special effort that they didn't have to make. It expresses thanks for another's trouble, or says that the trouble is needless.
+  unlike: わざと | means on purpose, usually of something bad.
+  match:
+    - 'わざわざ'
+  examples:
+    - 遠いところ、わざわざ来てくださってありがとうございます。 | Thank you for taking the trouble to come so far.
+    - メールで済むのに、わざわざ行く必要はない。 | There's no need to go all that way when an email will do.
+
+- id: wari-ni
+  pattern: 〜わりに（は）
+  level: N3
+  covers: [わりに, わりには, 割に]
+  meaning: considering, for
+  formation: Plain form + わりに. A な-adjective keeps な and a noun takes の.
+  nuance: The result is out of proportion to a price, age or effort. The mismatch may be a pleasant or an unpleasant surprise.
+  unlike: 〜にしては | follows a specific fact, such as 八十歳, rather than a scale, such as 年.
+  match:
+    - '<plain>|(な)|(の) わりに|割に|割りに は?'
+    - '<plain>|(な)|(の) わりには'
+  examples:
+    - この店は値段のわりにおいしい。 | The food here is good for the price.
+    - よく勉強した割には、点が悪かった。 | Considering how hard I studied, my marks were poor.
+
+- id: ittai
+  pattern: 一体
+  level: N3
+  covers: [一体]
+  meaning: what on earth
+  formation: 一体 + a question word.
+  nuance: It shows that the speaker is baffled or exasperated. Aimed at the listener it sounds like an interrogation.
+  match:
+    - '一体|いったい !と !に !の !化 !感 !が !を … <question>|(どう)|(どうして)|(なぜ)|(どういう)|(どんな)|(どの)|(どうやって)|(何)|(何時)|(どれ)'
+    - '<question>|(どうして)|(なぜ) (が)|(を)|(は)? 一体|いったい'
+  examples:
+    - こんな時間に、一体どこへ行くんだ。 | Where on earth are you going at this hour?
+    - いったい何があったんですか。 | What in the world happened?
+  counterexamples:
+    - 町と学校が一体となって活動している。
+
+- id: futatabi
+  pattern: 再び
+  level: N3
+  covers: [再び]
+  meaning: once again
+  formation: 再び + a verb.
+  nuance: Something happens a second time, or returns after a break. It is a written word, common in news and narrative.
+  unlike: また | is the everyday word and covers any number of repeats.
+  match:
+    - '再び|ふたたび'
+  examples:
+    - 十年後、二人は再び同じ町で出会った。 | Ten years later, the two met again in the same town.
+    - 同じ失敗を再び繰り返してはならない。 | We must not make the same mistake again.
+
+- id: wa-at-least
+  pattern: 〜は（数量）
+  level: N3
+  covers: [数量は]
+  meaning: at least
+  formation: A number with its counter + は.
+  nuance: は sets the amount as a floor, and the real figure may well be higher. It often goes with estimates and with 少なくとも.
+  unlike: 〜も | after a number says that the amount is surprisingly large.
+  match:
+    - '(少なくとも)|(最低)|(最低でも)|(せめて) <number> <number>? <number>? <counter> は'
+    - '<number> <counter> (くらい)|(ぐらい)? は (かかる~)|(必要)|(待つ~)|(寝る~)|(いる~)|(ある~)|(持つ~)'
+    - '(に) <number> (回)|(度) は'
+  examples:
+    - 駅まで歩くと、三十分はかかる。 | It takes at least half an hour to walk to the station.
+    - 週に一回は運動するようにしています。 | I try to exercise at least once a week.
+  counterexamples:
+    - 三月は忙しい。
+
+- id: sue-ni
+  pattern: 〜末（に）
+  level: N3
+  covers: [末, 末に]
+  meaning: at the end of, after much
+  formation: Verb in the た form, or noun + の, + 末 or 末に, read すえ.
+  nuance: A long period of effort or hesitation finally yields a result. The result may be good or bad, and the tone is serious.
+  unlike: 〜あげく | nearly always ends badly and sounds fed up.
+  match:
+    - '<past> 末|すえ に|の?'
+    - '<サ変接続>|(戦い)|(話し合い)|(迷い)|(争い)|(激戦)|(戦)|(悩み) (の) 末|すえ に?'
+  examples:
+    - 何日も悩んだ末に、会社を辞めることにした。 | After days of agonising, I decided to leave the company.
+    - 長い議論の末、ようやく結論が出ました。 | After long debate, we at last reached a conclusion.
+  counterexamples:
+    - 今月の末に引っ越します。
+
+- id: teki
+  pattern: 〜的
+  level: N3
+  covers: [的]
+  meaning: '-ic, -al, in terms of'
+  formation: A noun, usually of Chinese origin, + 的. It takes な before a noun and に before a verb.
+  nuance: It turns a noun into an adjective for having that character. 〜的には picks out one aspect, as in 時間的には.
+  unlike: 〜らしい | praises something as a true example of its kind.
+  match:
+    - '<noun> 的:suffix'
+  examples:
+    - 京都には伝統的な建物が多い。 | Kyoto has many traditional buildings.
+    - その計画は経済的に難しいです。 | That plan is financially difficult.
+  counterexamples:
+    - 旅行の目的は何ですか。
+
+- id: tadachi-ni
+  pattern: 直ちに
+  level: N3
+  covers: [直ちに]
+  meaning: immediately
+  formation: 直ちに + a verb.
+  nuance: It allows no delay at all. It is the word of official orders and emergency announcements.
+  unlike: すぐに | is the everyday word and can mean merely "soon".
+  match:
+    - '直ちに|ただちに'
+  examples:
+    - 火事の場合は、直ちに外へ逃げてください。 | In case of fire, leave the building immediately.
+    - 政府はただちに調査を始めた。 | The government began an inquiry at once.
+
+- id: tashika-ni
+  pattern: 確かに
+  level: N3
+  covers: [確かに]
+  meaning: certainly, it is true that
+  formation: 確かに + a statement, often followed by が or しかし.
+  nuance: It confirms a fact or grants the other person's point. In an argument, expect a "but" next, followed by the writer's real view.
+  unlike: 確か | without に means "if I remember rightly".
+  match:
+    - '確かに|たしかに'
+  examples:
+    - 確かに便利だが、値段が高すぎる。 | It's certainly convenient, but it costs too much.
+    - 書類は確かに受け取りました。 | I have safely received the documents.
