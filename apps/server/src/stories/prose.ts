@@ -71,7 +71,7 @@ function readRun(run: MarkedText, path: string, reader: TextReader, story: Story
       doubt.kind === 'bad-hint'
         ? isOwn(read.ranges[doubt.token]!)
         : doubt.kind !== 'unknown-word' && /\p{sc=Han}/u.test(read.tokens[doubt.token]!.surface);
-    if (matters) report(doubtProblem(doubt, read, path));
+    if (matters) report(doubtProblem(doubt, path));
   }
   return read.tokens;
 }

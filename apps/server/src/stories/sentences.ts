@@ -16,20 +16,13 @@ export interface Place extends Range {
   sentence: StorySentence;
 }
 
-export function doubtProblem({ kind, message, token }: Doubt, { tokens }: ReadText, path: string): Problem {
-  const surface = tokens[token]?.surface ?? '';
-  const fixes: Record<Doubt['kind'], string> = {
-    'unknown-word': `Add a row to content/lexicon, or declare it with "name:", or if it is miscut mark {word>dictionary form}.`,
-    'no-reading': `Mark it {${surface}:reading}.`,
-    'unsettled-reading': `Mark it {${surface}:reading}.`,
-    'bad-hint': 'Correct the mark, or the row in content/lexicon.',
-  };
-  return { path, kind, message: `${message} ${fixes[kind]}` };
+export function doubtProblem({ kind, message }: Doubt, path: string): Problem {
+  return { path, kind, message: kind === 'unknown-word' ? `${message} New rows go in content/lexicon.` : message };
 }
 
 export function readSentence(draft: DraftSentence, path: string, reader: TextReader, report: Report): ReadText {
   const read = reader.read(reader.unmark(draft.text, path), path, draft.translation);
-  for (const doubt of read.doubts) report(doubtProblem(doubt, read, path));
+  for (const doubt of read.doubts) report(doubtProblem(doubt, path));
   return read;
 }
 

@@ -43,7 +43,7 @@ function tooHard(share: Share, most: number, what: string, fix: string): string[
   if (hardShare(share) <= most) return [];
   const counts = new Map<string, number>();
   for (const { text, level } of share.hard) {
-    const label = `${text}(${level ?? 'beyond N1'})`;
+    const label = `${text}(${level ?? 'no level'})`;
     counts.set(label, (counts.get(label) ?? 0) + 1);
   }
   const list = [...counts].map(([label, count]) => (count > 1 ? `${label}×${count}` : label)).join(' ');
