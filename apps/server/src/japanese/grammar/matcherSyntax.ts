@@ -53,6 +53,7 @@ function parseChoices(source: string, inSpan = true): Choice[] {
 function parseElement(source: string, leads: boolean): Element {
   if (source === '…') return { kind: 'gap', choices: [] };
   if (source.startsWith('…!')) return { kind: 'gap', choices: parseChoices(source.slice(2)) };
+  if (source.startsWith('-')) return { kind: 'not-before', choices: parseChoices(source.slice(1)) };
   if (source.startsWith('!'))
     return { kind: leads ? 'not-before' : 'not-next', choices: parseChoices(source.slice(1)) };
   if (source.endsWith('?')) return { kind: 'optional', choices: parseChoices(source.slice(0, -1)) };

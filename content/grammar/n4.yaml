@@ -1,0 +1,2376 @@
+- id: te-shimau-regret
+  pattern: 〜てしまう (regret)
+  level: N4
+  covers: [てしまう]
+  meaning: do by accident, unfortunately
+  formation: Verb て-form + しまう.
+  nuance: It shows that something cannot be undone and that the speaker wishes it had not happened. Losing, forgetting and breaking things sound oddly calm without it.
+  unlike: 〜ちゃう | is the same thing in casual speech.
+  match:
+    - '<verb> <+te> しまう~'
+  sure:
+    - '(忘れる~|なくす~|無くす~|落とす~|壊す~|壊れる~|割る~|割れる~|遅れる~|間違える~|死ぬ~|なる~|なくなる~|ひく~|迷う~|泣く~|笑う~|負ける~|れる~|られる~|すぎる~|過ぎる~|寝る~|眠る~|消える~|失う~|転ぶ~|汚す~|太る~|遅刻する~|寝坊する~|止まる~|落ちる~|疲れる~|行く~|乗り遅れる~|こぼす~|切れる~) <+te> しまう~'
+    - '(うっかり|つい|思わず) … <verb> <+te> しまう~'
+  useOf: te-shimau
+  examples:
+    - 電車に傘を忘れてしまいました。 | I left my umbrella on the train.
+    - 大切な皿を割ってしまった。 | I went and broke a precious plate.
+  counterexamples:
+    - 服をたんすにしまいました。
+
+- id: te-shimau-completion
+  pattern: 〜てしまう (completion)
+  level: N4
+  covers: [てしまう]
+  meaning: finish completely
+  formation: Verb て-form + しまう, often with 全部 or もう.
+  nuance: The action is carried right through, so that nothing is left. With ましょう or a future verb it means getting something out of the way.
+  unlike: 〜{終わる:おわる} | only marks the end of an action, with no sense of being rid of it.
+  match:
+    - '<verb> <+te> しまう~'
+  sure:
+    - '(全部|ぜんぶ|すべて|今日中|までに|先に) …!<verb> (読む~|食べる~|飲む~|する~|やる~|書く~|使う~|片付ける~|覚える~|終える~) <+te> しまう~'
+  useOf: te-shimau
+  examples:
+    - この本はもう全部読んでしまいました。 | I've already read this whole book.
+    - 今日中に宿題をやってしまいます。 | I'll get my homework done today.
+
+- id: chau
+  pattern: 〜ちゃう／〜じゃう
+  level: N4
+  covers: [ちゃう]
+  meaning: end up doing, finish off (casual)
+  formation: てしまう shortens to ちゃう, and でしまう to じゃう.
+  nuance: It carries both senses of てしまう, "oops" and "all done", but more lightly. It is everywhere in conversation, even as ちゃいました, and out of place in formal writing.
+  match:
+    - '<verb> ちゃう~|じゃう~|ちまう~|じまう~'
+  examples:
+    - あ、財布を忘れちゃった。 | Oh no, I forgot my wallet.
+    - ジュースを全部飲んじゃった。 | I drank up all the juice.
+  counterexamples:
+    - 入っちゃいけない。
+
+- id: te-aru
+  pattern: 〜てある
+  level: N4
+  covers: [てある]
+  meaning: has been done (and left that way)
+  formation: The て-form of a transitive verb + ある. The thing usually takes が.
+  nuance: You see a state and know that someone made it so on purpose, though you do not say who. With を or は, it says that a preparation is complete.
+  unlike: 〜ている | with an intransitive verb describes the same scene with no hint of anyone's intention.
+  match:
+    - '<verb> <+te> ある~:verb'
+  examples:
+    - 壁に地図がはってあります。 | There is a map up on the wall.
+    - ホテルはもう予約してある。 | The hotel has already been booked.
+  counterexamples:
+    - 彼は学生である。
+
+- id: te-oku
+  pattern: 〜ておく／〜とく
+  level: N4
+  covers: [ておく, とく]
+  meaning: do in advance, leave as it is
+  formation: Verb て-form + おく. In speech, ておく shortens to とく and でおく to どく.
+  nuance: You act now with a later moment in mind. That may mean getting ready, tidying up for next time, or deliberately leaving something alone.
+  unlike: 〜てある | describes the result once the preparing has been done.
+  match:
+    - '<verb> <+te> おく~'
+    - '<verb> とく~:非自立|どく~:非自立'
+    - '<verb> ないで おく~'
+  examples:
+    - 旅行の前に切符を買っておきます。 | I'll buy the tickets before the trip.
+    - 窓は開けといてね。 | Leave the window open, okay?
+  counterexamples:
+    - 本を机におきました。
+
+- id: te-miru
+  pattern: 〜てみる
+  level: N4
+  covers: [てみる]
+  meaning: try doing, do and see
+  formation: Verb て-form + みる, written in kana.
+  nuance: You really do the action, to find out what it is like. てみたい is a modest way to say that you would like to experience something.
+  unlike: 〜ようとする | is an attempt that may fail before the action happens.
+  match:
+    - '<verb> <+te> みる~'
+  examples:
+    - この服を着てみてもいいですか。 | May I try these clothes on?
+    - 初めてすしを作ってみました。 | I tried making sushi for the first time.
+  counterexamples:
+    - うちに帰ってテレビを見ます。
+
+- id: te-iku
+  pattern: 〜ていく
+  level: N4
+  covers: [ていく]
+  meaning: do and go; go on doing from now
+  formation: Verb て-form + いく.
+  nuance: The action moves away from where the speaker stands. In space that is taking, leaving or doing something on the way, and in time it is a change that carries on into the future.
+  unlike: 〜てくる | moves towards the speaker, or up to the present.
+  match:
+    - '<verb> <+te> いく~|行く~|ゆく~'
+  examples:
+    - 雨だから、傘を持っていきます。 | It's raining, so I'll take an umbrella.
+    - これからも日本語の勉強を続けていきたい。 | I want to go on studying Japanese.
+
+- id: te-kuru
+  pattern: 〜てくる
+  level: N4
+  covers: [てくる]
+  meaning: do and come; come to be
+  formation: Verb て-form + くる.
+  nuance: The action moves towards the speaker. It can mean going to do something and coming back, a change that is starting to be felt, or something kept up until now.
+  unlike: 〜ていく | moves away from the speaker, or on into the future.
+  match:
+    - '<verb> <+te> くる~|来る~'
+  examples:
+    - ちょっと飲み物を買ってきます。 | I'll just go and get something to drink.
+    - だんだん寒くなってきました。 | It has gradually been getting colder.
+
+- id: te-ita
+  pattern: 〜ていた
+  level: N4
+  covers: [ていた]
+  meaning: was doing, had done
+  formation: Verb て-form + いた or いました.
+  nuance: It shows what was going on, or what state things were in, at some moment in the past. Stories use it for the background, and the simple past for the event that breaks in.
+  unlike: 〜た | presents the action as one finished event.
+  match:
+    - '<verb> <+te> いた|いました'
+    - '<verb> てた|てました|でた:非自立'
+  examples:
+    - 電話が鳴ったとき、シャワーを浴びていました。 | I was having a shower when the phone rang.
+    - 駅に着くと、電車はもう出ていた。 | When I got to the station, the train had already left.
+
+- id: te-ageru
+  pattern: 〜てあげる
+  level: N4
+  covers: [てあげる]
+  meaning: do for someone
+  formation: Verb て-form + あげる. さしあげる is the humble form.
+  nuance: It presents the action as a favour to someone else. Said to that person's face it can sound as if you expect thanks, so offer help to a superior with ましょうか.
+  unlike: 〜てくれる | is a favour that comes to you.
+  match:
+    - '<verb> <+te> あげる~|上げる~|さしあげる~|差し上げる~'
+  examples:
+    - 妹に本を読んであげました。 | I read a book to my little sister.
+    - 友達の荷物を持ってあげた。 | I carried my friend's bags for her.
+
+- id: te-kureru
+  pattern: 〜てくれる
+  level: N4
+  covers: [てくれる]
+  meaning: kindly do for me
+  formation: The helper が + verb て-form + くれる.
+  nuance: Someone does something for you or your side, and the verb carries your thanks. Leaving it out makes a kindness sound like a bare fact. As a question it is a casual request.
+  unlike: 〜てもらう | makes you the subject, and often implies that you asked.
+  match:
+    - '<verb> <+te> くれる~'
+    - '<verb> ないで くれる~'
+  examples:
+    - 友達が駅まで送ってくれました。 | My friend kindly took me to the station.
+    - ちょっと手伝ってくれない？ | Could you give me a hand?
+
+- id: te-morau
+  pattern: 〜てもらう
+  level: N4
+  covers: [てもらう]
+  meaning: have someone do for you
+  formation: The helper に + verb て-form + もらう.
+  nuance: The subject receives the favour, and the person marked with に does the action. It often implies that you asked. てもらえますか is an everyday polite request.
+  unlike: 〜てくれる | makes the helper the subject, often acting unasked.
+  match:
+    - '<verb> <+te> もらう~|貰う~|もらえる~'
+  examples:
+    - 姉に宿題を見てもらいました。 | I had my sister check my homework.
+    - 写真を撮ってもらえますか。 | Could you take a photo for me?
+
+- id: te-yaru
+  pattern: 〜てやる
+  level: N4
+  covers: [てやる]
+  meaning: do for (a child or pet); I'll show them
+  formation: Verb て-form + やる.
+  nuance: This is てあげる looking downwards, used of your own children, younger siblings and animals. Said with force, it shows defiance or anger instead of kindness.
+  match:
+    - '<verb> <+te> やる~ !てくる~|て来る~'
+  examples:
+    - 毎朝、犬を散歩に連れていってやります。 | I take the dog for a walk every morning.
+    - 息子におもちゃを買ってやった。 | I bought my son a toy.
+
+- id: te-kudasaru
+  pattern: 〜てくださる
+  level: N4
+  covers: [てくださる]
+  meaning: kindly do for me (respectful)
+  formation: Verb て-form + くださる. The polite form is くださいます.
+  nuance: This is てくれる for a teacher, a customer or anyone you look up to. くださって、ありがとうございます is the standard way to thank them for something they did.
+  unlike: 〜ていただく | tells the same favour with you as the subject.
+  match:
+    - '<verb> <+te> くださる~|下さる~ -(ください|下さい)'
+    - '<verb> <+te> ください|下さい ます~'
+  examples:
+    - 先生が作文を直してくださいました。 | My teacher kindly corrected my essay.
+    - 来てくださって、ありがとうございます。 | Thank you for coming.
+  counterexamples:
+    - ここに座ってください。
+
+- id: te-itadaku
+  pattern: 〜ていただく
+  level: N4
+  meaning: have someone do for you (humble)
+  formation: The helper に + verb て-form + いただく.
+  nuance: This is the humble form of てもらう. You lower yourself as the receiver, and so raise the person who acted.
+  unlike: 〜てくださる | makes the respected person the subject.
+  match:
+    - '<verb> <+te> いただく~|頂く~|いただける~|頂ける~'
+  examples:
+    - 先生に漢字を教えていただきました。 | I was taught kanji by my teacher.
+    - 部長に駅まで送っていただいた。 | The manager was kind enough to take me to the station.
+
+- id: te-itadakemasen-ka
+  pattern: 〜ていただけませんか／〜てくださいませんか
+  level: N4
+  covers: [ていただけませんか]
+  meaning: could you please
+  formation: Verb て-form + いただけませんか, いただけますか or くださいませんか.
+  nuance: It asks whether you might possibly receive the favour, which leaves the choice with the listener. Use it with superiors and strangers. Note the け, since いただきませんか is not a request.
+  unlike: 〜てください | expects the listener to do it.
+  match:
+    - '<verb> <+te> いただけ|頂け|ください|下さい ませんか|ますか|ないでしょうか|ませんでしょうか|ますでしょうか'
+    - '<verb> <+te> もらえませんか'
+  examples:
+    - もう一度説明していただけませんか。 | Could you please explain it once more?
+    - 窓を開けてくださいませんか。 | Would you mind opening the window?
+
+- id: morau
+  pattern: 〜をもらう
+  level: N4
+  covers: [もらう]
+  meaning: receive
+  formation: Receiver は + giver に or から + thing を + もらう.
+  nuance: The receiver is the subject, and is you or someone you side with. Use から when the giver is a company or a school. From a superior, say いただく.
+  unlike: くれる | makes the giver the subject.
+  match:
+    - '!<te> もらう~|貰う~'
+  examples:
+    - 誕生日に母から時計をもらいました。 | I got a watch from my mother for my birthday.
+    - これは友達にもらった本です。 | This is a book I got from a friend.
+  counterexamples:
+    - 友達に手伝ってもらった。
+
+- id: te-hoshii
+  pattern: 〜てほしい
+  level: N4
+  covers: [てほしい]
+  meaning: want someone to do
+  formation: Person に + verb て-form + ほしい. For "not to", use ないでほしい.
+  nuance: The wish is yours, but the action is someone else's. It works for things too, such as wanting the rain to stop. As a request it is frank, so soften it with んですが.
+  unlike: 〜たい | is for what you want to do yourself.
+  match:
+    - '<verb> <+te> ほしい~|欲しい~'
+    - '<verb> ないで ほしい~|欲しい~'
+  examples:
+    - あなたにこの本を読んでほしいです。 | I want you to read this book.
+    - このことはだれにも言わないでほしい。 | I'd like you not to tell anyone about this.
+  counterexamples:
+    - 新しい車がほしい。
+
+- id: te-mo
+  pattern: 〜ても
+  level: N4
+  covers: [ても]
+  meaning: even if, even though
+  formation: Verb て-form + も. An い-adjective takes くても, and nouns and な-adjectives take でも.
+  nuance: The first half would normally change the outcome, but here it does not. It can be about something imagined or something real, and a request or a decision may follow.
+  unlike: 〜のに | is only for real facts, and adds surprise or complaint.
+  match:
+    - '<verb>|<i-adj>|(なく) <+te> も !$'
+    - '<na-adj>|(雨|休み|病気) でも'
+  examples:
+    - 雨が降っても、試合をします。 | We'll play the match even if it rains.
+    - 高くても、この辞書が欲しいです。 | I want this dictionary even if it's expensive.
+  counterexamples:
+    - とても寒いです。
+
+- id: te-mo-ii
+  pattern: 〜てもいい
+  level: N4
+  covers: [てもいい]
+  meaning: may, it is all right to
+  formation: Verb て-form + もいい. Speech often drops も, and よろしい is more formal.
+  nuance: As a question it asks permission. To give permission to a superior sounds lofty, so answer with どうぞ. About yourself, it means that you would not mind doing it.
+  match:
+    - '<verb>|<i-adj> <+te> も いい~|よい~|良い~|よろしい~'
+    - '<verb> <+te> いい|よろしい'
+  examples:
+    - ここに座ってもいいですか。 | May I sit here?
+    - もう帰っていいよ。 | You can go home now.
+
+- id: nakute-mo-ii
+  pattern: 〜なくてもいい
+  level: N4
+  covers: [なくてもいい]
+  meaning: don't have to
+  formation: Change ない to なくて, and add もいい.
+  nuance: It lifts a duty and leaves the choice free. This is the natural "no" to a question with なければなりませんか.
+  unlike: 〜てはいけない | forbids the action.
+  match:
+    - 'なくて も? いい~|よい~|良い~|かまわない~|構わない~|かまいません|構いません|大丈夫'
+    - '<verb> ないで も? いい'
+  examples:
+    - 明日は来なくてもいいです。 | You don't have to come tomorrow.
+    - そんなに急がなくていいよ。 | There's no need to hurry so much.
+
+- id: nakereba-naranai
+  pattern: 〜なければならない／〜なければいけない
+  level: N4
+  covers: [なければならない, なければいけない]
+  meaning: must, have to
+  formation: Change ない to なければ, and add ならない or いけない.
+  nuance: ならない presents the duty as coming from rules or circumstances, and is usual in writing. いけない is more personal, and is the one for telling someone what they have to do.
+  unlike: 〜なくちゃ | is the clipped form used among friends.
+  match:
+    - 'なければ ならない~|なりません|なりませんでした|いけない~|いけません|いけませんでした|だめ|ならぬ|ならず'
+    - 'なければ なる~|いける~ <+negative>'
+  examples:
+    - 明日までにレポートを出さなければなりません。 | I have to hand in the report by tomorrow.
+    - 毎日薬を飲まなければいけない。 | I have to take medicine every day.
+  counterexamples:
+    - 雨が降らなければ、行きます。
+
+- id: nakute
+  pattern: 〜なくて
+  level: N4
+  meaning: not, and so
+  formation: Change ない to なくて.
+  nuance: It gives the reason for a feeling or for something you could not help. It also joins "not A" to "but B", as in じゃなくて.
+  unlike: 〜ないで | means "without doing".
+  match:
+    - 'なくて !も|は'
+  examples:
+    - バスが来なくて、困りました。 | The bus didn't come, so I was stuck.
+    - これはお茶じゃなくて、コーヒーです。 | This isn't tea, it's coffee.
+  counterexamples:
+    - 行かなくてもいいです。
+
+- id: te-yokatta
+  pattern: 〜てよかった
+  level: N4
+  covers: [てよかった]
+  meaning: I'm glad that
+  formation: て-form + よかった. For "glad I didn't", use なくてよかった.
+  nuance: You look back at how things turned out, with relief or satisfaction. よかった stays in the past even though you feel glad now.
+  unlike: 〜ばよかった | regrets something that did not happen.
+  match:
+    - '<+te> (本当に|ほんとうに|<comma>)? よかった|良かった です?'
+  examples:
+    - 日本に来てよかったです。 | I'm glad I came to Japan.
+    - 雨が降らなくてよかった。 | I'm glad it didn't rain.
+  counterexamples:
+    - もっと勉強すればよかった。
+
+- id: te-sumimasen
+  pattern: 〜てすみません
+  level: N4
+  covers: [てすみません]
+  meaning: sorry for
+  formation: て-form + すみません. Friends say ごめん.
+  nuance: The て-form names what you are apologising for. から would sound like an excuse here. Use すみませんでした for something that is over.
+  match:
+    - '<+te> <comma>? (どうも|本当に)? すみません|すみませんでした|すいません|ごめん|ごめんなさい|申し訳ありません|申し訳ない|申し訳ございません|すまない'
+  examples:
+    - 遅れてすみません。 | I'm sorry I'm late.
+    - 昨日は電話に出られなくて、ごめんね。 | Sorry I couldn't answer the phone yesterday.
+
+- id: te-kurete-arigatou
+  pattern: 〜てくれてありがとう
+  level: N4
+  meaning: thank you for doing
+  formation: Verb て-form + くれてありがとう.
+  nuance: くれて is what marks the action as a kindness to you, so the thanks sound incomplete without it. To a superior, use くださって.
+  match:
+    - '<+te> くれて <comma>? (どうも|本当に)? ありがとう'
+  examples:
+    - 手伝ってくれてありがとう。 | Thank you for helping me.
+    - 今日は来てくれて、本当にありがとう。 | Thank you so much for coming today.
+
+- id: te-bakari-iru
+  pattern: 〜てばかりいる
+  level: N4
+  covers: [てばかりいる]
+  meaning: do nothing but
+  formation: Verb て-form + ばかりいる.
+  nuance: Someone does one thing so often that other things get neglected. It is nearly always a criticism.
+  unlike: 〜たばかり | means "have just done".
+  match:
+    - '<verb> <+te> ばかり|ばっかり いる~|<+copula>?'
+  examples:
+    - 弟は毎日遊んでばかりいます。 | My brother does nothing but play every day.
+    - 泣いてばかりいないで、話してください。 | Stop just crying and talk to me.
+
+- id: bakari
+  pattern: 〜ばかり
+  level: N4
+  covers: [ばかり]
+  meaning: nothing but, always
+  formation: Noun + ばかり. In speech it is often ばっかり.
+  nuance: There is so much of one thing that it feels like the only thing. The speaker usually thinks that this is too much.
+  unlike: 〜だけ | states a real limit, with no complaint.
+  match:
+    - '<noun> -<counter>|<number>|(少し|今度|今回|これ|それ|こと) ばかり|ばっかり !か|でなく|ではなく|に|は|ではない~'
+  examples:
+    - 息子は肉ばかり食べます。 | My son eats nothing but meat.
+    - 最近、雨ばかりですね。 | It's been nothing but rain lately, hasn't it?
+  counterexamples:
+    - 今、着いたばかりです。
+
+- id: bakari-de
+  pattern: 〜ばかりで
+  level: N4
+  covers: [ばかりで]
+  meaning: only, and never
+  formation: Noun, adjective or dictionary form + ばかりで + a negative or unwelcome result.
+  nuance: The first half says all that there is, and the second says what is missing. It is a complaint about something one-sided.
+  match:
+    - '<noun>|<verb.dictionary>|<i-adj>|(な) ばかりで !なく|は|ある~|も|す'
+  examples:
+    - 彼は文句を言うばかりで、何もしない。 | He only complains and never does anything.
+    - この店は高いばかりで、おいしくない。 | This restaurant is just expensive, and not good.
+  counterexamples:
+    - 英語ばかりでなく、中国語も話せる。
+
+- id: ta-bakari
+  pattern: 〜たばかり
+  level: N4
+  covers: [たばかり]
+  meaning: have only just done
+  formation: Verb た-form + ばかり + です, の or なので.
+  nuance: It feels recent to the speaker, whether it was five minutes or a year ago. It often explains something, such as why you are not used to a place yet.
+  unlike: 〜たところ | is only for the moment right after.
+  match:
+    - '<+past> ばかり|ばっかり !に|か|でなく'
+  examples:
+    - 先月日本に来たばかりです。 | I only came to Japan last month.
+    - 買ったばかりのかさをなくした。 | I lost the umbrella I had just bought.
+
+- id: ta-tokoro-da
+  pattern: 〜たところだ
+  level: N4
+  covers: [たところ, たところだ]
+  meaning: have just this moment done
+  formation: Verb た-form + ところだ, often with 今 or ちょうど.
+  nuance: ところ is a point in the course of events, and this is the point just after the end. It reports where things stand right now.
+  unlike: 〜たばかり | can stretch to weeks or months, if it feels recent.
+  match:
+    - '<verb> -(いる~) <+past> ところ <+copula> -(で)'
+    - '(今|いま|ちょうど) … <+past> ところ (で|$)'
+  examples:
+    - 今、駅に着いたところです。 | I've just arrived at the station.
+    - ちょうど仕事が終わったところだ。 | I've just finished work.
+  counterexamples:
+    - 先生に聞いたところ、すぐ分かった。
+
+- id: tokoro-da
+  pattern: 〜るところだ
+  level: N4
+  covers: [ところだ]
+  meaning: be about to
+  formation: Verb dictionary form + ところだ, often with 今から or これから.
+  nuance: You are at the point just before starting. It is a handy way to tell a caller why this is, or is not, a good moment.
+  unlike: 〜ところだった | usually means that something nearly happened.
+  match:
+    - '<verb.dictionary> -(いる|てる|ある|れる|られる) ところ です|だ|なん|なの|でした'
+  examples:
+    - これから出かけるところです。 | I'm just about to go out.
+    - 今から晩ご飯を食べるところだ。 | I'm about to have dinner.
+  counterexamples:
+    - ここは静かなところです。
+
+- id: te-iru-tokoro
+  pattern: 〜ているところだ
+  level: N4
+  covers: [ているところ, ているところだ]
+  meaning: be in the middle of
+  formation: Verb て-form + いるところだ.
+  nuance: It points at the stage you have reached, and implies that the job will be finished before long. It is only for things that someone does on purpose, not for rain or other events.
+  unlike: 〜ている | can also be a habit or a state.
+  match:
+    - '<+te> いる|いた ところ <+copula>|$'
+    - 'てる ところ <+copula>|$'
+  examples:
+    - 今、資料を作っているところです。 | I'm in the middle of preparing the handouts.
+    - 電車の時間を調べているところだ。 | I'm just looking up the train times.
+
+- id: ka-dou-ka
+  pattern: 〜かどうか
+  level: N4
+  covers: [かどうか]
+  meaning: whether or not
+  formation: Plain form + かどうか. Nouns and な-adjectives drop だ.
+  nuance: It puts a yes-or-no question inside a sentence, before a verb such as 分かる, 聞く or 調べる. If the question has a question word, use か alone.
+  match:
+    - 'かどうか'
+  examples:
+    - 明日行けるかどうか分かりません。 | I don't know whether I can go tomorrow.
+    - この答えが正しいかどうか、見てください。 | Please check whether this answer is right.
+
+- id: ka-embedded
+  pattern: Question word + 〜か
+  level: N4
+  meaning: who, where or what (inside a sentence)
+  formation: Question word + plain form + か + a verb such as 分かる or 教える.
+  nuance: The question becomes the object of the main verb, and needs no を. Only the end of the whole sentence is polite.
+  unlike: 〜かどうか | is for questions with no question word.
+  match:
+    - '<question> …!<comma> か:particle <comma>? (は|を|が|も)? (よく|まだ|全然)? (分かる~|わかる~|知る~|教える~|聞く~|覚える~|忘れる~|決める~|調べる~|考える~)'
+  examples:
+    - 駅がどこにあるか教えてください。 | Please tell me where the station is.
+    - 彼が何時に来るか分かりません。 | I don't know what time he is coming.
+
+- id: kamo-shirenai
+  pattern: 〜かもしれない
+  level: N4
+  covers: [かもしれない]
+  meaning: might, may
+  formation: Plain form + かもしれない. Nouns and な-adjectives drop だ. Friends stop at かも.
+  nuance: It says only that something is possible, even if unlikely. It is also a common way to soften an opinion that you are in fact sure of.
+  unlike: 〜でしょう | says that it is probable.
+  match:
+    - 'かも しれる~|知れる~ <+negative>'
+    - '<plain>|<noun> かも $'
+  examples:
+    - 午後は雨が降るかもしれません。 | It might rain in the afternoon.
+    - あの人は先生かもしれない。 | That person may be a teacher.
+
+- id: moshika-shitara
+  pattern: もしかしたら
+  level: N4
+  covers: [もしかしたら]
+  meaning: perhaps, just possibly
+  formation: もしかしたら or もしかすると + a sentence that usually ends in かもしれない.
+  nuance: It warns from the start that what follows is only a faint possibility. もしかして opens a careful question, like "by any chance".
+  unlike: たぶん | means that you think it likely.
+  match:
+    - 'もしかしたら|もしかすると|もしかして|ひょっとしたら|ひょっとすると|ひょっとして'
+  examples:
+    - もしかしたら、明日は行けないかもしれません。 | I just might not be able to go tomorrow.
+    - もしかして、田中さんですか。 | Are you Mr Tanaka, by any chance?
+
+- id: hazu-da
+  pattern: 〜はずだ
+  level: N4
+  covers: [はずだ]
+  meaning: should be, is expected to
+  formation: Plain form + はずだ. A な-adjective takes な, and a noun takes の.
+  nuance: You have grounds, such as a timetable or a promise, and the conclusion follows from them. はずなのに and はずだった show that reality turned out otherwise.
+  unlike: 〜べきだ | is the "should" of duty, not of expectation.
+  match:
+    - '<plain>|(の|な) はず|筈 <+copula>?'
+  examples:
+    - 荷物は明日届くはずです。 | The parcel should arrive tomorrow.
+    - かぎはかばんに入れたはずなのに、ない。 | I'm sure I put the key in my bag, but it isn't there.
+
+- id: hazu-ga-nai
+  pattern: 〜はずがない
+  level: N4
+  covers: [はずがない]
+  meaning: cannot possibly
+  formation: Plain form + はずがない or はずはない. A な-adjective takes な, and a noun takes の.
+  nuance: From what you know, there is no way that it can be true. People often say it in disbelief, when the facts seem to say otherwise.
+  unlike: 〜ないはずだ | is a calmer "I expect not".
+  match:
+    - 'はず|筈 が|は|も? ない~|ありません|無い~'
+  examples:
+    - 彼がうそをつくはずがない。 | He can't possibly be lying.
+    - こんなに安いはずがありません。 | It can't be this cheap.
+
+- id: to-iu-name
+  pattern: 〜という + noun
+  level: N4
+  covers: [という]
+  meaning: called; saying that
+  formation: A name or a plain sentence + という + noun.
+  nuance: After a name, it signals that the listener may not know it. After a sentence, it gives the content of a word such as 話, ニュース or うわさ.
+  match:
+    - '<noun>|<plain>|<括弧閉>|(か) という|っていう <noun>|<prefix> -(こと|事|わけ|訳|もの|ところ|より|点|風|ふう)'
+    - '<noun>|<括弧閉> と いう|言う -<any.連語> (名前|意味)'
+    - '<name>|(何|なん) と いいます|言います|申します'
+  examples:
+    - 「さくら」という店を知っていますか。 | Do you know a shop called Sakura?
+    - 田中さんが結婚するという話を聞きました。 | I heard that Mr Tanaka is getting married.
+
+- id: to-iu-koto
+  pattern: 〜ということ
+  level: N4
+  covers: [ということ]
+  meaning: the fact that
+  formation: Plain sentence + ということ + を, が or は.
+  nuance: It packs a whole statement into one noun, so that you can know it, forget it or realise it. It is preferred to bare こと when the statement is long or ends in だ.
+  unlike: 〜ということだ | ends a sentence, and passes on what you heard or concluded.
+  match:
+    - 'という|っていう|と言う こと|事 (を|が|に|も) !なる~|する~'
+    - '<plain> ということ (は) (知る~|分かる~|わかる~)'
+  examples:
+    - 彼が医者だということを知りませんでした。 | I didn't know that he was a doctor.
+    - 健康が大切だということが分かりました。 | I realised that health matters.
+
+- id: to-iu-quote
+  pattern: 〜と言う
+  level: N4
+  meaning: say that
+  formation: A quotation, or a plain sentence, + と + 言う, 聞く or 答える.
+  nuance: と closes what was said, whether word for word or in summary. と言っていました is the usual way to pass on someone's message.
+  unlike: 〜って | does the same job in casual speech.
+  match:
+    - '<括弧閉>|<predicate>|<verb.imperative>|<終助詞>|(か) と:格助詞 言う~|聞く~|答える~|話す~|書く~|尋ねる~|叫ぶ~ !ても|えば'
+  examples:
+    - 母は「早く寝なさい」と言いました。 | My mother said, "Go to bed."
+    - 田中さんは明日休むと言っていました。 | Mr Tanaka said he would be off tomorrow.
+
+- id: to-omou
+  pattern: 〜と思う
+  level: N4
+  covers: [と思う]
+  meaning: I think that
+  formation: Plain form + と思う. Nouns and な-adjectives keep だ.
+  nuance: It marks an opinion or a guess as your own, and softens it. For what someone else thinks, use と思っている. Japanese prefers "I think it won't" to "I don't think it will".
+  match:
+    - '!<volitional> と 思う~|おもう~'
+    - '(だろう|でしょう) と 思う~'
+  examples:
+    - 明日は晴れると思います。 | I think it will be sunny tomorrow.
+    - この町は便利だと思う。 | I think this town is convenient.
+  counterexamples:
+    - 国へ帰ろうと思います。
+
+- id: you-to-omou
+  pattern: 〜ようと思う
+  level: N4
+  covers: [ようと思う]
+  meaning: I think I will, plan to
+  formation: Verb volitional form + と思う.
+  nuance: と思います is a decision you are making as you speak. と思っています is one that you have had in mind for a while, and can be used of other people too.
+  unlike: 〜つもりだ | is a firmer intention.
+  match:
+    - '<verb> <+volitional> か|かな? と 思う~|おもう~|考える~'
+  examples:
+    - 週末は山に登ろうと思います。 | I think I'll climb a mountain this weekend.
+    - 来年、留学しようと思っています。 | I'm planning to study abroad next year.
+  counterexamples:
+    - 雨が降るだろうと思います。
+
+- id: volitional
+  pattern: 〜よう／〜おう
+  level: N4
+  meaning: let's, I'll (plain)
+  formation: Change a final u sound to ō (行く, 行こう). Verbs like 食べる take よう. する becomes しよう, and 来る becomes {来よう:こよう}.
+  nuance: This is the plain form of ましょう. Said to a friend it is a suggestion, and said to yourself it is a decision.
+  match:
+    - '<+verb.未然ウ接続> <+volitional> $|(<括弧閉>)'
+  examples:
+    - 疲れたから、少し休もう。 | I'm tired, so let's rest a bit.
+    - 明日からもっと早く起きよう。 | I'll get up earlier from tomorrow.
+  counterexamples:
+    - 明日は雨だろう。
+
+- id: tte
+  pattern: 〜って
+  level: N4
+  covers: [って]
+  meaning: (someone) says; speaking of
+  formation: Plain sentence or noun + って.
+  nuance: って is the spoken stand-in for と, という and というのは. After a sentence it quotes, and after a noun it picks that word up as the topic, often to ask about it.
+  match:
+    - '!(だ) って:particle'
+    - '<noun> (だ) って (言う~|聞く~|思う~)'
+  examples:
+    - 田中さん、今日は来ないって。 | Tanaka says he isn't coming today.
+    - 「おせち」って何ですか。 | What is "osechi"?
+  counterexamples:
+    - 駅まで走って行った。
+
+- id: toka
+  pattern: 〜とか〜とか
+  level: N4
+  covers: [とか〜とか]
+  meaning: things like
+  formation: Noun or plain verb + とか, once or more.
+  nuance: It throws out examples as they come to mind. It is more casual than や, and unlike や it can list actions. A single とか makes a suggestion vague and easy to refuse.
+  unlike: 〜や | lists nouns only, and is fine in writing.
+  match:
+    - 'とか …!(とか) とか'
+    - '<noun> とか !$|いう~|言う~|で|聞く~'
+  examples:
+    - 休みの日は映画とか買い物とかに行きます。 | On days off I go to films, go shopping, that sort of thing.
+    - 本を読むとか、音楽を聞くとか、静かなことが好きです。 | I like quiet things, such as reading or listening to music.
+
+- id: nagara
+  pattern: 〜ながら
+  level: N4
+  covers: [ながら]
+  meaning: while doing
+  formation: Verb stem + ながら + the main action.
+  nuance: One person does two things at once, and the second verb is the main one. It also covers long stretches, such as working while studying.
+  unlike: 〜{間:あいだ} | allows two different people to be doing the two things.
+  match:
+    - '<verb> -(いる~|ある~|知る~|生まれる~) ながら !も|に|の'
+  examples:
+    - 音楽を聞きながら料理をします。 | I cook while listening to music.
+    - 姉は働きながら大学に通っている。 | My sister goes to university while working.
+  counterexamples:
+    - 残念ながら行けません。
+
+- id: nasai
+  pattern: 〜なさい
+  level: N4
+  covers: [なさい]
+  meaning: do it (an instruction)
+  formation: Verb stem + なさい.
+  nuance: Parents and teachers use it to children, and exam papers use it for their instructions. It is firm without being rough, but never goes to someone above you.
+  unlike: 〜てください | is a request between adults.
+  match:
+    - '<verb> なさい !ます~'
+  examples:
+    - 早く宿題をしなさい。 | Do your homework now.
+    - 正しい答えを選びなさい。 | Choose the correct answer.
+  counterexamples:
+    - 何になさいますか。
+
+- id: imperative
+  pattern: Command form
+  level: N4
+  meaning: do it! (blunt)
+  formation: Change a final u sound to e (行く, 行け). Verbs like 食べる take ろ. する becomes しろ, and 来る becomes {来い:こい}.
+  nuance: Said directly it is rough, so it belongs to emergencies, road signs and cheering at sports. It is quite normal inside a quotation, to report what you were told to do.
+  match:
+    - '<+verb.自立.imperative> -(ください|下さい|なさい|いらっしゃい|くれ) $|(と:格助詞|って)'
+  examples:
+    - 危ない、逃げろ！ | Look out, run!
+    - 父に早く起きろと言われた。 | My father told me to get up early.
+
+- id: na-prohibition
+  pattern: 〜な (prohibition)
+  level: N4
+  covers: [な]
+  meaning: don't! (blunt)
+  formation: Verb dictionary form + な.
+  nuance: This is the negative command, seen on warning signs and heard between close male friends. Adding よ softens it. After a verb stem, な is short for なさい and means the opposite.
+  unlike: 〜ないでください | is the polite way to ask.
+  match:
+    - '<verb.dictionary> -(いる|ある|できる|なる|違う|分かる|わかる|困る|思う|てる|すぎる|れる|られる) な:particle $|(と)'
+  examples:
+    - ここに入るな。 | Keep out.
+    - 約束を忘れるなよ。 | Don't forget your promise.
+  counterexamples:
+    - いい天気だな。
+
+- id: node
+  pattern: 〜ので
+  level: N4
+  covers: [ので]
+  meaning: because, since
+  formation: Plain form + ので. Nouns and な-adjectives take な. In speech it shortens to んで.
+  nuance: It presents the reason as a fact from which the result naturally follows. That makes it the polite choice for excuses and for asking permission.
+  unlike: 〜から | puts forward your own reasoning, and can sound pushy in an apology.
+  match:
+    - '<predicate>|(な) ので !は|す|ある~|しょう|も'
+    - '<plain>|(な) んで:接続助詞'
+  examples:
+    - 頭が痛いので、先に帰ります。 | I have a headache, so I'm leaving early.
+    - 今日は日曜日なので、銀行は休みです。 | Since it's Sunday, the bank is closed.
+  counterexamples:
+    - どこへ行くのですか。
+
+- id: noni-although
+  pattern: 〜のに (although)
+  level: N4
+  covers: [のに]
+  meaning: even though, and yet
+  formation: Plain form + のに. Nouns and な-adjectives take な.
+  nuance: The result is not what you had a right to expect, and you are surprised or annoyed. At the end of a sentence it leaves the complaint hanging. A request cannot follow it.
+  unlike: 〜けど | states a contrast without the feeling.
+  match:
+    - '<predicate>|(な) -<verb.dictionary> のに !気づく~|気がつく~|気付く~|驚く~'
+    - '(いる|ある|てる) のに !気づく~|気がつく~|気付く~'
+    - '<verb.dictionary> のに !(は|も) …!使う~|便利|必要|かかる~|役立つ~|役に立つ~|いい|よい|不便|苦労|要る~|十分|適する~|ちょうど|最適|忙しい~ $'
+  examples:
+    - たくさん勉強したのに、試験に落ちました。 | I failed the exam even though I studied hard.
+    - 日曜日なのに、仕事があります。 | It's Sunday, and yet I have to work.
+  counterexamples:
+    - このはさみは紙を切るのに使います。
+
+- id: noni-purpose
+  pattern: 〜のに (purpose)
+  level: N4
+  covers: [のに]
+  meaning: for doing, in order to
+  formation: Verb dictionary form + のに + a word such as 使う, 便利, 必要 or かかる.
+  nuance: This is の, "doing", plus に, "for". It says what a thing is good for, or what a task takes in time or money.
+  unlike: 〜ために | can be followed by any action taken towards a goal.
+  match:
+    - '<verb.dictionary> -(いる|ある|てる) のに …!<predicate> (使う~|便利|必要|かかる~|役立つ~|役に立つ~|いい|よい|不便|苦労|要る~|十分|適する~|ちょうど|最適|忙しい~)'
+  examples:
+    - このはさみは花を切るのに使います。 | These scissors are used for cutting flowers.
+    - 駅まで行くのに二十分かかる。 | It takes twenty minutes to get to the station.
+  counterexamples:
+    - 約束したのに、来なかった。
+
+- id: made-ni
+  pattern: 〜までに
+  level: N4
+  covers: [までに]
+  meaning: by (a deadline)
+  formation: A time, or a verb's dictionary form, + までに.
+  nuance: The action happens once, at any moment before the limit. It goes with verbs such as returning, finishing and handing in.
+  unlike: 〜まで | is for an action that continues the whole time.
+  match:
+    - '<noun>|<verb.dictionary> -(今|これ|それ|参考) までに'
+  examples:
+    - 金曜日までに本を返してください。 | Please return the book by Friday.
+    - 母が帰るまでに掃除をします。 | I'll clean up before my mother gets home.
+  counterexamples:
+    - 五時まで働きます。
+
+- id: mama
+  pattern: 〜まま
+  level: N4
+  covers: [まま]
+  meaning: as it is, without changing
+  formation: Verb た-form or ない-form + まま. A noun takes の, and この and その attach directly.
+  nuance: A state stays as it was while something else happens, usually when it ought to have been changed first. そのまま means "just as it is".
+  unlike: 〜ながら | is for two actions going on together.
+  match:
+    - '<past>|<negative>|<i-adj>|(の|な|この|その|あの) まま'
+    - 'そのまま|このまま'
+  examples:
+    - 電気をつけたまま寝てしまった。 | I fell asleep with the light on.
+    - 靴のまま入らないでください。 | Please don't come in with your shoes on.
+
+- id: sou-da-appearance
+  pattern: 〜そうだ (appearance)
+  level: N4
+  covers: [そうだ]
+  meaning: looks, seems about to
+  formation: Verb stem + そうだ. An い-adjective drops い, and a な-adjective drops な. いい becomes よさそう, and ない becomes なさそう.
+  nuance: This is your impression at a glance, before you have checked. With verbs it means that something looks about to happen. It is not used for what is plain to see, such as being red or pretty.
+  unlike: 〜そうだ (hearsay) | follows a complete plain form, as in おいしいそうだ.
+  match:
+    - '<verb.stem>|<i-adj.stem>|<na-adj>|(さ|な:ガル接続) そう -<adverb> !な|に|も <+copula>?'
+    - '<verb.stem>|<i-adj.stem>|<na-adj>|(さ) そう (なので|なのに|なん)'
+    - '<verb.stem>|<i-adj.stem>|<na-adj> そう <+copula> -(な)'
+  examples:
+    - このケーキはおいしそうですね。 | This cake looks delicious.
+    - 今にも雨が降りそうだ。 | It looks as if it will rain any minute.
+  counterexamples:
+    - 明日は雨が降るそうだ。
+    - はい、そうです。
+
+- id: sou-na-sou-ni
+  pattern: 〜そうな／〜そうに
+  level: N4
+  covers: [そうな, そうに]
+  meaning: that looks; looking
+  formation: Verb or adjective stem + そうな + noun, or + そうに + verb.
+  nuance: そう behaves like a な-adjective. Japanese avoids stating other people's feelings as fact, so stories say うれしそうに where English would simply say "happily".
+  match:
+    - '<verb.stem>|<i-adj.stem>|<na-adj>|(さ) そう な|に !ない~|も|ありません|ので|のに|ん'
+  examples:
+    - おいしそうなパンが並んでいます。 | There are rows of delicious-looking bread.
+    - 子どもたちは楽しそうに遊んでいる。 | The children are playing happily.
+
+- id: sou-da-hearsay
+  pattern: 〜そうだ (hearsay)
+  level: N4
+  covers: [そうだ]
+  meaning: I hear that, they say
+  formation: Plain form + そうだ. Nouns and な-adjectives keep だ.
+  nuance: You pass on information as you received it, adding no guess of your own. The source is often given with によると. Tense and negation go before そう, never after it.
+  unlike: 〜そうだ (appearance) | follows a stem, as in おいしそうだ.
+  match:
+    - '<plain> そう だ|です|で|である'
+    - '<plain> そう (よ|ね)'
+  examples:
+    - 天気予報によると、明日は雪が降るそうです。 | According to the forecast, it will snow tomorrow.
+    - あの店のラーメンはおいしいそうだ。 | I hear the ramen at that place is good.
+  counterexamples:
+    - このラーメンはおいしそうだ。
+
+- id: you-da-inference
+  pattern: 〜ようだ (it seems)
+  level: N4
+  covers: [ようだ]
+  meaning: it seems, apparently
+  formation: Plain form + ようだ. A な-adjective takes な, and a noun takes の.
+  nuance: You draw a conclusion from what you yourself see, hear or feel. It is also a polite way to avoid sounding too certain.
+  unlike: 〜らしい | leans on what others have said, and keeps more distance.
+  match:
+    - '<plain>|(の|な) よう だ|です|で|だった|でした|である|であった !は|も'
+  sure:
+    - '<plain>|(な) よう だ|です|で|だった|でした|である|であった !は|も'
+    - '(どうやら|どうも) … (の) よう だ|です|だった'
+  useOf: you-da
+  examples:
+    - 電気が消えている。だれもいないようだ。 | The lights are off. It seems nobody is in.
+    - 風邪をひいたようです。 | I seem to have caught a cold.
+
+- id: you-da-likeness
+  pattern: 〜ようだ (likeness)
+  level: N4
+  covers: [ようだ]
+  meaning: just like, as if
+  formation: Noun + のようだ, or plain verb + ようだ. まるで often comes first.
+  nuance: You compare a thing to something that you know it is not. It is the usual form for a simile in writing.
+  unlike: 〜みたいだ | is the conversational form, and takes no の.
+  match:
+    - '(の) よう だ|です|で|だった|でした|である|であった !は|も'
+  sure:
+    - 'まるで … よう だ|です|で|だった|でした|である|であった'
+    - '(夢|うそ|嘘|天使|人形|絵|氷) (の) よう だ|です|だった|でした'
+  useOf: you-da
+  examples:
+    - 今日は暖かくて、まるで春のようです。 | It's so warm today, it's just like spring.
+    - 合格できたなんて、夢のようだ。 | Passing the exam is like a dream.
+
+- id: you-na
+  pattern: 〜ような
+  level: N4
+  covers: [ような]
+  meaning: like, such as
+  formation: Noun + のような + noun, or plain form + ような + noun.
+  nuance: It describes a noun by comparison, or gives one example of a type. Context tells whether the thing only resembles the example or is one.
+  unlike: 〜ように | describes a verb or an adjective instead.
+  match:
+    - '<plain>|(の) ような !の|ん|ので|ら'
+    - '<plain>|(の) 様な'
+  examples:
+    - 母のような人になりたいです。 | I want to become someone like my mother.
+    - 東京のような大きい町は人が多い。 | Big cities such as Tokyo are crowded.
+
+- id: you-ni-likeness
+  pattern: 〜ように (likeness)
+  level: N4
+  covers: [ように]
+  meaning: like, as
+  formation: Noun + のように, or plain form + ように, + a verb or adjective.
+  nuance: It says how something is done by comparing it, or by pointing to a model. 言ったように means "as I said".
+  unlike: 〜ように (purpose) | follows a potential or negative verb and names a hoped-for result.
+  match:
+    - '<verb.dictionary> ように !なる~|する~|$'
+  sure:
+    - '(の)|<past>|(いる) ように !なる~|$'
+    - 'まるで … ように'
+  useOf: you-ni
+  examples:
+    - 彼は魚のように速く泳ぎます。 | He swims as fast as a fish.
+    - 前に話したように、来週は休みです。 | As I told you before, we're closed next week.
+  counterexamples:
+    - 忘れないように、メモします。
+
+- id: you-ni-purpose
+  pattern: 〜ように (purpose)
+  level: N4
+  covers: [ように]
+  meaning: so that
+  formation: Verb dictionary form, often a potential verb, or ない-form + ように + what you do.
+  nuance: The goal is a state that you cannot bring about directly, such as being able to hear or not forgetting. You do the second thing in the hope that it follows.
+  unlike: 〜ために | is for a goal that you achieve by your own will.
+  match:
+    - '<verb.dictionary> ように !なる~|する~|$'
+  sure:
+    - '(ない|できる|出来る|見える|聞こえる|分かる|わかる|られる|れる|間に合う|治る|読める|話せる|使える|行ける|なれる|入れる|書ける|買える) ように !なる~|する~|$|見える~|思う~|思える~|感じる~'
+  useOf: you-ni
+  examples:
+    - 忘れないように、メモしておきます。 | I'll make a note so that I don't forget.
+    - みんなに聞こえるように、大きい声で話した。 | I spoke loudly so that everyone could hear.
+  counterexamples:
+    - 雪のように白い。
+
+- id: you-ni-iu
+  pattern: 〜ように言う
+  level: N4
+  covers: [ように]
+  meaning: tell or ask someone to
+  formation: Verb dictionary form or ない-form + ように + 言う, 頼む, 伝える or 注意する.
+  nuance: It reports an order or a request without the exact words. ように言われた, "I was told to", is especially common.
+  match:
+    - '<verb.dictionary>|(ない) よう に? と? (<noun>)? (<suffix>)? (に|から)? 言う~|頼む~|伝える~|注意する~|命じる~|勧める~'
+  examples:
+    - 医者にお酒を飲まないように言われました。 | The doctor told me not to drink.
+    - 田中さんに電話するように伝えてください。 | Please tell Mr Tanaka to call me.
+
+- id: masu-you-ni
+  pattern: 〜ますように
+  level: N4
+  meaning: may it be so (a wish)
+  formation: Verb ます-form or ません + ように.
+  nuance: This is the language of prayers and good wishes, written on shrine tablets and in cards. The verb "I pray" is left unsaid.
+  match:
+    - 'ます|ません ように'
+  examples:
+    - 試験に合格できますように。 | May I pass the exam.
+    - 明日、雨が降りませんように。 | Please let it not rain tomorrow.
+
+- id: you-ni-naru
+  pattern: 〜ようになる
+  level: N4
+  covers: [ようになる]
+  meaning: come to, become able to
+  formation: Verb dictionary form, often a potential verb, + ようになる.
+  nuance: An ability or a habit that was not there has grown over time. For the opposite change, use なくなる.
+  unlike: 〜ことになる | is about a decision, not a gradual change.
+  match:
+    - '<verb>|(ない) よう に は|も? なる~'
+  examples:
+    - 日本語の新聞が読めるようになりました。 | I've become able to read Japanese newspapers.
+    - 最近、息子は野菜を食べるようになった。 | Recently my son has started eating vegetables.
+
+- id: naku-naru
+  pattern: 〜なくなる
+  level: N4
+  meaning: no longer do
+  formation: Change a verb's ない to なくなる.
+  nuance: A habit or an ability fades away. It is the ordinary opposite of ようになる.
+  match:
+    - '<verb> なく なる~'
+  examples:
+    - 最近、テレビを見なくなりました。 | I don't watch TV any more these days.
+    - 目が悪くなって、小さい字が読めなくなった。 | My eyes got worse and I can no longer read small print.
+  counterexamples:
+    - お金がなくなった。
+
+- id: you-ni-suru
+  pattern: 〜ようにする
+  level: N4
+  covers: [ようにする]
+  meaning: make a point of, make sure to
+  formation: Verb dictionary form or ない-form + ようにする.
+  nuance: You make an effort, though you may not always manage it. ようにしている is a habit that you work at, and ようにしてください is a gentle standing instruction.
+  unlike: 〜ことにする | is the decision itself.
+  match:
+    - '<verb>|(ない) よう に する~'
+  examples:
+    - 毎日野菜を食べるようにしています。 | I make a point of eating vegetables every day.
+    - 明日は遅れないようにしてください。 | Please make sure you aren't late tomorrow.
+
+- id: mitai-da
+  pattern: 〜みたいだ
+  level: N4
+  covers: [みたいだ]
+  meaning: seems; is like (casual)
+  formation: Plain form + みたいだ. Nouns and な-adjectives attach directly.
+  nuance: This is the conversational ようだ, used both for a guess and for a comparison. It ends in い but behaves like a な-adjective.
+  unlike: 〜てみたい | follows a て-form and means "want to try".
+  match:
+    - '!<te> みたい:名詞 !な|に <+copula>?'
+    - '!<te> みたい:名詞 (なので|なんです|なんだ)'
+  examples:
+    - 外は雨が降っているみたいです。 | It seems to be raining outside.
+    - この石、ハートみたいだね。 | This stone is like a heart, isn't it?
+  counterexamples:
+    - 一度食べてみたいです。
+
+- id: mitai-na-ni
+  pattern: 〜みたいな／〜みたいに
+  level: N4
+  covers: [みたいな, みたいに]
+  meaning: like (casual)
+  formation: Noun or plain form + みたいな + noun, or + みたいに + a verb or adjective.
+  nuance: These are the spoken forms of のような and のように. No の comes between the noun and みたい.
+  match:
+    - '!<te> みたい な|に !ので|ん'
+  examples:
+    - お城みたいな家に住みたい。 | I want to live in a house like a castle.
+    - 鳥みたいに空を飛びたいです。 | I want to fly like a bird.
+
+- id: rashii-hearsay
+  pattern: 〜らしい (apparently)
+  level: N4
+  covers: [らしい]
+  meaning: apparently, I gather
+  formation: Plain form + らしい. Nouns and な-adjectives attach directly.
+  nuance: You are going by what you have heard or by outside signs, and take no responsibility for it. That makes it the natural form for rumours.
+  unlike: 〜そうだ (hearsay) | passes on a report from a definite source.
+  match:
+    - '<noun> らしい~'
+  sure:
+    - '<plain>|(から|の) らしい~'
+    - '(どうやら|どうも|うわさ|噂|よると|話では) … らしい~'
+  useOf: rashii
+  examples:
+    - 田中さんは来月引っ越すらしいです。 | Apparently Mr Tanaka is moving next month.
+    - どうやら、あの話は本当らしい。 | It seems that story is true.
+  counterexamples:
+    - すばらしい景色ですね。
+
+- id: rashii-typical
+  pattern: 〜らしい (typical)
+  level: N4
+  covers: [らしい]
+  meaning: typical of, just as it should be
+  formation: Noun + らしい. It changes like an い-adjective.
+  nuance: The thing really is what the noun says, and shows the qualities you expect of it. らしくない means "not like you".
+  unlike: 〜みたいだ | compares a thing to something that it is not.
+  match:
+    - '<noun> らしい~'
+  sure:
+    - '(春|夏|秋|冬|男|女|子ども|子供|自分|君|あなた|彼|彼女|人間|学生) らしい~ !$'
+    - '<noun> らしい <noun.一般>'
+    - '<noun> らしく ない~|ありません'
+    - '男らしい~|女らしい~|子供らしい~'
+  useOf: rashii
+  examples:
+    - 今日は春らしい天気ですね。 | It's real spring weather today, isn't it?
+    - 遅刻するなんて、君らしくない。 | It's not like you to be late.
+
+- id: amari-nai
+  pattern: あまり〜ない
+  level: N4
+  covers: [あまり〜ない]
+  meaning: not very, not often
+  formation: あまり + a negative verb or adjective. In speech it is often あんまり.
+  nuance: It softens a negative. あまり好きじゃない is often a polite way to say that you really dislike something.
+  unlike: ぜんぜん〜ない | means "not at all".
+  match:
+    - '!(の)|<verb> あまり|あんまり|余り !に|の|にも …!<comma>|<接続助詞> <+negative>'
+    - 'あまり|あんまり …!<comma> <te> (いる~) <+negative>'
+  examples:
+    - 私はあまりお酒を飲みません。 | I don't drink much.
+    - この映画はあまりおもしろくなかった。 | This film wasn't very interesting.
+  counterexamples:
+    - あまりの暑さに眠れない。
+
+- id: nakanaka-nai
+  pattern: なかなか〜ない
+  level: N4
+  covers: [なかなか〜ない]
+  meaning: just won't, not easily
+  formation: なかなか + a negative verb.
+  nuance: You are waiting or trying, and it is taking longer than it should. The speaker's impatience is part of the meaning.
+  match:
+    - 'なかなか|中々 …!<comma>|<接続助詞> <+negative>'
+    - 'なかなか <verb> <te> <verb> <+negative>'
+  examples:
+    - バスがなかなか来ません。 | The bus just won't come.
+    - 漢字がなかなか覚えられない。 | I'm having a hard time learning kanji.
+  counterexamples:
+    - この絵はなかなか上手だ。
+
+- id: sukoshi-mo-nai
+  pattern: 少しも〜ない
+  level: N4
+  covers: [すこしも〜ない]
+  meaning: not in the least
+  formation: 少しも + a negative. ちっとも is the conversational form.
+  nuance: It denies even the smallest amount, often against what one would expect. It is about degree, so for "not once" use 一度も.
+  match:
+    - '少しも|すこしも|ちっとも …!<comma> <+negative>'
+  examples:
+    - この薬は少しも苦くない。 | This medicine isn't bitter in the least.
+    - 彼の話はちっとも分かりません。 | I don't understand a word he says.
+
+- id: sonna-ni
+  pattern: そんなに
+  level: N4
+  covers: [そんなに]
+  meaning: that much, so
+  formation: そんなに + an adjective or verb.
+  nuance: It points to the degree that the listener has shown or assumed. With a negative it means "not as much as you think".
+  unlike: こんなに | is about the degree that you are experiencing yourself.
+  match:
+    - 'そんなに'
+  examples:
+    - この問題はそんなに難しくないです。 | This problem isn't that hard.
+    - そんなに急がなくてもいいですよ。 | You don't need to hurry so much.
+
+- id: sonna
+  pattern: こんな／そんな／あんな
+  level: N4
+  covers: [そんな]
+  meaning: this kind of, such
+  formation: こんな, そんな or あんな + noun.
+  nuance: These often carry a feeling such as surprise or scorn. そんな points at what the other person has just said, and そんなことない is a friendly denial.
+  unlike: そういう | is the neutral way to say "that kind of".
+  match:
+    - 'こんな|そんな|あんな !に <noun>|<i-adj>|<prefix>'
+  examples:
+    - そんなことは言わないでください。 | Please don't say such things.
+    - こんな大きい魚は初めて見ました。 | I've never seen a fish this big.
+
+- id: shika-nai
+  pattern: 〜しか〜ない
+  level: N4
+  covers: [しか〜ない, だけしか]
+  meaning: only, nothing but
+  formation: Noun or amount + しか + a negative verb. しか replaces が and を, and follows other particles.
+  nuance: The speaker feels that the amount is small or falls short. The verb is negative in form, but the sentence says that this much is true. だけしか is stronger still.
+  unlike: 〜だけ | takes an affirmative verb and sets a limit without complaining about it.
+  match:
+    - '!<verb> だけ? しか … <+negative>'
+  examples:
+    - 財布に百円しかありません。 | I have only a hundred yen in my wallet.
+    - この店は土曜日にしか{開かない:あかない}。 | This shop opens only on Saturdays.
+  counterexamples:
+    - バスがないから、歩くしかない。
+
+- id: hodo-nai
+  pattern: 〜ほど〜ない
+  level: N4
+  covers: [ほど〜ない]
+  meaning: not as much as
+  formation: A は B ほど + a negative adjective or verb.
+  nuance: B is the higher mark, and A does not reach it. It implies that both have the quality, so both days are cold, only one less so.
+  unlike: 〜より | makes the comparison in an affirmative sentence.
+  match:
+    - '<noun>|(思った|思う|いた) -<counter>|<number>|(これ|それ|あれ|先) ほど …!<comma>|<接続助詞>|(もの|こと|人|の) <+negative>'
+  examples:
+    - 今日は昨日ほど寒くないです。 | Today isn't as cold as yesterday.
+    - 試験は思ったほど難しくなかった。 | The exam wasn't as hard as I had expected.
+  counterexamples:
+    - 十分ほど待ちました。
+
+- id: yori
+  pattern: 〜より
+  level: N4
+  covers: [より]
+  meaning: than, rather than
+  formation: Noun or plain verb + より. も can be added for emphasis.
+  nuance: より marks the standard that you measure against. 思ったより, "than I thought", is worth learning as a phrase.
+  match:
+    - '<noun>|<plain>|(いつも) より:格助詞 も? !ほか|他|仕方|しかた'
+  examples:
+    - 思ったより簡単でした。 | It was easier than I thought.
+    - いつもより早く起きました。 | I got up earlier than usual.
+
+- id: ga-suru
+  pattern: 〜がする
+  level: N4
+  covers: [がする]
+  meaning: there is a sound, smell or taste
+  formation: 音, 声, におい, 味 or a similar noun + がする.
+  nuance: The sensation comes to you without your trying. Feelings in the body, such as a headache or a chill, work the same way.
+  match:
+    - '(音|声|におい|匂い|臭い|香り|かおり|味|感じ|気|頭痛|寒気|吐き気|めまい|予感|物音|足音|気配) が する~'
+  examples:
+    - 台所からいいにおいがします。 | There's a nice smell coming from the kitchen.
+    - 外で大きい音がした。 | There was a loud noise outside.
+  counterexamples:
+    - 料理は私がします。
+
+- id: koto-nominalizer
+  pattern: 〜こと
+  level: N4
+  covers: [こと]
+  meaning: doing, the fact that
+  formation: Plain verb + こと + a particle or です.
+  nuance: こと turns an action into an idea that you can talk about. It is the one to use before です, as when naming a hobby or a dream.
+  unlike: 〜の | is more concrete, and is needed with verbs of seeing and hearing.
+  match:
+    - '<verb.dictionary> こと (は|が|を|も) !ある~|ない~|できる~|出来る~'
+    - '(趣味|夢|仕事|目標|目的|の) (は) … <verb.dictionary> こと (です|だ)'
+    - '<past>|(ない) こと (を)'
+  examples:
+    - 私の趣味は写真を撮ることです。 | My hobby is taking photos.
+    - 毎日続けることが大切です。 | It is important to keep it up every day.
+
+- id: koto-ga-aru
+  pattern: 〜ることがある
+  level: N4
+  covers: [ことがある, こともある]
+  meaning: sometimes
+  formation: Verb dictionary form or ない-form + ことがある or こともある.
+  nuance: It happens now and then, as an exception to the usual. こともある adds "that happens too".
+  unlike: 〜たことがある | follows the た-form and means "have done before".
+  match:
+    - '<verb.dictionary>|(ない)|<i-adj> -(たい|聞きたい) こと|事 が|も (よく|時々|たまに)? ある~ !<negative>'
+  examples:
+    - 忙しいときは、昼ご飯を食べないことがあります。 | When I'm busy, I sometimes skip lunch.
+    - たまに父と釣りに行くこともある。 | Once in a while I go fishing with my father.
+  counterexamples:
+    - 京都に行ったことがあります。
+
+- id: koto-ga-dekiru
+  pattern: 〜ことができる
+  level: N4
+  covers: [ことができる]
+  meaning: can, be able to
+  formation: Verb dictionary form + ことができる.
+  nuance: It covers both skill and what the rules or circumstances allow. It is a little stiff, so it is common on notices and in writing.
+  unlike: Potential verbs | such as 話せる are shorter and more usual in conversation.
+  match:
+    - '<verb> こと|事 が|は|も できる~|出来る~'
+  examples:
+    - ここで切符を買うことができます。 | You can buy tickets here.
+    - 昨日はよく寝ることができなかった。 | I couldn't sleep well last night.
+
+- id: koto-ni-suru
+  pattern: 〜ことにする
+  level: N4
+  covers: [ことにする]
+  meaning: decide to
+  formation: Verb dictionary form or ない-form + ことにする.
+  nuance: You make the choice yourself. ことにします is deciding as you speak, and ことにしました reports a decision already made.
+  unlike: 〜ことになる | presents it as settled by others or by circumstances.
+  match:
+    - '<verb.dictionary>|(ない) こと|事 に する~|決める~ !ている~|てる~'
+  examples:
+    - 今年からたばこをやめることにしました。 | I've decided to give up smoking this year.
+    - 今日は出かけないことにする。 | I've decided not to go out today.
+
+- id: koto-ni-naru
+  pattern: 〜ことになる
+  level: N4
+  covers: [ことになる]
+  meaning: it has been decided that, end up
+  formation: Verb dictionary form or ない-form + ことになる.
+  nuance: It reports an outcome without saying who decided. People use it even for their own decisions, such as marrying, because it sounds modest.
+  unlike: 〜ことにする | shows that the choice was yours.
+  match:
+    - '<verb.dictionary>|(ない) こと|事 に なる~ !ている~|てる~|ておる~'
+  examples:
+    - 来月、大阪に転勤することになりました。 | I'm being transferred to Osaka next month.
+    - 今年は祭りをしないことになった。 | It has been decided not to hold the festival this year.
+
+- id: sa
+  pattern: 〜さ
+  level: N4
+  covers: [さ]
+  meaning: '-ness (an adjective as a noun)'
+  formation: An い-adjective drops い, or a な-adjective drops な, and takes さ. いい becomes よさ.
+  nuance: The noun names a degree that could be measured, so 大きさ is "size" even for something tiny. Almost any adjective can take it.
+  unlike: 〜み | names a quality as it is felt, and joins only a few adjectives.
+  match:
+    - '<i-adj.stem>|<na-adj> さ:接尾 !そう|すぎる~'
+    - '大きさ|長さ|高さ|重さ|深さ|広さ|速さ|暑さ|寒さ'
+  examples:
+    - この山の高さはどのくらいですか。 | How high is this mountain?
+    - 病気になって、健康の大切さが分かった。 | Falling ill taught me the importance of health.
+  counterexamples:
+    - この店はよさそうだ。
+
+- id: yasui
+  pattern: 〜やすい
+  level: N4
+  covers: [やすい]
+  meaning: easy to, apt to
+  formation: Verb stem + やすい. It changes like an い-adjective.
+  nuance: With things you do on purpose, it means that they are easy or pleasant to do. With things that just happen, such as breaking, it means that they tend to.
+  match:
+    - '<verb> やすい~|易い~'
+    - 'わかりやすい~|分かりやすい~'
+  examples:
+    - このペンは書きやすいです。 | This pen is easy to write with.
+    - 冬は風邪をひきやすい。 | It's easy to catch a cold in winter.
+  counterexamples:
+    - この店はやすいです。
+
+- id: nikui
+  pattern: 〜にくい
+  level: N4
+  covers: [にくい]
+  meaning: hard to
+  formation: Verb stem + にくい. It changes like an い-adjective.
+  nuance: Something about the thing itself makes the action difficult. It can be a good point too, as with glass that is hard to break.
+  unlike: 〜づらい | stresses the discomfort of the person doing it.
+  match:
+    - '<verb> にくい~|難い~:非自立'
+  examples:
+    - この字は小さくて読みにくいです。 | This print is small and hard to read.
+    - このコップは割れにくい。 | This glass doesn't break easily.
+
+- id: rareru-passive
+  pattern: 〜れる／〜られる (passive)
+  level: N4
+  covers: [られる, れる]
+  meaning: be done (by someone)
+  formation: Change a final u sound to a and add れる. Verbs like 食べる take られる, and する becomes される. The doer takes に.
+  nuance: It tells the event from the side of the person affected, often with a sense of being put out. Even 雨に降られた is possible. With a thing as the subject, it is a neutral way to leave out who did it.
+  unlike: 〜てもらう | is for something done to you that you welcome.
+  match:
+    - '<verb> れる~:接尾|られる~:接尾'
+  sure:
+    - '<verb.五段>|<verb.サ変> れる~:接尾'
+    - '(に|によって|から) (<noun>)? (を)? (ほめる~|褒める~|いじめる~|助ける~|教える~|育てる~|捨てる~|見る~|建てる~|止める~|尋ねる~|連れる~) られる~'
+    - '<verb> られる~ (ている~)'
+    - '(建てる~|ほめる~|褒める~|育てる~|助ける~|捨てる~|与える~) られる~'
+  useOf: rareru
+  examples:
+    - 先生にほめられました。 | I was praised by my teacher.
+    - 電車で足を踏まれた。 | Someone stepped on my foot on the train.
+  counterexamples:
+    - 川が流れる。
+
+- id: rareru-potential
+  pattern: 〜られる／〜える (potential)
+  level: N4
+  covers: [られる]
+  meaning: can do
+  formation: Verbs like 食べる take られる. Others change the final u sound to e and add る (読む, 読める). する becomes できる.
+  nuance: It covers both skill and opportunity, and the object often takes が instead of を. In casual speech many people drop ら and say 食べれる.
+  unlike: 〜ことができる | means the same and is more formal.
+  match:
+    - '<verb.一段>|<verb.カ変> られる~:接尾'
+  sure:
+    - '(食べる~|起きる~|寝る~|覚える~|信じる~|忘れる~|答える~|いる~|出る~|着る~|借りる~|耐える~|続ける~|来る~|決める~) られる~ !ている~|てしまう~'
+    - '<verb.一段> られる~ (<negative>|ようになる~)'
+    - '読める~|話せる~|書ける~|泳げる~|飲める~|行ける~|買える~|使える~|歩ける~|走れる~|作れる~|会える~|弾ける~|歌える~|帰れる~|眠れる~|待てる~|乗れる~|遊べる~|働ける~|休める~|払える~|持てる~|聞ける~|言える~|登れる~|飛べる~|動ける~|選べる~|探せる~|直せる~|返せる~|楽しめる~|見れる~|食べれる~|来れる~'
+  useOf: rareru
+  examples:
+    - 私は辛い料理が食べられません。 | I can't eat spicy food.
+    - 妹はひらがなが読めます。 | My little sister can read hiragana.
+  counterexamples:
+    - 先生にしかられました。
+
+- id: rareru-honorific
+  pattern: 〜れる／〜られる (respect)
+  level: N4
+  covers: [られる, れる]
+  meaning: does (respectful)
+  formation: The same form as the passive, with the respected person as the subject and no change of particles.
+  nuance: This is the lightest respectful form, common at work. You can tell it from the passive because nobody is on the receiving end.
+  unlike: お〜になる | is more respectful, and cannot be mistaken for a passive.
+  sure:
+    - '(先生|社長|部長|課長|お客様|様|教授) (は|が|も) …!<verb>|(から|によって) <verb> れる~:接尾|られる~:接尾'
+    - '(行く~|帰る~|来る~|読む~|休む~|戻る~) れる~:接尾|られる~:接尾 -<negative> (か) $'
+  useOf: rareru
+  examples:
+    - 社長はもう帰られました。 | The president has already gone home.
+    - 何時ごろ戻られますか。 | About what time will you be back?
+  counterexamples:
+    - 弟にケーキを食べられた。
+
+- id: saseru
+  pattern: 〜せる／〜させる
+  level: N4
+  covers: [させる]
+  meaning: make or let someone do
+  formation: Change a final u sound to a and add せる. Verbs like 食べる take させる, and する becomes させる.
+  nuance: One form covers both forcing and allowing. With てあげる or てくれる it is always "let". With verbs of feeling it means causing that feeling.
+  unlike: 〜てもらう | is the polite way to say that you had an equal or a superior do something.
+  match:
+    - '<verb> せる~:接尾|させる~:接尾'
+    - 'させる~:自立'
+  examples:
+    - 母は弟に部屋を掃除させました。 | My mother made my brother clean his room.
+    - 子どもを公園で遊ばせる。 | I let the children play in the park.
+  counterexamples:
+    - 写真を見せる。
+
+- id: saserareru
+  pattern: 〜させられる／〜される
+  level: N4
+  covers: [させられる]
+  meaning: be made to do
+  formation: Causative + られる. Verbs like 待つ usually shorten it, so 待たせられる becomes 待たされる. Verbs ending in す do not.
+  nuance: You did it, but against your will. With verbs such as 考える, it means that something moved you to it.
+  match:
+    - '<verb> せる~|させる~ られる~'
+    - '<verb.五段> さ:接尾 れる~'
+    - '待たさ|飲まさ|泣かさ|歌わさ|行かさ|書かさ|買わさ|読まさ|走らさ|立たさ|払わさ|聞かさ|働かさ|持たさ|手伝わさ れる~'
+  examples:
+    - 子どものとき、毎日ピアノを練習させられた。 | As a child I was made to practise the piano every day.
+    - 病院で二時間も待たされました。 | I was kept waiting two whole hours at the hospital.
+
+- id: sasete-kudasai
+  pattern: 〜させてください
+  level: N4
+  covers: [させてください]
+  meaning: please let me
+  formation: Causative て-form + ください. いただけませんか is more polite.
+  nuance: The one who will act is you, and you are asking to be allowed. It sounds keen when volunteering and respectful when asking for time off.
+  unlike: 〜てください | asks the listener to act.
+  match:
+    - '<verb> せる~|させる~ て ください|下さい|くださいませんか|いただけませんか|もらえませんか|いただけますか'
+  examples:
+    - 少し考えさせてください。 | Please let me think about it.
+    - 明日、休ませてください。 | Please let me take tomorrow off.
+
+- id: dasu
+  pattern: 〜出す
+  level: N4
+  covers: [出す]
+  meaning: suddenly start to
+  formation: Verb stem + 出す.
+  nuance: The action bursts out without warning, so it often comes with 急に. It is not used for something you plan to begin.
+  unlike: 〜始める | is a neutral start, planned or not.
+  match:
+    - '(泣く~|笑う~|降る~|走る~|動く~|歩く~|話す~|怒る~|鳴る~|歌う~|踊る~|騒ぐ~|吠える~|ほえる~|しゃべる~|鳴く~|光る~|燃える~|する~|食べる~|揺れる~) 出す~|だす~'
+    - '泣き出す~|泣きだす~|笑い出す~|笑いだす~|降り出す~|降りだす~|走り出す~|走りだす~|動き出す~|動きだす~|歩き出す~|歩きだす~|言い出す~|話し出す~|怒り出す~|鳴り出す~|駆け出す~|歌い出す~|踊り出す~'
+  examples:
+    - 急に雨が降り出しました。 | It suddenly started to rain.
+    - 赤ちゃんが泣き出した。 | The baby burst into tears.
+  counterexamples:
+    - 手紙を出しました。
+
+- id: hajimeru
+  pattern: 〜始める
+  level: N4
+  covers: [始める, はじめる]
+  meaning: begin to
+  formation: Verb stem + 始める.
+  nuance: It marks the start of something that takes time, or of a new habit. It stays 始める even for rain or blossoms, and never becomes 始まる.
+  match:
+    - '<verb.stem> 始める~|はじめる~'
+  examples:
+    - 去年、ピアノを習い始めました。 | I started learning the piano last year.
+    - 桜が咲き始めた。 | The cherry trees have begun to bloom.
+  counterexamples:
+    - 授業を始めます。
+
+- id: owaru
+  pattern: 〜終わる
+  level: N4
+  covers: [終わる]
+  meaning: finish doing
+  formation: Verb stem + 終わる. 終える is a more written form.
+  nuance: It is for tasks with a natural end, such as a book or a meal. Rain and other things that merely stop use やむ or 止まる.
+  match:
+    - '<verb.stem> 終わる~|おわる~|終える~|終る~'
+    - '読み終わる~|読み終える~|食べ終わる~|書き終わる~|書き終える~'
+  examples:
+    - この本を読み終わったら、貸してあげます。 | I'll lend you this book when I finish reading it.
+    - やっとレポートを書き終わった。 | I've finally finished writing the report.
+  counterexamples:
+    - 授業が終わりました。
+
+- id: tsuzukeru
+  pattern: 〜続ける
+  level: N4
+  covers: [続ける, つづける]
+  meaning: keep on doing
+  formation: Verb stem + 続ける.
+  nuance: The action goes on without a break, or is kept up over a long time. Rain is an exception and usually takes 降り続く.
+  match:
+    - '<verb.stem> 続ける~|つづける~'
+  examples:
+    - 三時間歩き続けました。 | I kept walking for three hours.
+    - 父は同じ時計を二十年使い続けている。 | My father has gone on using the same watch for twenty years.
+  counterexamples:
+    - 勉強を続けます。
+
+- id: kana
+  pattern: 〜かな
+  level: N4
+  covers: [かな, かなあ]
+  meaning: I wonder
+  formation: Plain form + かな. Nouns and な-adjectives drop だ.
+  nuance: You ask yourself, and anyone nearby may answer. ないかな expresses a hope, and ようかな is a plan that you have not settled on.
+  match:
+    - 'かな|かなあ|かなぁ $|(と)'
+  examples:
+    - 明日は晴れるかな。 | I wonder if it'll be sunny tomorrow.
+    - バス、早く来ないかなあ。 | I wish the bus would hurry up.
+  counterexamples:
+    - 静かな部屋です。
+
+- id: kashira
+  pattern: 〜かしら
+  level: N4
+  covers: [かしら]
+  meaning: I wonder
+  formation: Plain form + かしら. Nouns and な-adjectives drop だ.
+  nuance: It means the same as かな but sounds gentle and feminine. Today you meet it mostly from older women and from characters in fiction.
+  match:
+    - '!<question> かしら'
+    - '<question> かしら $'
+  examples:
+    - 雨はもうやんだかしら。 | I wonder if the rain has stopped.
+    - あの人はだれかしら。 | I wonder who that is.
+
+- id: kai
+  pattern: 〜かい／〜だい
+  level: N4
+  covers: [かい]
+  meaning: a friendly question
+  formation: Plain form + かい for a yes-or-no question. With a question word, use だい.
+  nuance: It is a warm, slightly old-fashioned way to ask, typical of older men speaking to someone younger. It is more common in stories than in real life.
+  match:
+    - 'かい:particle $'
+    - '<question> … だい $'
+  examples:
+    - 一人で帰れるかい。 | Can you get home by yourself?
+    - もうご飯は食べたのかい。 | Have you eaten yet?
+
+- id: no-question
+  pattern: 〜の？
+  level: N4
+  covers: [の]
+  meaning: casual question or explanation
+  formation: Plain form + の. Nouns and な-adjectives take な.
+  nuance: With a rising voice this is the casual んですか, and shows interest in what lies behind something. With a falling voice it explains gently, and is typical of women and children.
+  match:
+    - '<plain>|(な) の !か|かな|かい|かしら $'
+  examples:
+    - どうして泣いているの？ | Why are you crying?
+    - 今日は学校、休みなの？ | Is there no school today?
+  counterexamples:
+    - これは私の。
+
+- id: garu
+  pattern: 〜がる
+  level: N4
+  covers: [がる, がっている]
+  meaning: show signs of feeling
+  formation: An adjective of feeling drops い or な and takes がる. The object takes を.
+  nuance: You cannot know another person's feelings, so you describe how they act. がっている is how they seem now, and がる is how they usually react.
+  match:
+    - '<i-adj.stem>|<na-adj> -(た) がる~'
+    - '欲しがる~|ほしがる~|怖がる~|こわがる~|嫌がる~|いやがる~|寒がる~|痛がる~|恥ずかしがる~|寂しがる~|悲しがる~|うれしがる~|面白がる~|暑がる~'
+  examples:
+    - 妹は犬を怖がります。 | My sister is afraid of dogs.
+    - 息子が新しいゲームを欲しがっている。 | My son wants a new game.
+
+- id: tagaru
+  pattern: 〜たがる
+  level: N4
+  covers: [たがる]
+  meaning: (someone else) wants to
+  formation: Verb stem + たがる, often as たがっている.
+  nuance: It describes a wish that shows in another person's words or behaviour. It can sound as if you were observing them, so avoid it for superiors.
+  unlike: 〜たい | states your own wish.
+  match:
+    - '<verb> たがる~'
+  examples:
+    - 子どもは外で遊びたがっています。 | The child wants to play outside.
+    - 父は病院へ行きたがらない。 | My father never wants to go to the doctor.
+
+- id: ku-suru
+  pattern: 〜くする／〜にする
+  level: N4
+  covers: [くする]
+  meaning: make something (so)
+  formation: Change an い-adjective's last い to く and add する. A な-adjective or a noun takes にする.
+  nuance: Someone changes a thing on purpose, and the thing takes を. 静かにする is simply "be quiet".
+  unlike: 〜くなる | is a change that happens by itself.
+  match:
+    - '(を) <noun> -(こと|気|もと|中心|楽しみ|前|後|口|手|目|耳|はじめ) に する~ !ては|ても'
+  sure:
+    - '<+形容詞.連用テ接続> -(よく|なく) する~'
+    - '<na-adj>|(半分|倍) に する~ !ては|ても'
+  useOf: ni-suru
+  examples:
+    - テレビの音を小さくしてください。 | Please turn the TV down.
+    - 部屋をきれいにしました。 | I made the room clean.
+
+- id: tara
+  pattern: 〜たら
+  level: N4
+  covers: [たら]
+  meaning: if, when
+  formation: た-form + ら. Nouns and な-adjectives take だったら.
+  nuance: Once the first thing has happened, the second follows. It is the most flexible conditional, since a request, a wish or an invitation can come after it. For something sure to happen, it means "when".
+  unlike: 〜と | is for automatic results, and cannot lead to a request.
+  match:
+    - 'たら:auxiliary|だら:auxiliary'
+  useOf: tara
+  examples:
+    - 雨が降ったら、うちにいます。 | If it rains, I'll stay home.
+    - 駅に着いたら、電話してください。 | Please call me when you get to the station.
+
+- id: tara-discovery
+  pattern: 〜たら〜た
+  level: N4
+  covers: [たら]
+  meaning: when I did, I found that
+  formation: Verb た-form + ら + a clause in the past.
+  nuance: This is not a condition, because both things really happened. The second is something you came upon or did not expect, and cannot be your own deliberate act.
+  sure:
+    - '<verb> たら:auxiliary|だら:auxiliary !いい~|よい~|良い~ …!(のに|もっと|きっと|だろう|かも|はず|と:格助詞) <past> $'
+  useOf: tara
+  examples:
+    - 窓を開けたら、雪が降っていました。 | When I opened the window, it was snowing.
+    - 薬を飲んだら、すぐよくなった。 | I took the medicine, and got better straight away.
+  counterexamples:
+    - 雨が降ったら、行きません。
+
+- id: tara-dou
+  pattern: 〜たらどうですか
+  level: N4
+  covers: [たらどうですか, たらどう]
+  meaning: why don't you
+  formation: Verb た-form + らどうですか. Friends say たらどう or just たら.
+  nuance: It suggests something for the listener to do. It can imply "why haven't you yet?", so use たらいかがですか with superiors.
+  unlike: 〜ませんか | invites the listener to do something with you.
+  match:
+    - '<verb> たら|だら どう|いかが ですか|でしょうか|でしょう|だ|かな|$'
+  examples:
+    - 少し休んだらどうですか。 | Why don't you take a short rest?
+    - 先生に聞いてみたらどう？ | Why not ask the teacher?
+  counterexamples:
+    - 雨が降ったらどうしますか。
+
+- id: tara-ii-desu-ka
+  pattern: 〜たらいいですか
+  level: N4
+  covers: [たらいいですか]
+  meaning: what should I do
+  formation: Question word + verb た-form + らいいですか.
+  nuance: You ask for advice or instructions. どうしたらいいですか is the all-purpose call for help.
+  unlike: 〜てもいいですか | asks permission for something you have already chosen.
+  match:
+    - '<question> … たら|だら いい|よい|良い|よろしい ですか|でしょうか|か|の|のか|んですか|かな'
+  examples:
+    - どこで切符を買ったらいいですか。 | Where should I buy a ticket?
+    - 道に迷ったとき、どうしたらいいですか。 | What should I do when I get lost?
+
+- id: ba
+  pattern: 〜ば
+  level: N4
+  covers: [ば]
+  meaning: if, provided that
+  formation: Change a verb's final u sound to e and add ば. An い-adjective takes ければ, and ない becomes なければ.
+  nuance: It names what is needed for a result, usually a welcome one, and hints that otherwise it will not happen. A request can follow only if the first half is a state, or has a different subject.
+  unlike: 〜たら | simply puts one event after another, and has fewer limits.
+  match:
+    - '<仮定形> ば !なる~:未然形|なりません|いけない~|いけません'
+  examples:
+    - この薬を飲めば、よくなります。 | If you take this medicine, you'll get better.
+    - 安ければ、買います。 | I'll buy it if it's cheap.
+
+- id: to-conditional
+  pattern: 〜と (whenever)
+  level: N4
+  covers: [と]
+  meaning: when, whenever
+  formation: Dictionary form or ない-form + と. Nouns and な-adjectives take だと.
+  nuance: The second thing follows by itself, as with machines, seasons and directions. A request or an intention cannot come after it. In a story it means "and as soon as that happened".
+  unlike: 〜たら | can lead to a request or a plan.
+  match:
+    - '<predicate> -<past>|<volitional> と:接続助詞 !$|言う~|いう~|思う~|聞く~|考える~|同時|ともに|共に|する~|は|も|いけない~'
+  examples:
+    - このボタンを押すと、ドアが{開きます:あきます}。 | When you press this button, the door opens.
+    - 春になると、桜が咲く。 | When spring comes, the cherry trees bloom.
+  counterexamples:
+    - 明日行くと言いました。
+
+- id: nara
+  pattern: 〜なら
+  level: N4
+  covers: [なら]
+  meaning: if that's the case, if it's
+  formation: Noun, or plain form without だ, + なら.
+  nuance: You pick up what the other person has said and give your advice or view on it. Unlike with other conditionals, the second half may happen first, as in buying a guidebook before you go.
+  unlike: 〜たら | needs the first thing to happen before the second.
+  match:
+    - '<noun>|<plain>|(の|ん)|<particle> なら:auxiliary ば? !では|ない~'
+  examples:
+    - 京都へ行くなら、秋がいいですよ。 | If you're going to Kyoto, autumn is the time.
+    - 田中さんなら、もう帰りました。 | If it's Mr Tanaka you want, he has already left.
+  counterexamples:
+    - 行かなければならない。
+
+- id: moshi
+  pattern: もし／もしも
+  level: N4
+  covers: [もしも〜なら]
+  meaning: if, supposing
+  formation: もし + a clause that ends in たら, なら or ば.
+  nuance: もし tells the listener early that a condition is coming, and that it is really uncertain. もしも is for something unlikely or imagined. Neither can make a condition on its own.
+  match:
+    - 'もし|もしも !か|の|かして|かしたら'
+    - 'もしも … なら:auxiliary'
+  examples:
+    - もし時間があったら、手伝ってください。 | If you have time, please help me.
+    - もしも空を飛べるなら、どこへ行きたいですか。 | If you could fly, where would you want to go?
+
+- id: to-ii
+  pattern: 〜といい
+  level: N4
+  covers: [といい]
+  meaning: I hope; it's a good idea to
+  formation: Dictionary form or ない-form + といい, often with ですね, な or んですが.
+  nuance: For something outside anyone's control it is a hope, with ですね for the listener's sake and な for your own. For something the listener can do, it is mild advice.
+  match:
+    - '<plain> と いい:形容詞|よい:形容詞|良い'
+    - '<plain> と いい (です|な|ね|なあ|よ|ん|の|けど)'
+  examples:
+    - 明日、晴れるといいですね。 | I hope it's sunny tomorrow.
+    - 分からないときは、この辞書を使うといい。 | When you don't understand, it's a good idea to use this dictionary.
+  counterexamples:
+    - 田中といいます。
+
+- id: shi
+  pattern: 〜し
+  level: N4
+  meaning: and what's more
+  formation: Plain form + し, once or more. Nouns and な-adjectives keep だ.
+  nuance: It piles up facts that lead to the same conclusion. Even a single し hints that there are other reasons too, which makes it a soft way to give an excuse.
+  unlike: 〜から | gives one definite reason.
+  match:
+    - '<predicate> し:接続助詞'
+  examples:
+    - この店は安いし、おいしいし、いつも込んでいます。 | This place is cheap and good, so it's always crowded.
+    - もう遅いし、帰りましょう。 | It's late, for one thing, so let's go home.
+
+- id: tame-ni-purpose
+  pattern: 〜ために (purpose)
+  level: N4
+  covers: [ために, ため]
+  meaning: in order to, for the sake of
+  formation: Verb dictionary form + ために. A noun takes の, and before another noun it is ための.
+  nuance: The goal is something that you set out to do by your own will, and the same person does both halves. After a person, it means "for their sake".
+  unlike: 〜ように | is for goals that you cannot control, and follows potential or negative verbs.
+  match:
+    - '(の|ない)|<verb.dictionary> ため|為 に?'
+  sure:
+    - '<verb.自立.dictionary> -(ある|いる|なる|できる|かかる) ため|為 に|の'
+    - '(家族|子ども|子供|人|あなた|君|私|彼|彼女|自分|健康|将来|国|みんな|たち|何|だれ|誰|平和|勉強|試験|旅行|母|父|友達|会社|生活) (の) ため|為 に|の?'
+    - 'ため|為 の'
+  useOf: tame
+  examples:
+    - 家を買うために、お金をためています。 | I'm saving money in order to buy a house.
+    - 家族のために毎日働く。 | I work every day for my family.
+  counterexamples:
+    - 雪が降ったために、電車が遅れた。
+
+- id: tame-ni-cause
+  pattern: 〜ため（に） (cause)
+  level: N4
+  covers: [ために, ため]
+  meaning: because of, owing to
+  formation: Plain form + ため or ために. A な-adjective takes な, and a noun takes の.
+  nuance: This is the formal "because" of announcements and reports, usually for an unwelcome result. A request or an opinion does not follow it.
+  unlike: 〜ので | is the everyday polite way to give a reason.
+  match:
+    - '(の|ない) ため|為 に? !の'
+    - '<verb.dictionary> ため|為 !に|の'
+  sure:
+    - '<past>|<形容詞>|(な|ある|いる|なる) ため|為 に? !の'
+    - '(雨|雪|大雨|大雪|台風|事故|病気|風邪|地震|工事|故障|霧|嵐|強風|渋滞|中|不足|悪天候|けが|火事) (の) ため|為 に?'
+  useOf: tame
+  examples:
+    - 事故のため、電車が遅れています。 | Trains are delayed owing to an accident.
+    - 雪が降ったために、試合は中止になった。 | The match was called off because it snowed.
+  counterexamples:
+    - 日本語を勉強するために、日本へ来ました。
+
+- id: aida
+  pattern: 〜{間:あいだ}
+  level: N4
+  covers: [間]
+  meaning: the whole time that
+  formation: Verb ている-form or dictionary form + {間:あいだ}. A noun takes の.
+  nuance: The second action lasts from the start of the period to its end, so it often comes with ずっと.
+  unlike: 〜{間:あいだ}に | is for something that happens once within the period.
+  match:
+    - '<verb>|(ない) 間|あいだ !に|も|の|が|を'
+    - '(休み|夏休み|冬休み|留守|授業|旅行|食事|会議|試合|冬|夏|休暇) (の) 間|あいだ !に|の'
+  examples:
+    - 母が買い物をしている間、車で待っていました。 | I waited in the car while my mother was shopping.
+    - 夏休みの間、ずっと国にいた。 | I was in my home country for the whole summer holiday.
+
+- id: aida-ni
+  pattern: 〜{間:あいだ}に
+  level: N4
+  covers: [間に, の間に]
+  meaning: at some point while
+  formation: Verb ている-form or ない-form + {間:あいだ}に. A noun takes の.
+  nuance: Something happens, and is over, before the period ends. The second verb is a single event, not a continuing one.
+  unlike: 〜{間:あいだ} | is for something that lasts the whole time.
+  match:
+    - '<verb>|(ない)|<i-adj> 間|あいだ に !合う~'
+    - '(休み|夏休み|冬休み|留守|授業|旅行|食事|会議|夜|冬|夏|休暇|学生|週間|年|分) の 間|あいだ に'
+  examples:
+    - 赤ちゃんが寝ている間に、掃除をします。 | I clean while the baby is asleep.
+    - 留守の間に荷物が届いた。 | A parcel came while I was out.
+  counterexamples:
+    - 銀行と本屋の間に花屋があります。
+
+- id: ijou-amount
+  pattern: 〜以上／〜以下
+  level: N4
+  covers: [以上]
+  meaning: or more; or less
+  formation: A number with its counter + 以上 or 以下.
+  nuance: Both include the number itself, so 十八歳以上 takes in eighteen-year-olds. For "under", with the number left out, use 未満.
+  match:
+    - '<counter>|<number> 以上|以下'
+  examples:
+    - 毎日八時間以上寝ます。 | I sleep eight hours or more every day.
+    - 六歳以下の子どもは無料です。 | Children aged six and under are free.
+  counterexamples:
+    - 約束した以上、守ります。
+
+- id: no-uchi
+  pattern: 〜のうち
+  level: N4
+  covers: [のうち]
+  meaning: out of, among
+  formation: A group or a number + のうち, often with で or の.
+  nuance: It sets out a whole, from which you then pick a part. It is the usual choice after a number.
+  unlike: 〜うちに | is about time, and means "while".
+  match:
+    - '<counter>|<number>|(これら|それら|たち|つ|二つ|三つ) の うち|内 !に'
+  examples:
+    - 十人のうち、三人が留学生です。 | Three of the ten are international students.
+    - この三つのうちで、どれが一番好きですか。 | Which of these three do you like best?
+  counterexamples:
+    - 私のうちに来てください。
+
+- id: dake-de
+  pattern: 〜だけで
+  level: N4
+  covers: [だけで]
+  meaning: just by, with only
+  formation: Noun or plain verb + だけで.
+  nuance: One small thing is enough to bring about the result. With verbs such as 考える or 見る, the mere thought or sight does it.
+  match:
+    - 'だけで !なく|は|ある~|す|も|しょう|した|ない~'
+  examples:
+    - 考えるだけで楽しくなります。 | Just thinking about it makes me happy.
+    - この料理は卵と牛乳だけでできる。 | You can make this dish with only eggs and milk.
+
+- id: dake-de-naku
+  pattern: 〜だけでなく
+  level: N4
+  covers: [だけでなく, だけでなく〜も]
+  meaning: not only, but also
+  formation: Noun or plain form + だけでなく, then usually a noun + も. In speech it is だけじゃなくて.
+  nuance: The first item is the one that everyone expects, and the second is your real point.
+  unlike: 〜ばかりでなく | means the same and is more written.
+  match:
+    - 'だけ で|では|じゃ なく て?'
+    - 'だけ で|では|じゃ なく て? …!<verb> も:係助詞'
+  examples:
+    - 彼は英語だけでなく、中国語も話せます。 | He speaks not only English but Chinese too.
+    - この店は安いだけじゃなくて、おいしい。 | This place isn't just cheap, it's good.
+
+- id: demo-example
+  pattern: 〜でも (or something)
+  level: N4
+  covers: [でも]
+  meaning: or something
+  formation: Noun + でも + an invitation or a suggestion.
+  nuance: The noun is only an example, and something else would do. It takes the pressure off an invitation.
+  unlike: 〜でも (even) | picks an extreme case.
+  match:
+    - '<noun> -<question> でも …!<comma>|<predicate> (ませんか|ましょう|どう|いかが|ようか)'
+    - '<noun> -<question> でも <verb.未然ウ接続>'
+    - '(お茶|コーヒー|映画|散歩|食事) でも'
+  examples:
+    - お茶でも飲みませんか。 | Would you like some tea or something?
+    - 暇だから、映画でも見よう。 | I'm free, so I think I'll watch a film or something.
+  counterexamples:
+    - 子どもでも分かります。
+
+- id: demo-even
+  pattern: 〜でも (even)
+  level: N4
+  covers: [でも]
+  meaning: even
+  formation: Noun + でも.
+  nuance: You name the least likely case, and let the listener conclude that it holds for all the others.
+  match:
+    - '(子ども|子供|こども|小学生|先生|大人|人|者|初心者|今|私|日|日曜日|冬|夏|日本人|プロ) でも !ない~|ある~|いい'
+  examples:
+    - この問題は子どもでも分かります。 | Even a child can understand this problem.
+    - この山は夏でも雪がある。 | This mountain has snow even in summer.
+  counterexamples:
+    - コーヒーでも飲みましょう。
+
+- id: question-demo
+  pattern: 何でも／だれでも／いつでも
+  level: N4
+  meaning: anything, anyone, any time
+  formation: Question word + でも. Other particles go before でも.
+  nuance: Whichever you pick, the answer is the same. It goes with affirmative sentences.
+  unlike: 何も〜ない | is the form for negatives.
+  match:
+    - '何でも|なんでも|誰でも|だれでも|いつでも|どこでも|どれでも|どちらでも|どっちでも|誰にでも|だれにでも|どこにでも|どこへでも !ない~|ありません'
+    - 'どんな <noun> <suffix>? でも'
+  examples:
+    - いつでも遊びに来てください。 | Come and visit any time.
+    - 兄は何でも食べる。 | My brother will eat anything.
+
+- id: mo-emphasis
+  pattern: Number + も
+  level: N4
+  covers: [も]
+  meaning: as many as; not even one
+  formation: A number with its counter + も.
+  nuance: The speaker finds the number surprisingly large. With "one" and a negative, it means "not a single".
+  unlike: 〜しか〜ない | finds the number small.
+  match:
+    - '<counter> も:係助詞'
+  examples:
+    - 昨日は十時間も寝ました。 | I slept ten whole hours yesterday.
+    - 外国へは一度も行ったことがない。 | I haven't been abroad even once.
+
+- id: no-wa-da
+  pattern: 〜のは〜だ
+  level: N4
+  covers: [のは〜だ]
+  meaning: the one that ... is
+  formation: Plain clause + のは + the key information + だ.
+  nuance: The known part goes first, so that the new part lands at the end with all the weight. With からだ it gives a reason.
+  match:
+    - '<plain>|(な) のは …!<verb>|<i-adj> <noun>|(から) -<na-adj> だ|です|だった|でした $'
+    - '<plain>|(な) のは … から だ|です'
+  examples:
+    - 私が生まれたのは小さな町です。 | The place where I was born is a small town.
+    - 遅れたのは、電車が止まったからです。 | The reason I was late is that the train stopped.
+
+- id: yotei-da
+  pattern: 〜予定だ
+  level: N4
+  covers: [予定だ]
+  meaning: be scheduled to
+  formation: Verb dictionary form + 予定だ. A noun takes の.
+  nuance: The plan is fixed, often with a date and with other people. It works for trains and events as well as for people.
+  unlike: 〜つもりだ | is an intention in your own mind.
+  match:
+    - '<verb.dictionary>|(の|ない) 予定|よてい <+copula>|$'
+  examples:
+    - 来週、京都へ行く予定です。 | I'm due to go to Kyoto next week.
+    - 会議は三時に終わる予定だ。 | The meeting is scheduled to end at three.
+
+- id: hitsuyou-ga-aru
+  pattern: 〜必要がある
+  level: N4
+  covers: [必要がある]
+  meaning: need to
+  formation: Verb dictionary form + 必要がある. For "no need", use 必要はない.
+  nuance: It states coolly what the situation requires, without ordering anyone. That suits explanations and official guidance.
+  unlike: 〜なければならない | carries a feeling of obligation.
+  match:
+    - '<verb> 必要 が|は|も ある~|ない~'
+  examples:
+    - 旅行の前にビザを取る必要があります。 | You need to get a visa before the trip.
+    - 心配する必要はない。 | There's no need to worry.
+
+- id: baai
+  pattern: 〜場合は
+  level: N4
+  meaning: in the event that
+  formation: Plain form + 場合は. A な-adjective takes な, and a noun takes の.
+  nuance: It sets out one possible case and what to do in it. It is the language of rules and manuals, and is not used for things that actually happened to you.
+  match:
+    - '<plain>|(の|な) 場合 は|には|(<comma>)'
+  examples:
+    - 雨の場合は、試合を中止します。 | In the event of rain, the match will be called off.
+    - 遅れる場合は、連絡してください。 | If you are going to be late, please let us know.
+
+- id: ni-mieru
+  pattern: 〜に見える
+  level: N4
+  covers: [に見える]
+  meaning: look, appear
+  formation: Noun or な-adjective + に見える. An い-adjective takes く見える, and a clause takes ように見える.
+  nuance: It reports how something strikes the eye, and often hints that the truth is different.
+  match:
+    - '<noun> -(目|向こう|遠く|前|右|左|下|上|そこ|あそこ|中|側|先) に は? 見える~|みえる~'
+    - 'よう|そう に は? 見える~|みえる~'
+    - '<+形容詞.連用テ接続> -(よく) 見える~'
+  examples:
+    - あの雲は魚に見えます。 | That cloud looks like a fish.
+    - 母は年より若く見える。 | My mother looks younger than she is.
+  counterexamples:
+    - 窓から海が見えます。
+
+- id: to-sarete-iru
+  pattern: 〜とされている
+  level: N4
+  covers: [とされている]
+  meaning: is held to be, is said to
+  formation: Plain form or noun + とされている. と言われている is the more everyday form.
+  nuance: It gives the accepted view without naming who holds it. されている suggests a rule or expert opinion, and 言われている common talk.
+  match:
+    - 'と されて|言われて|いわれて|考えられて いる~'
+    - 'と される'
+  examples:
+    - 日本では、四はよくない数字だとされています。 | In Japan, four is held to be an unlucky number.
+    - この寺は町で一番古いと言われている。 | This temple is said to be the oldest in town.
+
+- id: ja-nai-ka
+  pattern: 〜じゃないか／〜ではないか
+  level: N4
+  covers: [じゃないか, ではないか]
+  meaning: isn't it, why, it's
+  formation: Plain form or noun + じゃないか. ではないか is for writing and speeches.
+  nuance: It is negative in form only. The speaker is surprised, or presses the listener to admit something obvious. After の or ん it is a cautious "I suspect that".
+  match:
+    - 'じゃ|では ないか|ないですか|ありませんか|ないだろうか|ないでしょうか|ないかな'
+  examples:
+    - なんだ、田中君じゃないか。 | Why, if it isn't Tanaka!
+    - この答えは間違っているのではないか。 | I suspect that this answer is wrong.
+
+- id: no-deshou-ka
+  pattern: 〜のでしょうか
+  level: N4
+  covers: [のでしょうか]
+  meaning: I wonder, might I ask
+  formation: Plain form + のでしょうか or んでしょうか. Nouns and な-adjectives take な.
+  nuance: It asks as if thinking aloud, so the listener is not pressed to know the answer. Writers use it, and the plain のだろうか, to raise a question for the reader.
+  match:
+    - 'の|ん でしょうか|だろうか'
+  examples:
+    - この電車は東京へ行くのでしょうか。 | Might this train be going to Tokyo?
+    - どうして空は青いのでしょうか。 | Why is the sky blue, I wonder?
+
+- id: de-aru
+  pattern: 〜である
+  level: N4
+  covers: [である]
+  meaning: is (written style)
+  formation: Noun or な-adjective + である. The past is であった.
+  nuance: This is the だ of essays, reports and reference books. It is neither polite nor casual, since it addresses nobody in particular.
+  match:
+    - '<noun> で ある~:auxiliary'
+  examples:
+    - 東京は日本の首都である。 | Tokyo is the capital of Japan.
+    - 彼は有名な医者であった。 | He was a famous doctor.
+
+- id: gozaimasu
+  pattern: ございます
+  level: N4
+  covers: [ございます]
+  meaning: there is, we have (very polite)
+  formation: Use ございます in place of あります.
+  nuance: It is courtesy towards the listener, heard from staff in shops, hotels and stations. It is used for things, and not for the people you are honouring.
+  match:
+    - '(が|は|に|も) ございます|ございません|ございました'
+  examples:
+    - お手洗いは二階にございます。 | The restrooms are on the second floor.
+    - 何かご質問はございますか。 | Do you have any questions?
+  counterexamples:
+    - ありがとうございます。
+
+- id: de-gozaimasu
+  pattern: 〜でございます
+  level: N4
+  covers: [でございます]
+  meaning: is (very polite)
+  formation: Noun or な-adjective + でございます, in place of です.
+  nuance: Staff use it about themselves, their company and their goods. About the customer, the right form is でいらっしゃいます.
+  match:
+    - 'で ございます|ございました|ございません'
+  examples:
+    - はい、山田でございます。 | Yes, this is Yamada speaking.
+    - こちらが新しい商品でございます。 | This is our new product.
+
+- id: irassharu
+  pattern: いらっしゃる
+  level: N4
+  covers: [いらっしゃる]
+  meaning: be, come, go (respectful)
+  formation: Use it in place of いる, 来る or 行く. The polite form is いらっしゃいます.
+  nuance: One verb stands for three, so let the particles and the situation tell you which. It also replaces いる in ている. Never use it about yourself or your family.
+  unlike: 参る | and おる are the humble verbs for your own actions.
+  match:
+    - 'いらっしゃる~ !ませ:命令ｅ'
+    - '<+te> いらっしゃる~'
+  examples:
+    - 先生は研究室にいらっしゃいます。 | The professor is in her office.
+    - どちらからいらっしゃいましたか。 | Where have you come from?
+
+- id: nasaru
+  pattern: なさる
+  level: N4
+  covers: [なさる]
+  meaning: do (respectful)
+  formation: Use it in place of する. The polite form is なさいます.
+  nuance: It raises the person who acts, and works with any する verb. 何になさいますか is how a waiter asks for your order.
+  unlike: いたす | is the humble verb for what you do yourself.
+  match:
+    - 'なさる~ -(なさい)'
+    - 'なさい ます~'
+  examples:
+    - 週末は何をなさいますか。 | What will you be doing at the weekend?
+    - 社長はゴルフをなさるそうです。 | I hear that the president plays golf.
+  counterexamples:
+    - 早く寝なさい。
+
+- id: respectful-verbs
+  pattern: おっしゃる／召し上がる／ご覧になる
+  level: N4
+  meaning: say, eat, see (respectful)
+  formation: おっしゃる replaces 言う, 召し上がる replaces 食べる and 飲む, and ご覧になる replaces 見る. ご存じだ replaces 知っている.
+  nuance: The most common verbs have respectful words of their own, which are preferred to お〜になる. They are only ever for other people's actions.
+  match:
+    - 'おっしゃる~|召し上がる~|めしあがる~|ご覧になる~|ごらんになる~|ご存じ|ご存知'
+  examples:
+    - 先生がそうおっしゃいました。 | That is what the teacher said.
+    - どうぞ、温かいうちに召し上がってください。 | Please eat it while it's warm.
+
+- id: humble-verbs
+  pattern: 参る／申す／伺う／いたす
+  level: N4
+  meaning: go, say, visit, do (humble)
+  formation: 参る replaces 行く and 来る, 申す replaces 言う, 伺う replaces 聞く and 訪ねる, いたす replaces する, and 拝見する replaces 見る.
+  nuance: You lower your own actions in order to show respect. When speaking to outsiders, you use them for your family and your company too.
+  match:
+    - '参る~|申す~|いたす~|致す~|おる~ (ます~)'
+    - '伺う~|拝見する~|申し上げる~|お目にかかる~'
+    - 'と 申す~'
+  examples:
+    - 明日、十時に伺います。 | I will call on you at ten tomorrow.
+    - 担当の者がすぐに参ります。 | The person in charge will be with you shortly.
+
+- id: o-ni-naru
+  pattern: お〜になる
+  level: N4
+  covers: [お〜になる]
+  meaning: does (respectful)
+  formation: お + verb stem + になる. A する noun takes ご.
+  nuance: It raises the person who acts. Verbs with a one-syllable stem, such as 見る and いる, cannot take it and have special words instead.
+  unlike: お〜する | looks similar but is humble, for your own actions.
+  match:
+    - 'お|ご <+verb.stem>|<+noun.サ変接続> -(世話) に なる~'
+    - 'お 帰り|休み|読み|待ち|使い|考え|話し|出かけ|持ち|会い|書き|聞き|飲み|決め|泊まり|乗り|買い に なる~'
+  examples:
+    - 社長はもうお帰りになりました。 | The president has already gone home.
+    - この本をお読みになりますか。 | Would you like to read this book?
+  counterexamples:
+    - 大変お世話になりました。
+
+- id: o-suru
+  pattern: お〜する
+  level: N4
+  meaning: do for you (humble)
+  formation: お + verb stem + する or いたす. A する noun takes ご.
+  nuance: It is for your own actions when they touch the person you respect, such as carrying their bag. For something that has nothing to do with them, it sounds wrong.
+  unlike: お〜になる | is for the other person's actions.
+  match:
+    - 'お|ご <+verb.stem>|<+noun.サ変接続> する~|いたす~|致す~'
+    - 'お 持ち|待ち|手伝い|知らせ|届け|話し|借り|返し|送り|答え|願い する~|いたす~'
+  examples:
+    - お荷物をお持ちします。 | Let me carry your bags.
+    - 私が会場までご案内いたします。 | I will show you to the hall.
+
+- id: o-kudasai-respectful
+  pattern: お〜ください
+  level: N4
+  covers: [お〜ください]
+  meaning: please do (respectful)
+  formation: お + verb stem + ください. A する noun takes ご.
+  nuance: This is the request of announcements, signs and staff, politer than てください. There is no て in it.
+  match:
+    - 'お|ご <+verb.stem>|<+noun> ください|下さい'
+    - 'お待ち|お入り|お座り|おかけ|お使い|ご覧|ご注意|ご連絡|お許し ください|下さい'
+  examples:
+    - こちらで少々お待ちください。 | Please wait here a moment.
+    - 足元にご注意ください。 | Please watch your step.
+
+- id: sorede
+  pattern: それで
+  level: N4
+  covers: [それで]
+  meaning: and so, that's why
+  formation: Reason. それで + result.
+  nuance: It tells what naturally came of the situation, so a request or an order does not follow. As a question, それで？ urges someone to go on with their story.
+  unlike: だから | can lead to an opinion or an order.
+  match:
+    - '^ それで !は|も|いい'
+  examples:
+    - 昨日は熱がありました。それで、学校を休みました。 | I had a fever yesterday. So I stayed off school.
+    - 電車が止まった。それで、遅れたんです。 | The train stopped. That's why I was late.
+
+- id: soreni
+  pattern: それに
+  level: N4
+  covers: [それに]
+  meaning: besides, what's more
+  formation: Sentence. それに + sentence.
+  nuance: It adds another point on the same side, good with good or bad with bad. It does not put events in order.
+  match:
+    - '^|<comma> それに:conjunction'
+    - '^ それに <comma>'
+  examples:
+    - この部屋は広いです。それに、駅から近いです。 | This room is large. What's more, it's near the station.
+    - 今日は寒い。それに、風も強い。 | It's cold today. Besides, the wind is strong.
+
+- id: soredemo
+  pattern: それでも
+  level: N4
+  covers: [それでも]
+  meaning: even so, still
+  formation: Sentence. それでも + sentence.
+  nuance: You fully accept the first fact, and say that it made no difference. It often shows persistence.
+  unlike: でも | marks any kind of contrast.
+  match:
+    - 'それでも'
+  examples:
+    - 雨が強くなった。それでも、試合は続いた。 | The rain got heavier. Even so, the match went on.
+    - 何度も失敗しました。それでも、あきらめませんでした。 | I failed many times. Still, I didn't give up.
+
+- id: daga
+  pattern: だが
+  level: N4
+  covers: [だが]
+  meaning: but, yet (written)
+  formation: Sentence. だが + sentence.
+  nuance: This is the "but" of novels and newspapers written in the plain style. In conversation it sounds stern.
+  match:
+    - '^ だが'
+  examples:
+    - 彼は毎日練習した。だが、試合には勝てなかった。 | He practised every day. Yet he could not win the match.
+    - 町は便利になった。だが、緑は少なくなった。 | The town became more convenient. But there is less greenery.
+
+- id: soretomo
+  pattern: それとも
+  level: N4
+  covers: [それとも]
+  meaning: or (between questions)
+  formation: Question + それとも + question.
+  nuance: It offers a choice between two questions, each complete in itself. It cannot be used in a statement or an instruction.
+  unlike: または | is the "or" of statements and written instructions.
+  match:
+    - 'それとも'
+  examples:
+    - コーヒーにしますか。それとも、紅茶にしますか。 | Will you have coffee? Or tea?
+    - 歩いて行く？それとも、バスに乗る？ | Shall we walk, or take the bus?
+
+- id: suruto
+  pattern: すると
+  level: N4
+  covers: [すると, そうすると]
+  meaning: and then, thereupon
+  formation: Sentence. すると + what happened next.
+  nuance: One action sets off something that the subject did not control, so it is a favourite of folk tales. In conversation it can also mean "so that means".
+  match:
+    - '^ すると|そうすると'
+  examples:
+    - 箱を開けました。すると、白い煙が出てきました。 | He opened the box. Thereupon white smoke came out.
+    - 名前を呼んだ。すると、犬が走ってきた。 | I called its name, and the dog came running.
+  counterexamples:
+    - 運動すると、おなかがすく。
+
+- id: nazenara
+  pattern: なぜなら
+  level: N4
+  covers: [なぜなら]
+  meaning: the reason is that
+  formation: Statement. なぜなら + reason + からだ.
+  nuance: It states the conclusion first and the reason afterwards, as in an essay or a speech. The sentence needs から at its end to be complete.
+  match:
+    - 'なぜなら|なぜならば|何故なら|なぜかというと|どうしてかというと'
+  examples:
+    - 私は冬が好きです。なぜなら、スキーができるからです。 | I like winter. The reason is that I can ski.
+    - 計画は中止だ。なぜなら、お金が足りないからだ。 | The plan is off, because there isn't enough money.
+
+- id: narubeku
+  pattern: なるべく／できるだけ
+  level: N4
+  covers: [なるべく]
+  meaning: as much as possible
+  formation: なるべく or できるだけ + a verb or an adverb.
+  nuance: Both ask for what is reasonable and no more, so they soften a request. できるだけ suggests a little more effort.
+  match:
+    - 'なるべく|できるだけ|出来るだけ'
+  examples:
+    - なるべく早く来てください。 | Please come as early as you can.
+    - できるだけ日本語で話すようにしています。 | I try to speak Japanese as much as possible.
+
+- id: sasuga
+  pattern: さすが
+  level: N4
+  covers: [さすが]
+  meaning: just as you'd expect
+  formation: さすが + a noun with だ, or さすがに + a sentence.
+  nuance: It praises someone for living up to their reputation. さすがに means that even a strong person has limits, as in "this is too much, even for me".
+  match:
+    - 'さすが|さすがに|流石'
+  examples:
+    - さすがプロですね。とても上手です。 | That's a professional for you. You're very good.
+    - 十時間も歩いて、さすがに疲れた。 | After ten hours of walking, even I was tired.

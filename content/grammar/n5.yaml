@@ -1,0 +1,1758 @@
+- id: desu
+  pattern: 〜です
+  level: N5
+  covers: [です]
+  meaning: is, am, are (polite)
+  formation: Noun or adjective + です. Add か to ask a question.
+  nuance: です makes a sentence polite, so it is the safe ending with anyone who is not family or a close friend. It stays the same for I, you and they. After an い-adjective it adds only politeness, since the adjective already means "is".
+  unlike: 〜だ | is the plain form, for friends and diaries, and never follows an い-adjective.
+  match:
+    - '<noun|i-adj>|(から|まで|だけ) です:auxiliary'
+  basic: true
+  examples:
+    - 兄は大学生です。 | My older brother is a university student.
+    - この部屋は明るいですね。 | This room is bright, isn't it?
+
+- id: deshita
+  pattern: 〜でした
+  level: N5
+  covers: [でした]
+  meaning: was, were (polite)
+  formation: Noun or な-adjective + でした.
+  nuance: This is the past of です. い-adjectives do not use it, because they make their own past. Say さむかったです for "it was cold".
+  unlike: 〜かったです | is the polite past of an い-adjective.
+  match:
+    - '<noun>|(から|まで|だけ) でした'
+  basic: true
+  examples:
+    - 昨日は休みでした。 | Yesterday was a day off.
+    - 町はとても静かでした。 | The town was very quiet.
+  counterexamples:
+    - 昨日は行きませんでした。
+
+- id: da
+  pattern: 〜だ／〜だった
+  level: N5
+  covers: [だ]
+  meaning: is, was (plain)
+  formation: Noun or な-adjective + だ. The past is だった.
+  nuance: だ is the plain partner of です, used with friends, in your own thoughts and in most stories. Alone it can sound blunt, so in conversation people often drop it or soften it with よ or ね.
+  unlike: 〜です | says the same thing politely.
+  match:
+    - '<noun> だ:copula|だった:copula $'
+  basic: true
+  examples:
+    - 明日は日曜日だ。 | Tomorrow is Sunday.
+    - 父は歌が上手だった。 | My father was good at singing.
+  counterexamples:
+    - 本を読んだ。
+
+- id: ja-nai
+  pattern: 〜じゃない／〜ではありません
+  level: N5
+  covers: [じゃない]
+  meaning: is not
+  formation: Noun or な-adjective + じゃない or ではない. Politely, じゃないです or ではありません.
+  nuance: じゃ is a quick way of saying では, so じゃ belongs to speech and では to writing and formal talk. The は in では is read "wa".
+  unlike: 〜くない | is how an い-adjective says "not".
+  match:
+    - '<noun> じゃ|では ない~|ありません|ありませんでした'
+  basic: true
+  examples:
+    - これは私の傘じゃない。 | This isn't my umbrella.
+    - 魚はあまり好きではありません。 | I don't much like fish.
+  counterexamples:
+    - このりんごは甘くない。
+
+- id: masu
+  pattern: 〜ます／〜ました
+  level: N5
+  meaning: does, did (polite)
+  formation: Verb stem + ます. The past is ました. のむ becomes のみます, and たべる becomes たべます.
+  nuance: ます makes a verb polite without changing its meaning. It covers both habits and the future, so のみます is "I drink" or "I will drink". It does not describe something going on right now.
+  unlike: 〜ています | is for an action in progress.
+  match:
+    - '<verb.自立> ます|ました $'
+  basic: true
+  examples:
+    - 毎朝コーヒーを飲みます。 | I drink coffee every morning.
+    - 駅で友達に会いました。 | I met a friend at the station.
+
+- id: masen
+  pattern: 〜ません／〜ませんでした
+  level: N5
+  meaning: does not, did not (polite)
+  formation: Verb stem + ません. The past is ませんでした.
+  nuance: ません says that you do not do something as a rule, or that you will not do it. As an answer to an invitation it is very direct, and people usually say ちょっと instead.
+  unlike: 〜ませんか | is usually an invitation, not a negative.
+  match:
+    - '<verb.自立> ません|ませんでした $'
+  basic: true
+  examples:
+    - 私は肉を食べません。 | I don't eat meat.
+    - 昨日はテレビを見ませんでした。 | I didn't watch TV yesterday.
+
+- id: nai-form
+  pattern: 〜ない／〜なかった
+  level: N5
+  meaning: does not, did not (plain)
+  formation: Change a final u sound to a and add ない (いく, いかない). Verbs like たべる drop る. する becomes しない, and くる becomes こない.
+  nuance: This is the plain negative, for friends and for the middle of a sentence. It changes like an い-adjective, so its past is なかった. Verbs that end in う take わ, as in かわない.
+  match:
+    - '<verb.自立> ない:auxiliary|なかった:auxiliary $'
+  basic: true
+  examples:
+    - 今日は学校へ行かない。 | I'm not going to school today.
+    - 朝ご飯を食べなかった。 | I didn't eat breakfast.
+  counterexamples:
+    - お金がない。
+
+- id: ta-form
+  pattern: 〜た
+  level: N5
+  meaning: did (plain past)
+  formation: Make the て-form and change て to た, or で to だ. かって becomes かった, and よんで becomes よんだ.
+  nuance: た says that something is finished. It is the plain form of ました, and the usual ending in written stories. People also say it at the moment they find something, as in あった, "there it is".
+  match:
+    - '<verb.自立> <+past> $'
+  basic: true
+  examples:
+    - 新しい靴を買った。 | I bought new shoes.
+    - 昨日、この本を読んだ。 | I read this book yesterday.
+  counterexamples:
+    - これは本だ。
+
+- id: i-adjective
+  pattern: い-adjective + noun
+  level: N5
+  covers: [い]
+  meaning: describes a noun
+  formation: Put the い-adjective straight before the noun, with nothing between them.
+  nuance: These adjectives end in い and change their own endings for "not" and "was". Learners often add の, but it is never needed. きれい and きらい only look like them, and take な.
+  unlike: な-adjective + noun | needs な before the noun.
+  match:
+    - '<+形容詞.自立.基本形> <noun.一般> !ない'
+  basic: true
+  examples:
+    - 赤い花が咲きました。 | A red flower has bloomed.
+    - 古い時計をもらいました。 | I was given an old clock.
+  counterexamples:
+    - きれいな花です。
+
+- id: na-adjective
+  pattern: な-adjective + noun
+  level: N5
+  covers: [な]
+  meaning: describes a noun
+  formation: な-adjective + な + noun.
+  nuance: な appears only when a noun follows. At the end of a sentence these words behave like nouns and take です, でした or じゃない.
+  unlike: い-adjective + noun | joins the noun with nothing in between.
+  match:
+    - '<na-adj> な:auxiliary <noun>'
+  basic: true
+  examples:
+    - 静かな店で本を読みます。 | I read in a quiet café.
+    - 有名な歌を歌いました。 | We sang a famous song.
+  counterexamples:
+    - 好きなので、毎日食べます。
+
+- id: kunai
+  pattern: 〜くない／〜くありません
+  level: N5
+  meaning: is not (い-adjective)
+  formation: Change the last い to くない. Politely, くないです or くありません. The past is くなかった.
+  nuance: くないです is the everyday polite form, and くありません is a little more formal. Saying "not cheap" is often gentler than saying "expensive", so you will hear this a lot.
+  unlike: 〜じゃない | is for nouns and な-adjectives.
+  match:
+    - '<+形容詞.連用テ接続> は? ない~|ありません|ありませんでした'
+  basic: true
+  examples:
+    - この本は高くないです。 | This book isn't expensive.
+    - 昨日は寒くありませんでした。 | It wasn't cold yesterday.
+
+- id: katta
+  pattern: 〜かった
+  level: N5
+  meaning: was (い-adjective)
+  formation: Change the last い to かった. Add です to be polite.
+  nuance: The adjective itself goes into the past, and です stays as it is. This is the usual way to say how a trip, a meal or a day was.
+  unlike: 〜でした | makes the past of nouns and な-adjectives only.
+  match:
+    - '!<i-adj>|(では|じゃ) <+形容詞.連用タ接続> -(よかっ|良かっ|なかっ) た です?'
+  basic: true
+  examples:
+    - 旅行は楽しかったです。 | The trip was fun.
+    - 昨日は暑かった。 | It was hot yesterday.
+  counterexamples:
+    - パンを買った。
+
+- id: kute
+  pattern: 〜くて／〜で
+  level: N5
+  meaning: and (joining adjectives)
+  formation: Change an い-adjective's last い to くて. A な-adjective takes で.
+  nuance: It joins descriptions that point the same way, both good or both bad. The first can also be a soft reason for the second. For one good and one bad point, use が or けど.
+  unlike: 〜と | joins nouns, never adjectives.
+  match:
+    - '<+形容詞.連用テ接続> て !も|は'
+    - '<na-adj> で:auxiliary !<auxiliary>|は|も|ある~|ござる~'
+  examples:
+    - この店は安くておいしいです。 | This place is cheap and good.
+    - 姉は親切で、明るい人です。 | My sister is a kind and cheerful person.
+  counterexamples:
+    - 高くても買います。
+
+- id: ii
+  pattern: いい／よくない／よかった
+  level: N5
+  covers: [いい]
+  meaning: good, and its irregular forms
+  formation: いい changes from its older form よい, giving よくない, よかった and よくて.
+  nuance: Only the plain present is いい, and every other form starts with よ. いいです can also be a polite "no, thank you", so listen to the tone.
+  match:
+    - '(は|が|も|とても|あまり) いい|よくない|よかった|よくなかった|良くない|良かった です?'
+  basic: true
+  examples:
+    - 今日は天気がいいです。 | The weather is good today.
+    - 昨日の映画はとてもよかったです。 | Yesterday's film was very good.
+
+- id: ku-ni-adverb
+  pattern: 〜く／〜に + verb
+  level: N5
+  meaning: in that way, -ly
+  formation: Change an い-adjective's last い to く, or add に to a な-adjective. A verb follows.
+  nuance: The adjective now tells how something is done. はやい is "early" or "quick", and はやく おきる is "get up early".
+  match:
+    - '<+形容詞.自立.連用テ接続> <verb.自立>'
+    - '(静か|しずか|きれい|綺麗|上手|じょうず|元気|丁寧|簡単|自由|真面目|まじめ|熱心|親切|正直) に <verb.自立>'
+  examples:
+    - 名前を大きく書いてください。 | Please write your name in large letters.
+    - 子どもたちは静かに待ちました。 | The children waited quietly.
+  counterexamples:
+    - 寒くなりました。
+
+- id: wa-topic
+  pattern: 〜は
+  level: N5
+  covers: [は]
+  meaning: as for (the topic)
+  formation: Noun + は, read "wa". It replaces が and を.
+  nuance: は names what you are talking about, and the news comes after it. Once the topic is set, later sentences leave it out. It can also hint at a contrast with something else.
+  unlike: 〜が | points at who or what, so the news comes before it.
+  match:
+    - '<noun> は:係助詞'
+  basic: true
+  examples:
+    - 私は学生です。 | I am a student.
+    - この町はとても静かです。 | This town is very quiet.
+
+- id: ga-subject
+  pattern: 〜が
+  level: N5
+  covers: [が]
+  meaning: marks the subject
+  formation: Noun + が + a verb or adjective.
+  nuance: が brings in something new, or picks out which one. Question words such as だれ take が, and so do their answers. It also marks what you like, want or understand.
+  unlike: 〜は | sets a topic that the listener already knows about.
+  match:
+    - '<noun> が:格助詞'
+  basic: true
+  examples:
+    - 雨が降っています。 | It is raining.
+    - だれが来ましたか。 | Who came?
+  counterexamples:
+    - 高いですが、買います。
+
+- id: ga-but
+  pattern: 〜が、〜
+  level: N5
+  covers: [が]
+  meaning: but
+  formation: Sentence + が + sentence. Both halves are polite, or both are plain.
+  nuance: This が belongs to the end of the first half, so the pause comes after it. Often it is weaker than "but" and only leads in to the main point, as in すみませんが.
+  unlike: 〜けど | means the same and is more conversational.
+  match:
+    - '<predicate> が:接続助詞'
+    - '(すみません) が'
+  examples:
+    - この店は高いですが、おいしいです。 | This restaurant is expensive, but good.
+    - すみませんが、駅はどこですか。 | Excuse me, but where is the station?
+  counterexamples:
+    - 猫がいます。
+
+- id: wa-ga
+  pattern: 〜は〜が〜
+  level: N5
+  covers: [は〜が]
+  meaning: as for A, its B is
+  formation: Topic + は + noun + が + an adjective.
+  nuance: は names the whole, and が names the part or side of it that you describe. This is the normal way to talk about looks, health and skills, where English would say "has".
+  match:
+    - '<noun> は <noun> が:格助詞 (とても|少し|ちょっと)? <形容詞.自立>|<na-adj>'
+  examples:
+    - 姉は髪が長いです。 | My older sister has long hair.
+    - 東京は人が多いです。 | Tokyo has a lot of people.
+
+- id: ga-suki
+  pattern: 〜がすき／〜がじょうず
+  level: N5
+  meaning: like, be good at
+  formation: Noun + が + すき, きらい, じょうず or へた. For an action, use its dictionary form + のが.
+  nuance: These are adjectives, not verbs, so the thing you like takes が and not を. じょうず is praise, so do not use it about yourself.
+  match:
+    - 'の? が 好き|すき|大好き|だいすき|嫌い|きらい|大嫌い|上手|じょうず|下手|得意|苦手'
+  examples:
+    - 私は猫が好きです。 | I like cats.
+    - 兄は絵をかくのが上手です。 | My brother is good at drawing.
+
+- id: ga-aru-iru
+  pattern: 〜があります／〜がいます
+  level: N5
+  meaning: there is, have
+  formation: Place + に + noun + が + ある or いる.
+  nuance: Use いる for people and animals, and ある for things, plants and events. Both can also mean "have", for time and money as well as for brothers and sisters.
+  match:
+    - '<noun> が ある~:verb|いる~:一段|有る~|居る~'
+  basic: true
+  examples:
+    - 机の上に本があります。 | There is a book on the desk.
+    - 庭に猫がいます。 | There is a cat in the garden.
+
+- id: o-object
+  pattern: 〜を
+  level: N5
+  covers: [を]
+  meaning: marks what an action is done to
+  formation: Noun + を + verb. を is read "o".
+  nuance: を shows what you eat, read, buy or see. With verbs of moving, it marks the place that you pass through or leave. Friends often drop it in speech.
+  match:
+    - '<noun> を'
+  basic: true
+  examples:
+    - 毎朝パンを食べます。 | I eat bread every morning.
+    - 公園を散歩しました。 | I took a walk through the park.
+
+- id: ni-time
+  pattern: 〜に (time)
+  level: N5
+  covers: [に]
+  meaning: at, on, in (a time)
+  formation: A clock time, day, month or year + に.
+  nuance: Use に with times that you can point to on a clock or calendar. Words that depend on when you say them, such as きょう, あした and まいにち, take no に.
+  match:
+    - '<number> (時|時半|分|日|月|年|時ごろ|時頃) に !<number>|一度|一回|なる~|する~'
+    - '(月曜日|火曜日|水曜日|木曜日|金曜日|土曜日|日曜日|誕生日|夏休み|冬休み|週末|正午|一月|二月|三月|四月|五月|六月|七月|八月|九月|十月|十一月|十二月) に !なる~|する~'
+  basic: true
+  examples:
+    - 毎朝七時に起きます。 | I get up at seven every morning.
+    - 日曜日に映画を見ました。 | I saw a film on Sunday.
+  counterexamples:
+    - 一日に三回薬を飲みます。
+
+- id: ni-destination
+  pattern: 〜に (destination)
+  level: N5
+  covers: [に]
+  meaning: to, into (where you end up)
+  formation: Place + に + a verb such as いく, くる, かえる, はいる or のる.
+  nuance: に marks the point where a movement ends. That is why you get "into" a train and sit down "onto" a chair with に too.
+  unlike: 〜へ | points in a direction, and works only with verbs of going.
+  match:
+    - '<noun.一般>|<name>|<pronoun>|<noun.地域>|(店|館|園|駅|室|屋) -<verb>|(一緒|いっしょ|時|日|月|年|分|曜日|前|先|ため|うち|とき|間|気|手|役|目|後|すぐ|本当|買い物|散歩|旅行)|<副詞可能>|<na-adj> に (行く~|いく~|来る~|帰る~|入る~|着く~|乗る~|戻る~|座る~)'
+  basic: true
+  examples:
+    - 明日、東京に行きます。 | I'm going to Tokyo tomorrow.
+    - 駅でバスに乗りました。 | I got on the bus at the station.
+  counterexamples:
+    - 一緒に行きましょう。
+
+- id: ni-location
+  pattern: 〜に (place)
+  level: N5
+  covers: [に]
+  meaning: in, at (where something is)
+  formation: Place + に + ある, いる or すむ.
+  nuance: に tells where something simply is. Nothing is being done there, so it goes with verbs of being, living and staying.
+  unlike: 〜で | marks the place where an action happens.
+  match:
+    - '<noun.一般>|<name>|(ここ|そこ|あそこ|どこ|上|下|中|前|隣|近く|そば|外|館|店) -(一緒|いっしょ|本当)|<na-adj> に (ある~:verb|いる~:一段|住む~|泊まる~)'
+    - '(上|下|中|隣|となり|近く|そば|後ろ|外|横|庭|部屋|ここ|そこ|あそこ|公園|教室|町) に (は)? <noun> <noun>? (が) (ある~:verb|いる~:一段)'
+  basic: true
+  examples:
+    - 母は台所にいます。 | My mother is in the kitchen.
+    - 箱の中に手紙があります。 | There is a letter in the box.
+
+- id: ni-person
+  pattern: 〜に (person)
+  level: N5
+  covers: [に]
+  meaning: to (the person an action reaches)
+  formation: Person + に + a verb such as あう, あげる, いう or でんわする.
+  nuance: に marks the person at the other end of the action. English has no "to" in "meet a friend" or "phone my mother", but Japanese needs に there and not を.
+  match:
+    - '(友達|友だち|先生|母|父|兄|姉|弟|妹|家族|さん|ちゃん|君|彼|彼女|人|私|子ども|子供|あなた|祖母|祖父) に (<noun>)? (を)? (会う~|あげる~|電話する~|送る~|渡す~|見せる~|教える~|貸す~|話す~|書く~) !(れる~|られる~|せる~|させる~|てもらう~|ていただく~|てほしい~)'
+  basic: true
+  examples:
+    - 駅で友達に会いました。 | I met a friend at the station.
+    - 母に手紙を書きます。 | I'll write a letter to my mother.
+  counterexamples:
+    - 先生に教えてもらいました。
+
+- id: ni-frequency
+  pattern: 〜に〜かい
+  level: N5
+  meaning: times per day, week or year
+  formation: A length of time + に + a number of times.
+  nuance: The period comes first and the count second, the other way round from English. No particle follows the count.
+  match:
+    - '(日|週間|週|月|年|一日|時間) に <+number> 回|度|かい'
+    - '(日|週間|週|月|年|一日) に 一度|一回'
+  examples:
+    - 一週間に二回泳ぎます。 | I swim twice a week.
+    - 一日に三回、薬を飲みます。 | I take the medicine three times a day.
+
+- id: ni-iku
+  pattern: 〜にいく／〜にくる
+  level: N5
+  covers: [に行く]
+  meaning: go or come to do something
+  formation: Verb stem, or an action noun such as かいもの, + に + いく, くる or かえる.
+  nuance: The part before に is the purpose of the trip. It works only with verbs of going and coming, and the place usually takes へ or に earlier in the sentence.
+  match:
+    - '<verb.stem>|(買い物|散歩|旅行|食事|勉強|遊び|釣り|見|迎え|見物|見学|ハイキング|スキー|見舞い|お見舞い) に 行く~|いく~|来る~|くる~|帰る~|出かける~'
+  examples:
+    - デパートへ靴を買いに行きます。 | I'm going to the department store to buy shoes.
+    - 友達が遊びに来ました。 | A friend came over to visit.
+  counterexamples:
+    - 学校に行きます。
+
+- id: e-direction
+  pattern: 〜へ
+  level: N5
+  covers: [へ]
+  meaning: to, towards
+  formation: Place + へ + a verb of moving. This へ is read "e".
+  nuance: へ shows the way you are heading. With いく, くる and かえる you can use に as well. At the top of a letter it means "to" or "dear".
+  unlike: 〜に | stresses the point of arrival, and has many other uses that へ lacks.
+  match:
+    - '<noun> へ:particle'
+  basic: true
+  examples:
+    - 来年、日本へ行きます。 | I'm going to Japan next year.
+    - 六時にうちへ帰りました。 | I went home at six.
+
+- id: de-place
+  pattern: 〜で (place)
+  level: N5
+  covers: [で]
+  meaning: at, in (where something is done)
+  formation: Place + で + an action.
+  nuance: で sets the scene where someone does something. An event counts as an action, so a party is "at" a place with で, even with ある.
+  unlike: 〜に | marks where something simply is, or where it ends up.
+  match:
+    - '(学校|図書館|公園|駅|店|家|うち|部屋|教室|会社|レストラン|デパート|スーパー|コンビニ|喫茶店|カフェ|食堂|台所|庭|海|川|山|プール|病院|銀行|大学|ホテル|空港|町|外|ここ|そこ|あそこ|どこ|前|近く|屋)|<noun.地域> で:格助詞 !は|も|ある~|ない~|一番|いちばん'
+  basic: true
+  examples:
+    - 図書館で勉強します。 | I study at the library.
+    - 駅の前で友達を待ちました。 | I waited for my friend in front of the station.
+  counterexamples:
+    - バスで行きます。
+
+- id: de-means
+  pattern: 〜で (means)
+  level: N5
+  covers: [で]
+  meaning: by, with, in (a tool or way)
+  formation: A tool, vehicle or language + で + verb.
+  nuance: で tells what you use to get something done, whether it is a bus, chopsticks or Japanese. "On foot" is different, and uses あるいて.
+  unlike: 〜と | means "with" a companion, not a tool.
+  match:
+    - '(バス|電車|車|自転車|タクシー|飛行機|船|地下鉄|新幹線|はし|箸|ペン|鉛筆|ボールペン|ナイフ|はさみ|スプーン|フォーク|手|語|日本語|英語|ひらがな|漢字|電話|メール|カード|パソコン|インターネット|声|大声) で:格助詞 !は|も|ある~|ない~'
+  basic: true
+  examples:
+    - 毎日バスで学校へ行きます。 | I go to school by bus every day.
+    - 日本語で手紙を書きました。 | I wrote a letter in Japanese.
+  counterexamples:
+    - 公園で遊びます。
+
+- id: de-cause
+  pattern: 〜で (cause)
+  level: N5
+  covers: [で]
+  meaning: because of
+  formation: A noun such as an illness, an accident or the weather + で + what happened.
+  nuance: The cause is something that nobody chose, and what follows is its result. A request or an invitation cannot come after this で.
+  match:
+    - '(病気|風邪|かぜ|事故|地震|台風|火事|大雨|雪|雨|けが|怪我|癌|戦争) で:格助詞 !は|も|ある~|ない~'
+  basic: true
+  examples:
+    - 風邪で学校を休みました。 | I missed school because of a cold.
+    - 雪で電車が止まりました。 | The trains stopped because of the snow.
+
+- id: to-and
+  pattern: 〜と〜
+  level: N5
+  covers: [と]
+  meaning: and (a full list)
+  formation: Noun + と + noun.
+  nuance: と lists everything, with nothing left out. It joins nouns only, so it cannot link two sentences or two adjectives as "and" does.
+  unlike: 〜や | gives a few examples and hints that there are more.
+  match:
+    - '<noun> と:並立助詞 <noun>|<prefix> !(一緒|いっしょ) <noun>? (を|が|は|の|です|で|に|と)'
+  basic: true
+  examples:
+    - パンと卵を買いました。 | I bought bread and eggs.
+    - 父と母は元気です。 | My father and mother are well.
+  counterexamples:
+    - 友達と話します。
+
+- id: to-with
+  pattern: 〜と（いっしょに）
+  level: N5
+  covers: [と]
+  meaning: with (someone)
+  formation: Person + と + verb. いっしょに may follow と.
+  nuance: と marks someone who does the action with you. Verbs that take two people, such as けっこんする, need it. "Alone" is ひとりで.
+  match:
+    - '<noun> と 一緒に|いっしょに'
+    - '(友達|友だち|家族|先生|母|父|兄|姉|弟|妹|さん|彼|彼女|だれ|誰|人) と (話す~|遊ぶ~|会う~|行く~|結婚|けんか|出かける~|暮らす~)'
+  basic: true
+  examples:
+    - 家族と一緒に晩ご飯を食べます。 | I have dinner with my family.
+    - 昨日、友達と遊びました。 | I spent time with a friend yesterday.
+
+- id: ya
+  pattern: 〜や〜（など）
+  level: N5
+  covers: [や]
+  meaning: and, among other things
+  formation: Noun + や + noun. など may close the list.
+  nuance: や names two or three things as examples, and the listener understands that there are others. It is handy when a full list would be long or does not matter.
+  unlike: 〜と | lists everything.
+  match:
+    - '<noun> や:並立助詞 <noun>|<prefix>|<i-adj>|<comma>'
+    - '<noun> や:並立助詞 …!<verb>|を|が|は など'
+  examples:
+    - 店で肉や野菜を買いました。 | I bought meat, vegetables and so on at the shop.
+    - かばんの中に本やノートなどがあります。 | There are books, notebooks and other things in the bag.
+
+- id: nado
+  pattern: 〜など
+  level: N5
+  covers: [など]
+  meaning: and so on, such as
+  formation: Noun + など. Particles come after it.
+  nuance: など shows that what you named is only an example. It also softens a suggestion, since it leaves room for other choices.
+  match:
+    - '<noun> など'
+  examples:
+    - 朝はパンなどを食べます。 | In the morning I eat bread and things like that.
+    - りんご、みかんなどの果物が好きです。 | I like fruit such as apples and mandarins.
+
+- id: mo-also
+  pattern: 〜も
+  level: N5
+  covers: [も]
+  meaning: also, too
+  formation: Noun + も. It replaces は, が and を, and follows other particles.
+  nuance: も comes right after the thing that is being added, so its place matters. With a negative it means "not either".
+  match:
+    - '<noun.一般>|<name>|(私|わたし|僕|ぼく|あなた|彼|彼女|これ|それ|あれ|さん|今日|明日|たち) -<number>|<question>|<counter> も:係助詞'
+  basic: true
+  examples:
+    - 私も学生です。 | I am a student too.
+    - 今日も雨が降っています。 | It is raining today as well.
+  counterexamples:
+    - 何も食べません。
+
+- id: mo-mo
+  pattern: 〜も〜も
+  level: N5
+  meaning: both, neither
+  formation: Noun + も + noun + も.
+  nuance: With an affirmative ending it means "both", and with a negative one "neither". The second も cannot be left out.
+  match:
+    - '<noun> も:係助詞 <comma>? <prefix>? <noun> <suffix>? も:係助詞'
+  examples:
+    - 兄も姉も東京にいます。 | Both my brother and my sister are in Tokyo.
+    - 肉も魚も食べません。 | I eat neither meat nor fish.
+
+- id: no-possessive
+  pattern: 〜の〜
+  level: N5
+  covers: [の]
+  meaning: of, 's
+  formation: Noun + の + noun.
+  nuance: The first noun tells whose, where or what kind, and the last noun is the thing itself. Read a long chain from the end. にほんごの せんせい is a teacher of Japanese.
+  match:
+    - '<noun> の:連体化 <noun>|<prefix>'
+  basic: true
+  examples:
+    - これは父の車です。 | This is my father's car.
+    - 日本語の本を買いました。 | I bought a Japanese book.
+
+- id: no-one
+  pattern: 〜の (one)
+  level: N5
+  covers: [の]
+  meaning: the one
+  formation: Adjective + の. After an owner, a single の is enough, as in わたしのです.
+  nuance: の stands in for a noun that both people already know. It is fine for things, but rude for people you should respect.
+  match:
+    - '(赤い|青い|白い|黒い|大きい|小さい|安い|新しい|古い|長い|短い|温かい|冷たい) の (を|が|も|は)'
+    - '<pronoun>|(さん|父|母|先生) の (です|だ|じゃ)'
+  examples:
+    - もっと小さいのをください。 | A smaller one, please.
+    - その傘は私のです。 | That umbrella is mine.
+
+- id: no-nominalizer
+  pattern: 〜のは／〜のが／〜のを
+  level: N5
+  covers: [の]
+  meaning: doing (a verb as a noun)
+  formation: Plain verb + の + a particle.
+  nuance: の wraps up an action so that you can like it, forget it or describe it. It is the one to use for something that you see or hear happening.
+  unlike: 〜こと | does the same job but sounds more abstract, and is needed before です.
+  match:
+    - '<verb.dictionary> の:非自立 (は|が|を|も)'
+    - '<past> の:非自立 (を)'
+  examples:
+    - 外を歩くのは楽しいです。 | Walking outside is fun.
+    - 薬を飲むのを忘れました。 | I forgot to take my medicine.
+
+- id: ka-question
+  pattern: 〜か
+  level: N5
+  covers: [か]
+  meaning: makes a question
+  formation: Sentence + か. The word order stays the same.
+  nuance: か does the work of a question mark, so the sentence often ends with a full stop. Between friends, a rising voice replaces it. そうですか with a falling voice means "I see".
+  match:
+    - '(です|ます|ました|でした|ません) か $'
+  basic: true
+  examples:
+    - これはあなたの本ですか。 | Is this your book?
+    - 何を食べましたか。 | What did you eat?
+
+- id: ka-or
+  pattern: 〜か〜
+  level: N5
+  covers: [か〜か, か]
+  meaning: or
+  formation: Noun + か + noun. With verbs, put か after each one.
+  nuance: か offers choices, of which one will do. To ask "A or B?", make two full questions that each end in ですか.
+  match:
+    - '<noun> -<question> か:particle <comma>? <noun> !<question>'
+    - '<plain> か:particle …!<particle.終助詞>|(どう|と) <plain> か:particle !も|と|ら'
+  examples:
+    - バスか電車で行きます。 | I'll go by bus or train.
+    - 行くか行かないか、まだ分かりません。 | I don't know yet whether I'll go or not.
+  counterexamples:
+    - 何か飲み物をください。
+
+- id: ne
+  pattern: 〜ね
+  level: N5
+  covers: [ね]
+  meaning: isn't it, right?
+  formation: Sentence + ね.
+  nuance: ね invites the listener to agree about something you both know or feel. With a rising voice it checks that you have it right. Without it, a remark on the weather sounds like an announcement.
+  unlike: 〜よ | tells the listener something that they do not know.
+  match:
+    - 'ね:終助詞|ねえ:終助詞 $'
+  basic: true
+  examples:
+    - 今日は暑いですね。 | It's hot today, isn't it?
+    - 会議は三時からですね。 | The meeting is from three, right?
+
+- id: yo
+  pattern: 〜よ
+  level: N5
+  covers: [よ]
+  meaning: you know, I tell you
+  formation: Sentence + よ.
+  nuance: よ flags news that the listener needs, such as a tip or a warning. Used too often or too strongly, it can sound as if you know better.
+  unlike: 〜ね | looks for agreement on something shared.
+  match:
+    - '<predicate>|<te>|(ください|なさい|の|わ) よ:終助詞 $'
+  basic: true
+  examples:
+    - この店のパンはおいしいですよ。 | The bread here is good, you know.
+    - 財布が落ちましたよ。 | You've dropped your wallet.
+
+- id: naa
+  pattern: 〜なあ
+  level: N5
+  covers: [なあ]
+  meaning: how, I wish (a feeling said aloud)
+  formation: Plain form + なあ. Nouns and な-adjectives take だ first.
+  nuance: なあ lets out a feeling such as wonder, envy or longing. You say it half to yourself, so it needs no polite form and expects no answer.
+  unlike: 〜ね | is said to someone, and waits for them to agree.
+  match:
+    - '<predicate> なあ|なぁ|なー $'
+    - '<i-adj>|<copula>|<past> な:終助詞 $'
+  examples:
+    - きれいな空だなあ。 | What a beautiful sky.
+    - 海へ行きたいなあ。 | I wish I could go to the sea.
+
+- id: kara-from
+  pattern: 〜から (from)
+  level: N5
+  covers: [から]
+  meaning: from
+  formation: A place, time or person + から.
+  nuance: から marks a starting point. Japanese says that a class starts "from" nine, where English says "at". It also marks the person that something comes from.
+  unlike: 〜だから | has だ before から, and gives a reason.
+  match:
+    - '<noun> から:格助詞'
+  basic: true
+  examples:
+    - 授業は九時から始まります。 | Class starts at nine.
+    - 国から手紙が来ました。 | A letter came from home.
+  counterexamples:
+    - 雨だから、行きません。
+
+- id: kara-because
+  pattern: 〜から (because)
+  level: N5
+  covers: [から]
+  meaning: because, so
+  formation: Sentence + から. Nouns and な-adjectives take だ or です first.
+  nuance: The reason comes first and the result after it. から gives your own reasoning, so it goes well before a request or a suggestion. It can also end a sentence that answers どうして.
+  unlike: 〜ので | sounds softer and more factual, which suits apologies.
+  match:
+    - '<predicate> から:particle'
+  examples:
+    - 寒いから、窓を閉めましょう。 | It's cold, so let's close the window.
+    - 明日はテストですから、早く寝ます。 | I have a test tomorrow, so I'm going to bed early.
+  counterexamples:
+    - 駅から歩きます。
+    - 食べてから行きます。
+
+- id: made
+  pattern: 〜まで
+  level: N5
+  covers: [まで]
+  meaning: until, as far as
+  formation: A time, a place or a verb's dictionary form + まで.
+  nuance: The action goes on the whole way up to that point. So it pairs with verbs that last, such as waiting, working and walking.
+  unlike: 〜までに | sets a deadline for something that happens once.
+  match:
+    - '<noun>|<verb.dictionary> まで:particle !に|も'
+  basic: true
+  examples:
+    - 駅まで歩きます。 | I'll walk to the station.
+    - 母が帰るまで待ちました。 | I waited until my mother came home.
+  counterexamples:
+    - 五時までに帰ります。
+
+- id: kara-made
+  pattern: 〜から〜まで
+  level: N5
+  meaning: from, to
+  formation: A starting point + から + an end point + まで.
+  nuance: The pair works for both time and distance. The end point is included, so a shop open until Friday is open on Friday. です can follow まで directly.
+  match:
+    - '<noun> から:格助詞 …!<verb>|は|が|を まで:particle'
+  examples:
+    - 銀行は九時から三時までです。 | The bank is open from nine to three.
+    - うちから駅まで十分かかります。 | It takes ten minutes from my house to the station.
+
+- id: dake
+  pattern: 〜だけ
+  level: N5
+  covers: [だけ]
+  meaning: only, just
+  formation: Noun, amount or plain form + だけ.
+  nuance: だけ draws a limit and says nothing about whether that is good or bad. The verb stays affirmative, and が or を after it is often dropped.
+  unlike: 〜しか〜ない | takes a negative verb and feels that the amount is too little.
+  match:
+    - '!(できる|出来る|これ|それ|あれ|どれ|好きな) だけ:particle !に|あって|のことは|まし'
+  examples:
+    - 朝はコーヒーだけ飲みます。 | In the morning I have only coffee.
+    - 少しだけ待ってください。 | Please wait just a little.
+  counterexamples:
+    - できるだけ早く来ます。
+
+- id: kurai-about
+  pattern: 〜くらい／〜ぐらい
+  level: N5
+  covers: [くらい, ぐらい]
+  meaning: about (an amount)
+  formation: An amount or a length of time + くらい or ぐらい. どのくらい asks how much or how long.
+  nuance: The two forms mean the same, and ぐらい is a little more common in speech. People add it even when they know the exact number, to sound less sharp.
+  unlike: 〜ごろ | is for a point in time, such as three o'clock.
+  match:
+    - '<counter>|<number>|(半|半分|いくら|いくつ) くらい|ぐらい'
+    - 'どのくらい|どのぐらい|どれくらい|どれぐらい'
+  examples:
+    - 駅まで十五分ぐらいかかります。 | It takes about fifteen minutes to the station.
+    - 学生が二十人くらいいます。 | There are about twenty students.
+  counterexamples:
+    - 泣きたいくらい痛いです。
+
+- id: goro
+  pattern: 〜ごろ
+  level: N5
+  covers: [ごろ]
+  meaning: around (a time)
+  formation: A clock time, date or season + ごろ. に after it is optional.
+  nuance: ごろ blurs a point in time. It answers "when?" and never "how long?".
+  unlike: 〜ぐらい | is for amounts and lengths of time.
+  match:
+    - '<noun> ごろ'
+    - '<counter>|(半|昼|何時|いつ) 頃'
+  examples:
+    - 毎晩十一時ごろ寝ます。 | I go to bed around eleven every night.
+    - 昼ごろ電話します。 | I'll call around noon.
+
+- id: zutsu
+  pattern: 〜ずつ
+  level: N5
+  covers: [ずつ]
+  meaning: each, at a time
+  formation: An amount + ずつ.
+  nuance: The same amount is repeated, either for each person or on each occasion. すこしずつ, "little by little", is the most common example.
+  match:
+    - 'ずつ'
+    - '少しずつ|すこしずつ|一つずつ'
+  examples:
+    - りんごを二つずつ取ってください。 | Please take two apples each.
+    - 毎日少しずつ漢字を覚えます。 | I learn a few kanji every day.
+
+- id: kedo
+  pattern: 〜けど／〜けれども
+  level: N5
+  covers: [けど, けれども]
+  meaning: but, although
+  formation: Sentence + けど, けれど or けれども. Nouns and な-adjectives take だ or です first.
+  nuance: The longer the form, the more formal it is. Speakers often stop at けど and leave the rest unsaid, which makes a wish or a refusal gentler.
+  unlike: 〜のに | adds surprise or complaint.
+  match:
+    - '<predicate> けど|けれど|けれども|けども'
+  examples:
+    - 日本語は難しいけど、楽しいです。 | Japanese is hard, but fun.
+    - 薬を飲んだけれども、まだ頭が痛いです。 | I took the medicine, but my head still hurts.
+
+- id: demo-but
+  pattern: でも／だけど
+  level: N5
+  covers: [でも, だけど]
+  meaning: but (starting a sentence)
+  formation: Sentence. でも + sentence.
+  nuance: でも is the everyday "but" at the start of a sentence, fine in both polite and casual talk. だけど is more casual. でも cannot join two halves of one sentence.
+  unlike: しかし | is for writing and speeches.
+  match:
+    - '^ でも|だけど|けれども|けれど|ですが'
+  examples:
+    - 海へ行きました。でも、泳ぎませんでした。 | I went to the sea. But I didn't swim.
+    - 眠い。だけど、宿題がある。 | I'm sleepy. But I have homework.
+  counterexamples:
+    - 子どもでも分かります。
+
+- id: shikashi
+  pattern: しかし
+  level: N5
+  covers: [しかし]
+  meaning: however
+  formation: Sentence. しかし + sentence.
+  nuance: しかし turns to an opposing fact in essays, news and speeches. In a chat with friends it sounds stiff.
+  unlike: でも | is the everyday spoken word.
+  match:
+    - 'しかし:conjunction'
+  examples:
+    - この町は便利です。しかし、家が高いです。 | This town is convenient. However, houses are expensive.
+    - 一時間待ちました。しかし、バスは来ませんでした。 | I waited an hour. However, the bus did not come.
+
+- id: soshite
+  pattern: そして
+  level: N5
+  covers: [そして]
+  meaning: and, and then
+  formation: Sentence. そして + sentence.
+  nuance: そして adds one more fact or event to the same story. It often brings in the last and most important item.
+  unlike: それから | stresses that one thing comes after another.
+  match:
+    - 'そして|そうして:conjunction'
+  examples:
+    - この部屋は広いです。そして、明るいです。 | This room is large. And it is bright.
+    - 駅に着きました。そして、母に電話しました。 | I arrived at the station. Then I phoned my mother.
+
+- id: sorekara
+  pattern: それから
+  level: N5
+  covers: [それから]
+  meaning: after that, and also
+  formation: Sentence. それから + sentence.
+  nuance: それから puts actions in order. It also adds something you have just remembered, as when ordering in a restaurant.
+  match:
+    - '^|<comma>|<te> それから'
+  examples:
+    - 宿題をしました。それから、テレビを見ました。 | I did my homework. After that I watched TV.
+    - パンをください。それから、牛乳もお願いします。 | Some bread, please. And some milk too.
+
+- id: dakara
+  pattern: だから／ですから
+  level: N5
+  meaning: so, that is why
+  formation: Reason. だから + result. ですから is the polite form.
+  nuance: The sentence before is the reason for the one that follows. At the start of a reply it can sound like an impatient "I told you", so take care with it.
+  match:
+    - '^ だから|ですから !といって|と言って|こそ'
+  examples:
+    - 明日は休みです。だから、ゆっくり寝ます。 | Tomorrow is a day off. So I'll sleep late.
+    - 今日は雨です。ですから、試合はありません。 | It's raining today. That is why there is no match.
+
+- id: dewa
+  pattern: では／それでは／じゃあ
+  level: N5
+  covers: [では, それでは]
+  meaning: well then, in that case
+  formation: では, それでは or じゃあ + sentence.
+  nuance: These words react to what was just said, or move on to the next step, such as starting a class or saying goodbye. それでは is the most formal, and じゃあ is casual.
+  match:
+    - '^ では|それでは|じゃあ|じゃ|それじゃ|それじゃあ'
+  examples:
+    - それでは、始めましょう。 | Well then, let's begin.
+    - じゃあ、また明日。 | See you tomorrow, then.
+  counterexamples:
+    - 学生ではありません。
+
+- id: te-and
+  pattern: 〜て、〜
+  level: N5
+  covers: [て]
+  meaning: and, and then
+  formation: Verb て-form + another clause.
+  nuance: The て-form links actions in the order they happen, and can also give a reason or a manner. It has no tense of its own. The last verb sets the tense and politeness for all of them.
+  unlike: 〜たり〜たり | gives examples in no special order.
+  match:
+    - '<verb.自立> <+te> <comma>|<noun.一般>|<noun.サ変接続>|<pronoun>|<name>|<prefix>'
+  basic: true
+  examples:
+    - 朝起きて、顔を洗います。 | I get up in the morning and wash my face.
+    - 店に入ってパンを買いました。 | I went into the shop and bought bread.
+  counterexamples:
+    - 本を読んでいます。
+
+- id: te-kara
+  pattern: 〜てから
+  level: N5
+  covers: [てから]
+  meaning: after doing, since
+  formation: Verb て-form + から.
+  nuance: The first action has to be finished before the second starts, so it suits instructions. With a length of time it means "since".
+  unlike: 〜たから | gives a reason, "because I did".
+  match:
+    - '<verb> <+te> から'
+  examples:
+    - 手を洗ってから、ご飯を食べます。 | I eat after washing my hands.
+    - 日本に来てから、一年になります。 | It has been a year since I came to Japan.
+  counterexamples:
+    - たくさん食べたから、眠いです。
+
+- id: te-kudasai
+  pattern: 〜てください
+  level: N5
+  covers: [てください]
+  meaning: please do
+  formation: Verb て-form + ください.
+  nuance: It is polite, but it expects the listener to do it, so it suits directions and offers. To ask a real favour of a teacher or a stranger, use a question such as てくださいませんか.
+  match:
+    - '<verb> <+te> ください|下さい !ます~'
+  examples:
+    - ここに名前を書いてください。 | Please write your name here.
+    - どうぞ、お茶を飲んでください。 | Please have some tea.
+  counterexamples:
+    - 先生が教えてくださいました。
+
+- id: naide-kudasai
+  pattern: 〜ないでください
+  level: N5
+  covers: [ないでください]
+  meaning: please don't
+  formation: Verb ない-form + でください. Friends stop at ないで.
+  nuance: This asks someone not to do something, and is common on signs and from doctors and teachers. It can be kind too, as in "please don't worry".
+  match:
+    - 'ないで ください|下さい'
+    - '<verb> ないで $'
+  examples:
+    - ここで写真を撮らないでください。 | Please don't take photos here.
+    - 私のケーキを食べないでね。 | Don't eat my cake, okay?
+
+- id: o-kudasai
+  pattern: 〜をください
+  level: N5
+  covers: [をください]
+  meaning: please give me
+  formation: Noun + をください. A number goes between を and ください.
+  nuance: This is the basic phrase for shops and restaurants. おねがいします is a little softer, and also works for services.
+  match:
+    - 'を <number>? <counter>? ください|下さい !ます~'
+  examples:
+    - 水をください。 | Water, please.
+    - 切手を三枚ください。 | Three stamps, please.
+  counterexamples:
+    - 本を読んでください。
+
+- id: naide
+  pattern: 〜ないで
+  level: N5
+  covers: [ないで]
+  meaning: without doing, instead of doing
+  formation: Verb ない-form + で + another verb.
+  nuance: It tells how the main action was done, with an expected step left out. It can also show that you did one thing in place of another.
+  unlike: 〜なくて | gives a reason, "because it didn't".
+  match:
+    - '<verb> ないで !$|ください|下さい|くれる~|ほしい~|欲しい~|いる~|おく~|しょう|す'
+  examples:
+    - 朝ご飯を食べないで学校へ行きました。 | I went to school without eating breakfast.
+    - 昨日は出かけないで、うちにいました。 | Yesterday I stayed home instead of going out.
+  counterexamples:
+    - 行かないでください。
+
+- id: te-iru-progressive
+  pattern: 〜ている (in progress)
+  level: N5
+  covers: [ている]
+  meaning: is doing
+  formation: Verb て-form + いる. In speech the い often drops, giving てる.
+  nuance: The action has started and is not finished. This is the meaning with verbs that take time, such as reading, eating and waiting.
+  unlike: 〜ます | is for habits and the future, not for right now.
+  match:
+    - '<verb> -(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
+  sure:
+    - '(今|いま) …!<verb> (食べる~|飲む~|読む~|見る~|聞く~|話す~|書く~|遊ぶ~|走る~|歩く~|泳ぐ~|歌う~|作る~|待つ~|降る~|勉強する~|洗う~|弾く~|踊る~|働く~|探す~|泣く~|笑う~|使う~|考える~|教える~|練習する~|料理する~|掃除する~|運転する~|散歩する~|電話する~|飛ぶ~|言う~|見つめる~|眺める~|やる~) ている~|でいる~|てる~|でる~:非自立'
+    - '(降る~|鳴る~|吹く~|鳴く~|眠る~|寝る~) ている~|でいる~|てる~|でる~:非自立'
+  useOf: te-iru
+  examples:
+    - 弟は今、テレビを見ています。 | My little brother is watching TV right now.
+    - 外は雨が降っている。 | It's raining outside.
+  counterexamples:
+    - 姉は結婚しています。
+
+- id: te-iru-state
+  pattern: 〜ている (state)
+  level: N5
+  covers: [ている]
+  meaning: has done, and still is that way
+  formation: The て-form of a verb of change + いる.
+  nuance: Something changed, and the result is still there. けっこんしています is "is married", not "is getting married". Knowing, living somewhere and wearing clothes all work this way.
+  unlike: 〜てある | says that someone left it that way on purpose.
+  match:
+    - '<verb> -(食べる~|飲む~|読む~|見る~|聞く~|話す~|書く~|遊ぶ~|走る~|歩く~|泳ぐ~|歌う~|作る~|待つ~|降る~|勉強する~|洗う~|弾く~|踊る~|働く~|探す~|泣く~|笑う~|使う~|考える~|教える~|練習する~|料理する~|掃除する~|運転する~|散歩する~|電話する~|飛ぶ~|言う~|見つめる~|眺める~|やる~) ている~|でいる~|てる~|でる~:非自立'
+  sure:
+    - '(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
+  useOf: te-iru
+  examples:
+    - 窓が開いています。 | The window is open.
+    - 私は大阪に住んでいます。 | I live in Osaka.
+  counterexamples:
+    - 今、ご飯を食べています。
+
+- id: te-iru-habit
+  pattern: 〜ている (habit)
+  level: N5
+  covers: [ている]
+  meaning: does regularly
+  formation: Verb て-form + いる, often with a word such as まいにち.
+  nuance: The action is repeated over a period of your life, even if you are not doing it at this moment. It is the usual way to say what work you do or where you study.
+  match:
+    - '(勉強する~|使う~|教える~|練習する~|やる~|売る~|作る~|暮らす~) ている~|でいる~|てる~|でる~:非自立'
+  sure:
+    - '(毎日|毎朝|毎晩|毎週|毎月|毎年|いつも|まいにち|普段) …!<verb> <verb> -(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
+    - '(働く~|勤める~|通う~|習う~) ている~|でいる~|てる~|でる~:非自立'
+  useOf: te-iru
+  examples:
+    - 毎朝、公園を走っています。 | I run in the park every morning.
+    - 父は銀行で働いています。 | My father works at a bank.
+
+- id: mada-te-inai
+  pattern: まだ〜ていません
+  level: N5
+  covers: [まだ〜ていません]
+  meaning: have not done yet
+  formation: まだ + verb て-form + いません or いない.
+  nuance: It has not happened so far, but it still may. The short answer is まだです.
+  unlike: 〜ませんでした | says that you did not do it and the chance has passed.
+  match:
+    - 'まだ …!<comma>|<te> <+te> いる~ <+negative>'
+    - 'まだ …!<comma>|<te> てる~|でる~ <+negative>'
+  examples:
+    - まだ昼ご飯を食べていません。 | I haven't had lunch yet.
+    - バスはまだ来ていない。 | The bus hasn't come yet.
+  counterexamples:
+    - まだ寝ています。
+
+- id: mada
+  pattern: まだ
+  level: N5
+  covers: [まだ]
+  meaning: still, not yet
+  formation: まだ + a verb, an adjective or a noun with です.
+  nuance: A change is expected but has not come. With an affirmative it means "still", and with a negative "not yet".
+  unlike: もう | says that the change has already come.
+  match:
+    - 'まだ:adverb'
+  examples:
+    - 外はまだ明るいです。 | It's still light outside.
+    - 弟はまだ五歳です。 | My little brother is still only five.
+
+- id: mou
+  pattern: もう
+  level: N5
+  covers: [もう]
+  meaning: already, not any more
+  formation: もう + a past or present form. With a negative it means "not any more".
+  nuance: A change has happened, often sooner than you thought. Before an amount, もう is a different word and means "more", as in もう ひとつ.
+  unlike: まだ | says that the change has not come yet.
+  match:
+    - 'もう:adverb !<number>|少し|すこし|ちょっと|一度|いちど|一つ|ひとつ|一人|すぐ|しばらく|一方'
+  examples:
+    - もう宿題をしましたか。 | Have you done your homework yet?
+    - もうお金がありません。 | I have no money left.
+  counterexamples:
+    - もう一度言ってください。
+
+- id: te-wa-ikenai
+  pattern: 〜てはいけない
+  level: N5
+  covers: [てはいけない]
+  meaning: must not
+  formation: Verb て-form + はいけない or はいけません. In speech, ては becomes ちゃ and では becomes じゃ.
+  nuance: This states a rule, and comes from someone with the right to make it, such as a parent or teacher. Do not say it to a person above you. てはだめ is the homely version.
+  unlike: 〜ないでください | asks instead of forbidding.
+  match:
+    - '<verb> <+te> は いけない~|いけません|だめ|ダメ|駄目'
+    - '<verb> ちゃ|じゃ いけない~|いけません|だめ|ダメ|駄目'
+  examples:
+    - ここでたばこを吸ってはいけません。 | You must not smoke here.
+    - この川で泳いじゃいけないよ。 | You mustn't swim in this river.
+  counterexamples:
+    - 行かなくてはいけません。
+
+- id: nakute-wa-ikenai
+  pattern: 〜なくてはいけない／〜なくてはならない
+  level: N5
+  covers: [なくてはいけない, なくてはならない]
+  meaning: have to
+  formation: Change a verb's ない to なくては, and add いけない or ならない.
+  nuance: Word for word it says "not doing it won't do", so the two negatives make a "must". いけない suits your own duties, and ならない suits rules for everyone.
+  unlike: 〜てはいけない | has only one negative, and means "must not".
+  match:
+    - '!<noun>|(に|は|も) なくては いけない~|いけません|いけませんでした|ならない~|なりません|なりませんでした|だめ'
+  examples:
+    - 明日は早く起きなくてはいけません。 | I have to get up early tomorrow.
+    - 今日、本を返さなくてはならない。 | I have to return the book today.
+
+- id: nai-to-ikenai
+  pattern: 〜ないといけない
+  level: N5
+  covers: [ないといけない, ないと]
+  meaning: have to
+  formation: Verb ない-form + といけない. In casual speech you can stop at ないと.
+  nuance: This is the most conversational full way to say "must". It suggests that there will be trouble if you do not.
+  match:
+    - 'ないと いけない~|いけません|いけませんでした|だめ|ダメ|駄目|ならない~|なりません'
+    - '<verb> ないと $'
+  examples:
+    - 薬を飲まないといけません。 | I have to take my medicine.
+    - もう帰らないと。 | I've got to go home now.
+
+- id: nakucha
+  pattern: 〜なくちゃ／〜なきゃ
+  level: N5
+  covers: [なくちゃ]
+  meaning: have got to (casual)
+  formation: Change a verb's ない to なくちゃ or なきゃ. いけない may follow.
+  nuance: These are なくては and なければ said quickly. The ending is usually left off, and people often say them to themselves.
+  match:
+    - 'なくちゃ|なきゃ いけない~|いけません|ならない~|なりません|だめ'
+    - '<verb> なくちゃ|なきゃ $'
+  examples:
+    - 宿題をしなくちゃ。 | I've got to do my homework.
+    - 早く行かなきゃいけない。 | I have to get going quickly.
+
+- id: mashou
+  pattern: 〜ましょう
+  level: N5
+  covers: [ましょう]
+  meaning: let's
+  formation: Verb stem + ましょう.
+  nuance: It takes for granted that the listener will join in, so use it once a plan is agreed, or to accept an invitation. Teachers and signs use it as a gentle order.
+  unlike: 〜ませんか | asks first, and leaves room to say no.
+  match:
+    - 'ましょう'
+  examples:
+    - 一緒に帰りましょう。 | Let's go home together.
+    - 三時に駅で会いましょう。 | Let's meet at the station at three.
+
+- id: mashou-ka
+  pattern: 〜ましょうか
+  level: N5
+  covers: [ましょうか]
+  meaning: shall I, shall we
+  formation: Verb stem + ましょうか.
+  nuance: If only you will act, it is an offer of help, and the answer is おねがいします. If you both will, it is a soft suggestion.
+  match:
+    - 'ましょうか'
+  examples:
+    - 荷物を持ちましょうか。 | Shall I carry your bags?
+    - 少し休みましょうか。 | Shall we rest a little?
+
+- id: masen-ka
+  pattern: 〜ませんか
+  level: N5
+  covers: [ませんか]
+  meaning: won't you, would you like to
+  formation: Verb stem + ませんか.
+  nuance: The negative question makes it easy to refuse, which is why it is the polite way to invite someone. Accept with ええ and ましょう.
+  unlike: 〜ましょう | assumes that the answer is yes.
+  match:
+    - '!(ある~|いる~|分かる~|わかる~|知る~|できる~|見える~|聞こえる~|思う~|かまう~|構う~|くれる~|もらえる~|いただける~|くださる~|願える~|ござる~) ませんか'
+  examples:
+    - 一緒に映画を見ませんか。 | Would you like to see a film with me?
+    - お茶を飲みませんか。 | Won't you have some tea?
+  counterexamples:
+    - ペンはありませんか。
+
+- id: tai
+  pattern: 〜たい
+  level: N5
+  covers: [たい]
+  meaning: want to
+  formation: Verb stem + たい. It changes like an い-adjective, giving たくない and たかった.
+  nuance: Use it for your own wishes, or to ask a friend about theirs. Asking a teacher たいですか is too personal, so invite them with ませんか. The object can take を or が.
+  unlike: 〜がほしい | is for wanting a thing.
+  match:
+    - '<verb> たい~:auxiliary'
+  examples:
+    - 冷たい水が飲みたいです。 | I want to drink some cold water.
+    - 今日はどこへも行きたくない。 | I don't want to go anywhere today.
+
+- id: ga-hoshii
+  pattern: 〜がほしい
+  level: N5
+  covers: [がほしい, が欲しい]
+  meaning: want (a thing)
+  formation: Noun + がほしい. It changes like an い-adjective.
+  nuance: ほしい is an adjective, so the thing you want takes が. It states your own wish quite frankly, so do not use it to order food or to offer something to a guest.
+  unlike: 〜たい | is for wanting to do something.
+  match:
+    - 'が ほしい~|欲しい~'
+    - '(は|も|を|何も) ほしい~|欲しい~'
+  examples:
+    - 新しい自転車がほしいです。 | I want a new bicycle.
+    - 子どものとき、犬が欲しかった。 | When I was a child, I wanted a dog.
+  counterexamples:
+    - 早く来てほしいです。
+
+- id: tsumori
+  pattern: 〜つもりだ
+  level: N5
+  covers: [つもり, つもりだ]
+  meaning: intend to
+  formation: Verb dictionary form or ない-form + つもりです.
+  nuance: The plan is already in your mind, though nothing need be booked. つもりでした means that you meant to but did not. つもりはない is a firm "I have no intention".
+  unlike: 〜よていだ | is for something on a schedule.
+  match:
+    - '<verb.dictionary>|(ない) つもり <+copula>?'
+  examples:
+    - 夏休みに国へ帰るつもりです。 | I intend to go back to my country in the summer holidays.
+    - 今年は車を買わないつもりだ。 | I don't plan to buy a car this year.
+  counterexamples:
+    - 鍵をかけたつもりでした。
+
+- id: ta-koto-ga-aru
+  pattern: 〜たことがある
+  level: N5
+  covers: [たことがある]
+  meaning: have done before
+  formation: Verb た-form + ことがある. For "never", use ことがない or ことがありません.
+  nuance: It counts an experience as part of your life, without saying when. For something you did yesterday or last week, use the simple past.
+  unlike: 〜ることがある | follows the dictionary form and means "sometimes".
+  match:
+    - '<+past> こと|事 が|は|も (一度も|何度も)? ある~|ない~|無い~'
+    - '<+past> こと ある~|ない~'
+  examples:
+    - 富士山に登ったことがあります。 | I have climbed Mount Fuji.
+    - 雪を見たことがありません。 | I have never seen snow.
+  counterexamples:
+    - 朝ご飯を食べないことがあります。
+
+- id: tari-tari
+  pattern: 〜たり〜たりする
+  level: N5
+  covers: [たり〜たり]
+  meaning: do things like this and that
+  formation: Verb た-form + り, usually twice, then する.
+  nuance: The actions are samples, in no special order. The final する carries the tense, and learners often forget it. With a pair of opposites it means "back and forth" or "on and off".
+  unlike: 〜て、〜 | lists actions in the order they happen.
+  match:
+    - 'たり:particle|だり:particle … たり:particle|だり:particle する~?'
+    - 'たり:particle|だり:particle する~'
+  examples:
+    - 日曜日は本を読んだり、音楽を聞いたりします。 | On Sundays I do things like read and listen to music.
+    - 雨が降ったりやんだりしています。 | It's raining on and off.
+
+- id: ta-hou-ga-ii
+  pattern: 〜たほうがいい
+  level: N5
+  covers: [たほうがいい, ほうがいい]
+  meaning: had better, should
+  formation: Verb た-form + ほうがいい.
+  nuance: The た does not mean the past here. It is fairly strong advice, hinting that things will go badly otherwise, so よ or とおもいます is often added.
+  unlike: 〜たらどうですか | only offers an idea.
+  match:
+    - '<+past> ほう|方 が いい~|よい~|良い~'
+    - '<verb.dictionary> ほう|方 が いい~|よい~|良い~'
+  examples:
+    - 早く寝たほうがいいですよ。 | You'd better go to bed early.
+    - 傘を持って行った方がいい。 | You should take an umbrella.
+
+- id: nai-hou-ga-ii
+  pattern: 〜ないほうがいい
+  level: N5
+  covers: [ないほうがいい]
+  meaning: had better not
+  formation: Verb ない-form + ほうがいい.
+  nuance: This warns someone off an action for their own good. Advice to do something uses the た-form, but advice not to do it stays in the present ない.
+  match:
+    - 'ない ほう|方 が いい~|よい~|良い~'
+  examples:
+    - 今日は外に出ないほうがいいです。 | You'd better not go out today.
+    - その水は飲まない方がいいよ。 | You shouldn't drink that water.
+
+- id: deshou
+  pattern: 〜でしょう
+  level: N5
+  covers: [でしょう]
+  meaning: probably; right?
+  formation: Plain form + でしょう. Nouns and な-adjectives drop だ.
+  nuance: With a falling voice it is a confident guess, as in a weather forecast. With a rising voice it asks the listener to agree. It is not used for your own plans.
+  unlike: 〜かもしれない | is much less sure.
+  match:
+    - 'でしょう|でしょ'
+  examples:
+    - 明日は晴れるでしょう。 | It will probably be sunny tomorrow.
+    - このケーキ、おいしいでしょう。 | This cake is good, isn't it?
+
+- id: darou
+  pattern: 〜だろう
+  level: N5
+  covers: [だろう]
+  meaning: probably, I suppose (plain)
+  formation: Plain form + だろう. Nouns and な-adjectives drop だ.
+  nuance: This is the plain form of でしょう, common in writing, in thoughts and before とおもう. With a question word it means "I wonder". Said to someone's face, it sounds rough.
+  match:
+    - 'だろう|だろ:auxiliary|であろう'
+  examples:
+    - 兄はたぶん来ないだろう。 | My brother probably won't come.
+    - この箱は何だろう。 | I wonder what this box is.
+
+- id: n-desu
+  pattern: 〜んです／〜のです
+  level: N5
+  covers: [んです, のです]
+  meaning: it is that (explaining)
+  formation: Plain form + んです. Nouns and な-adjectives take な first. のです is the written form, and んだ the casual one.
+  nuance: It ties the sentence to something both people can see or have just heard, and explains it or asks for the story behind it. On a simple fact that needs no explaining, it sounds insistent.
+  match:
+    - '<predicate>|(な) ん:名詞|の:名詞 です|だ|である|だった|でした'
+  examples:
+    - どうして遅れたんですか。 | Why were you late?
+    - すみません、頭が痛いのです。 | I'm sorry, it's just that I have a headache.
+  counterexamples:
+    - この本は私のです。
+
+- id: toki
+  pattern: 〜とき
+  level: N5
+  covers: [とき]
+  meaning: when
+  formation: Plain verb or い-adjective + とき. A な-adjective takes な, and a noun takes の.
+  nuance: The tense before とき shows the order. いくとき is before you arrive, and いったとき is after you have got there.
+  unlike: 〜たら | makes one event the condition or trigger of the next.
+  match:
+    - '<plain>|(の|な) とき|時:非自立'
+  examples:
+    - 子どものとき、よく川で遊びました。 | When I was a child, I often played in the river.
+    - 寝る時、電気を消します。 | I turn off the light when I go to bed.
+  counterexamples:
+    - 今、三時です。
+
+- id: mae-ni
+  pattern: 〜まえに
+  level: N5
+  covers: [前に]
+  meaning: before
+  formation: Verb dictionary form + まえに. A noun takes の, and a length of time takes nothing.
+  nuance: The verb before まえに stays in the dictionary form even in a story about the past, because at that point it had not happened yet.
+  unlike: 〜あとで | means "after", and takes the た-form.
+  match:
+    - '<verb.dictionary> 前|まえ に'
+    - '(食事|ご飯|授業|仕事|試験|テスト|会議|旅行|出発|試合|散歩|パーティー|朝食|夕食) の 前|まえ に'
+    - '<counter> 前 に'
+  examples:
+    - 寝る前に歯を磨きます。 | I brush my teeth before going to bed.
+    - 食事の前に手を洗いました。 | I washed my hands before the meal.
+  counterexamples:
+    - 駅の前に店があります。
+
+- id: ato-de
+  pattern: 〜あとで
+  level: N5
+  covers: [あとで, 後で]
+  meaning: after
+  formation: Verb た-form + あとで. A noun takes の.
+  nuance: The verb is in the た-form even for the future, because it will be finished by then. It only gives the order, and there may be a long gap.
+  unlike: 〜てから | stresses that the first step must come first.
+  match:
+    - '<+past>|の あと|後 で|に'
+    - '<+past> あと|後 <comma>'
+    - 'あとで|後で'
+  examples:
+    - ご飯を食べたあとで、散歩します。 | I take a walk after eating.
+    - 仕事の後で、映画を見ました。 | I saw a film after work.
+
+- id: naru
+  pattern: 〜くなる／〜になる
+  level: N5
+  covers: [なる, になる, くなる, になります]
+  meaning: become, get
+  formation: Change an い-adjective's last い to く and add なる. Nouns and な-adjectives take になる.
+  nuance: なる describes a change that comes about by itself. Japanese likes it for seasons, ages and jobs, where English often says "get" or "turn".
+  unlike: 〜くする | says that someone makes the change.
+  match:
+    - '<+形容詞.連用テ接続> なる~:verb'
+    - '<noun> -(気|世話|お世話|ため|こと|事|ご覧|お休み|おいで) に なる~:verb'
+  examples:
+    - 外が暗くなりました。 | It has got dark outside.
+    - 妹は来年、中学生になります。 | My sister will be a junior high school student next year.
+  counterexamples:
+    - 泳げるようになりました。
+
+- id: ni-suru-choice
+  pattern: 〜にする
+  level: N5
+  covers: [にする, する]
+  meaning: decide on, I'll have
+  formation: Noun + にする.
+  nuance: You pick one from several choices. It is what people say to each other over a menu, or when fixing a day or a place.
+  unlike: 〜になる | reports how things were settled, without saying who chose.
+  match:
+    - '<noun> -<na-adj>|(気|口|耳|目|手|こと|事|楽しみ|前|後|もと|中心|ばか|馬鹿|よう|あて|当て|相手|一緒|もの|問題) に する~ !ては|ても|たら|てみれば|れば|たって|ろ|せよ'
+  sure:
+    - '(何|なに|どれ|どちら|どっち|いつ|これ|それ|コーヒー|紅茶|お茶|ジュース|ビール|定食|カレー|ラーメン|うどん|そば) に する~ !ては|ても|たら|ろ|せよ'
+  useOf: ni-suru
+  examples:
+    - 私はコーヒーにします。 | I'll have coffee.
+    - 飲み物は何にしますか。 | What would you like to drink?
+  counterexamples:
+    - 部屋をきれいにします。
+
+- id: sugiru
+  pattern: 〜すぎる
+  level: N5
+  covers: [すぎる]
+  meaning: too much
+  formation: Verb stem + すぎる. An い-adjective drops い, and a な-adjective drops な.
+  nuance: It says that a limit has been passed, so it is normally a complaint or a regret. In casual talk it can also be high praise.
+  unlike: とても | only means "very", with no sense of a problem.
+  match:
+    - '<verb.stem>|<i-adj>|<na-adj>|(さ) すぎる~|過ぎる~|すぎ|過ぎ'
+    - '食べ過ぎ|飲み過ぎ|食べすぎ|飲みすぎ'
+  examples:
+    - 昨日は食べすぎました。 | I ate too much yesterday.
+    - この靴は大きすぎます。 | These shoes are too big.
+  counterexamples:
+    - 十時を過ぎました。
+
+- id: kata
+  pattern: 〜かた
+  level: N5
+  covers: [方]
+  meaning: how to, way of doing
+  formation: Verb stem + かた.
+  nuance: The result is a noun, so the verb's を turns into の, as in かんじの よみかた. For する verbs, use のしかた.
+  match:
+    - '<verb.stem> 方:接尾|かた:接尾'
+    - '使い方|読み方|書き方|作り方|やり方|考え方|話し方|言い方|食べ方|行き方|生き方|教え方|見方'
+    - '(の) 仕方|しかた'
+  examples:
+    - この漢字の読み方を教えてください。 | Please tell me how to read this kanji.
+    - はしの使い方が分かりません。 | I don't know how to use chopsticks.
+  counterexamples:
+    - あの方は先生です。
+
+- id: wa-yori
+  pattern: 〜は〜より
+  level: N5
+  covers: [は〜より]
+  meaning: A is more than B
+  formation: A は B より + adjective.
+  nuance: The adjective does not change, and より alone does the comparing. It sticks to the thing that loses, so read it as "than B".
+  unlike: 〜より〜のほうが | picks the winner when two things are being weighed.
+  match:
+    - '<noun> は …!<verb>|<comma>|が <noun> より:格助詞 も?'
+  examples:
+    - 今日は昨日より寒いです。 | Today is colder than yesterday.
+    - 電車はバスより速いです。 | The train is faster than the bus.
+
+- id: yori-hou-ga
+  pattern: 〜より〜のほうが
+  level: N5
+  covers: [より〜のほうが]
+  meaning: B is more than A
+  formation: A より B のほうが + adjective. The two parts can change places, and the より part can be left out.
+  nuance: ほう means "side", and marks the side that wins. This is the natural answer to a question with どちら.
+  match:
+    - 'より:格助詞 … の? ほう|方 が'
+    - 'の? ほう|方 が …!<comma> より:格助詞'
+    - '<noun> の ほう|方 が <i-adj>|<na-adj>|<adverb>'
+  examples:
+    - 犬より猫のほうが好きです。 | I like cats better than dogs.
+    - 電車の方がバスより速いです。 | The train is faster than the bus.
+
+- id: dochira-ga
+  pattern: 〜と〜とどちらが
+  level: N5
+  meaning: which of the two
+  formation: A と B と、どちらが + adjective + ですか. Friends say どっち.
+  nuance: For two things, always use どちら, whether they are people, places or foods. Answer with のほうが, or with どちらも for "both".
+  unlike: どれ | chooses among three or more.
+  match:
+    - 'と …!<verb> と? では|で? <comma>? どちら|どっち が|のほうが|の方が'
+  examples:
+    - 肉と魚と、どちらが好きですか。 | Which do you like better, meat or fish?
+    - バスと電車とどっちが安いですか。 | Which is cheaper, the bus or the train?
+
+- id: ichiban
+  pattern: 〜がいちばん
+  level: N5
+  covers: [がいちばん]
+  meaning: the most
+  formation: Group + で or のなかで, then noun + がいちばん + adjective.
+  nuance: いちばん means "number one", and the adjective after it does not change. To ask, use なに, だれ, どこ or いつ, and not どちら.
+  match:
+    - 'が? いちばん|一番 <i-adj>|<na-adj>|<adverb>'
+    - '(で) いちばん|一番 <noun>'
+  examples:
+    - 果物の中でりんごがいちばん好きです。 | Of all fruit, I like apples best.
+    - 一年で八月が一番暑いです。 | August is the hottest month of the year.
+
+- id: donna
+  pattern: どんな
+  level: N5
+  covers: [どんな]
+  meaning: what kind of
+  formation: どんな + noun.
+  nuance: It asks for a description or a type, so the answer is often an adjective with the noun repeated.
+  unlike: どの | asks you to pick one from a known set.
+  match:
+    - 'どんな !に <noun> !でも|にも|も'
+  examples:
+    - どんな音楽が好きですか。 | What kind of music do you like?
+    - 先生はどんな人ですか。 | What is your teacher like?
+
+- id: dono
+  pattern: どの／どれ
+  level: N5
+  covers: [どの]
+  meaning: which
+  formation: どの + noun. どれ stands alone.
+  nuance: Both ask for one out of three or more. As the subject they take が, never は.
+  unlike: どちら | is for a choice between two.
+  match:
+    - 'どの !くらい|ぐらい|よう|位|程度 <noun> !も|でも'
+    - 'どれ (が|を|です|に)'
+  examples:
+    - どのバスが駅へ行きますか。 | Which bus goes to the station?
+    - あなたの傘はどれですか。 | Which one is your umbrella?
+
+- id: doko
+  pattern: どこ
+  level: N5
+  covers: [どこ]
+  meaning: where
+  formation: どこ + です, or どこ + a particle + verb.
+  nuance: どこ sits just where the answer will go, and keeps the same particle. どちら is the politer word, used by shop staff.
+  match:
+    - 'どこ !か|も|でも|にも|へも|にでも|までも|となく'
+  examples:
+    - トイレはどこですか。 | Where is the toilet?
+    - どこでその靴を買いましたか。 | Where did you buy those shoes?
+  counterexamples:
+    - どこかへ行きたいです。
+
+- id: dou-yatte
+  pattern: どうやって
+  level: N5
+  covers: [どうやって]
+  meaning: how, by what method
+  formation: どうやって + verb.
+  nuance: It asks for the steps or the route. It is clearer than なんで, which can mean either "by what" or "why".
+  unlike: どうして | asks for a reason.
+  match:
+    - 'どうやって'
+  examples:
+    - 駅までどうやって行きますか。 | How do I get to the station?
+    - これはどうやって食べますか。 | How do you eat this?
+
+- id: doushite
+  pattern: どうして／なぜ
+  level: N5
+  meaning: why
+  formation: どうして + a question, often ending in んですか. The answer ends in から.
+  nuance: どうして is the everyday word, なぜ is more formal, and なんで is casual. A bare "why" can sound like blame, and んですか shows that you really want to understand.
+  match:
+    - 'どうして|なぜ|何故 !も|か|なら|いる~'
+  examples:
+    - どうして日本語を勉強しているんですか。 | Why are you studying Japanese?
+    - なぜ昨日来ませんでしたか。 | Why didn't you come yesterday?
+
+- id: wa-dou-desu-ka
+  pattern: 〜はどうですか
+  level: N5
+  covers: [はどうですか]
+  meaning: how is, how about
+  formation: Noun + はどうですか. いかがですか is more polite.
+  nuance: It either asks for someone's impression or puts forward a suggestion. For something that is over, ask どうでしたか.
+  match:
+    - '<noun> は どう|いかが ですか|でしたか|でしょうか'
+    - '<noun> は どう $'
+  examples:
+    - 日本の生活はどうですか。 | How is life in Japan?
+    - 土曜日はどうですか。 | How about Saturday?
+
+- id: question-ka
+  pattern: なにか／だれか／どこか
+  level: N5
+  covers: [なにか, どこか]
+  meaning: something, someone, somewhere
+  formation: Question word + か. が and を are usually dropped after it.
+  nuance: か turns a question word into "some". A question with なにか is a yes-or-no question, so the answer starts with はい or いいえ.
+  unlike: なにも〜ない | means "nothing".
+  match:
+    - '何か|なにか|誰か|だれか|どこか|いつか|どれか !$|分かる~|わかる~|知る~'
+  examples:
+    - 何か飲みませんか。 | Would you like something to drink?
+    - 日曜日にどこかへ行きましたか。 | Did you go anywhere on Sunday?
+
+- id: question-mo-nai
+  pattern: なにも／だれも〜ない
+  level: N5
+  meaning: nothing, nobody, nowhere
+  formation: Question word + も + a negative. に and へ go before も.
+  nuance: Japanese needs both the も and the negative verb, and together they make one "no". いつも is the odd one out, and means "always".
+  match:
+    - '何も|なにも|誰も|だれも|どこも|どこにも|どこへも|誰にも|だれにも|何にも|誰とも|だれとも !が|かも …!<comma> <+negative>'
+  examples:
+    - 今朝は何も食べませんでした。 | I ate nothing this morning.
+    - 教室にはだれもいません。 | There is nobody in the classroom.
+
+- id: ageru
+  pattern: 〜をあげる
+  level: N5
+  covers: [あげる]
+  meaning: give (to someone else)
+  formation: Giver は + receiver に + thing を + あげる.
+  nuance: The gift moves away from you, or between two other people. It can never move towards you.
+  unlike: くれる | is for a gift that comes to you or your family.
+  match:
+    - '(に) …!<verb> <noun> -(手|声|顔|例|悲鳴|成果|効果|音|名|頭|腰|利益) (を) あげる~'
+    - '(を) <noun> <suffix>? (に) あげる~'
+  examples:
+    - 友達に花をあげました。 | I gave my friend some flowers.
+    - この本を妹にあげます。 | I'll give this book to my sister.
+  counterexamples:
+    - 手をあげてください。
+
+- id: kureru
+  pattern: 〜をくれる
+  level: N5
+  covers: [くれる]
+  meaning: give (to me)
+  formation: Giver が + thing を + くれる. "To me" is usually left out.
+  nuance: The gift comes to you, or to someone close to you. The verb itself shows the direction, so you can tell who received it even when nobody is named.
+  unlike: もらう | tells the same event with the receiver as the subject.
+  match:
+    - '(を|が|に) くれる~:自立'
+    - '(を|が) くれる~'
+  examples:
+    - 父が時計をくれました。 | My father gave me a watch.
+    - これは友達がくれた本です。 | This is a book that a friend gave me.
+  counterexamples:
+    - 父が写真を撮ってくれました。
+
+- id: o-go-prefix
+  pattern: お〜／ご〜
+  level: N5
+  covers: [お]
+  meaning: polite prefix
+  formation: お + a native Japanese word, or ご + a word of Chinese origin.
+  nuance: The prefix shows respect for the listener's things, so おなまえ means "your name" and is never used for your own. In words such as おちゃ it only sounds pleasant.
+  match:
+    - 'お:prefix|ご:prefix <noun>'
+    - 'お名前|お仕事|お元気|ご家族|お国'
+  basic: true
+  examples:
+    - お名前は何ですか。 | What is your name?
+    - ご家族は元気ですか。 | Is your family well?
+
+- id: zenzen-nai
+  pattern: ぜんぜん〜ない
+  level: N5
+  covers: [ぜんぜん]
+  meaning: not at all
+  formation: ぜんぜん + a negative verb or adjective.
+  nuance: ぜんぜん warns the listener that a negative is coming. In casual speech you will also hear it with an affirmative, to brush away a worry.
+  unlike: あまり〜ない | is milder, and means "not much".
+  match:
+    - '全然|ぜんぜん …!<comma> <+negative>'
+  examples:
+    - 英語がぜんぜん分かりません。 | I don't understand English at all.
+    - この映画は全然おもしろくない。 | This film isn't interesting at all.
+
+- id: zehi
+  pattern: ぜひ
+  level: N5
+  covers: [ぜひ]
+  meaning: by all means, really
+  formation: ぜひ + たい or てください.
+  nuance: ぜひ adds warmth to a wish or an invitation, and alone it is a keen "yes, I'd love to". It does not go with negatives or plain facts.
+  match:
+    - 'ぜひ|是非:adverb'
+  examples:
+    - ぜひうちに遊びに来てください。 | Do come and visit us.
+    - ぜひ京都へ行きたいです。 | I really want to go to Kyoto.
+
+- id: hotondo
+  pattern: ほとんど
+  level: N5
+  covers: [ほとんど]
+  meaning: almost all, hardly
+  formation: ほとんど + verb, or ほとんどの + noun.
+  nuance: With an affirmative it means "nearly all", and with a negative "hardly any". Read to the end of the sentence before you decide which.
+  match:
+    - 'ほとんど|殆ど'
+  examples:
+    - 宿題はほとんど終わりました。 | I've nearly finished my homework.
+    - テレビはほとんど見ません。 | I hardly ever watch TV.
+
+- id: ni-wa
+  pattern: 〜には／〜では
+  level: N5
+  covers: [には, では]
+  meaning: in, at (as the topic)
+  formation: Noun + に or で + は.
+  nuance: は can sit on top of another particle, which keeps its own meaning. The place, time or person becomes the topic, often in contrast with others.
+  match:
+    - '<noun.一般>|<name>|<pronoun> に:格助詞 は !なる~|いく~|行く~'
+    - '<name>|(ここ|国|町|学校|家|会社|店|中) で:格助詞 は !ない~|ある~'
+  basic: true
+  examples:
+    - この町には大きい公園があります。 | This town has a big park.
+    - 日本では、家の中で靴を脱ぎます。 | In Japan, people take off their shoes indoors.
+  counterexamples:
+    - 私は学生ではありません。
