@@ -20,6 +20,20 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async () => (kept = false),
   };
 });
+jest.mock('react-native-tts', () => ({
+  __esModule: true,
+  default: Object.fromEntries(
+    [
+      'getInitStatus',
+      'setDefaultLanguage',
+      'setDefaultRate',
+      'setIgnoreSilentSwitch',
+      'speak',
+      'stop',
+      'addListener',
+    ].map(method => [method, jest.fn()]),
+  ),
+}));
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('react-native-device-info', () =>
   jest.requireActual('react-native-device-info/jest/react-native-device-info-mock'),

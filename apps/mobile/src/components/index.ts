@@ -18,3 +18,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
+export { TextLink } from './TextLink';

@@ -37,7 +37,7 @@ function createTypeStyles({ size, bands }: Typeset, weight: FontWeight, { colors
       height: markerHeight,
       backgroundColor: colors.saved,
     },
-    underline: { ...behind, borderBottomWidth: Math.max(1.5, size / 14), borderColor: colors.bar },
+    underline: { ...behind, borderBottomWidth: Math.max(2, Math.round(size / 14)), borderColor: colors.bar },
   });
 }
 

@@ -1,18 +1,100 @@
 import type { ReactElement } from 'react';
-import { surfaceOf } from '@core/storyText';
-import { Screen, StoryGate, Text } from '../../components';
+import { View } from 'react-native';
+import type { Story } from '@core/story';
+import { quote } from '@core/storyText';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  LevelBadge,
+  Screen,
+  Section,
+  StoryGate,
+  Text,
+  TextLink,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
+import { AidedLine, AidedProse } from '../../text';
+import { GrammarDetails } from './GrammarDetails';
+import { isGrammarPoint, notesOf, type StoryNote } from './storyNotes';
 
-export function NoteScreen({ route }: ScreenProps<'Note'>): ReactElement {
+function Heading({ note }: { note: StoryNote }): ReactElement {
+  if (!isGrammarPoint(note)) {
+    return <AidedProse role="heading" aria-level={2} text={note.aided.meaning} variant="headline" className="mt-3" />;
+  }
   return (
-    <StoryGate storyId={route.params.storyId}>
-      {story => (
-        <Screen title={story.title}>
-          {story.paragraphs.map(({ index, tokens }) => (
-            <Text key={index}>{surfaceOf(tokens)}</Text>
-          ))}
-        </Screen>
-      )}
-    </StoryGate>
+    <>
+      <View className="mt-3 flex-row items-center gap-2">
+        <AidedProse role="heading" aria-level={2} text={note.aided.pattern} variant="display" className="shrink" />
+        <LevelBadge level={note.level} />
+      </View>
+      <Text variant="title" weight="regular" className="mt-1">
+        {note.meaning}
+      </Text>
+    </>
   );
+}
+
+function Note({ story, route, navigation }: ScreenProps<'Note'> & { story: Story }): ReactElement {
+  const notes = notesOf(story);
+  const index = notes.findIndex(({ id }) => id === route.params.noteId);
+  const note = notes[index];
+  if (!note) {
+    return (
+      <Screen title="Grammar & Notes">
+        <EmptyState icon="note" title="This story has no such note.">
+          <Button
+            label="See its notes"
+            variant="secondary"
+            onPress={() => navigation.popTo('Notes', { storyId: story.id })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const { text, translation } = quote(story, note.anchor);
+  const showInStory = (): void =>
+    navigation.popTo('Reader', { storyId: story.id, paragraph: note.anchor.paragraph, token: note.anchor.tokens[0] });
+  const turn = (label: string, icon: 'chevron-up' | 'chevron-down', to: StoryNote | undefined): ReactElement => (
+    <IconButton
+      icon={icon}
+      label={label}
+      size={22}
+      disabled={!to}
+      onPress={() => navigation.setParams({ noteId: to!.id })}
+    />
+  );
+
+  return (
+    <Screen
+      key={note.id}
+      testID="note"
+      title="Grammar & Notes"
+      actions={
+        <>
+          {turn('Previous note', 'chevron-up', notes[index - 1])}
+          <Text variant="caption" tone="muted">
+            {index + 1} of {notes.length}
+          </Text>
+          {turn('Next note', 'chevron-down', notes[index + 1])}
+        </>
+      }
+    >
+      <Heading note={note} />
+      <Section title="In this story">
+        <AidedLine text={text} />
+        <Text tone="muted">{translation}</Text>
+        <AidedProse text={note.aided.note} className="mt-3" />
+        <View className="-mb-3">
+          <TextLink label="Show in the story" onPress={showInStory} />
+        </View>
+      </Section>
+      {isGrammarPoint(note) && <GrammarDetails story={story} point={note} />}
+    </Screen>
+  );
+}
+
+export function NoteScreen(props: ScreenProps<'Note'>): ReactElement {
+  return <StoryGate storyId={props.route.params.storyId}>{story => <Note story={story} {...props} />}</StoryGate>;
 }

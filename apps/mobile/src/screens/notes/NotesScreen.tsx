@@ -1,18 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { surfaceOf } from '@core/storyText';
-import { Screen, StoryGate, Text } from '../../components';
+import { View } from 'react-native';
+import type { Story } from '@core/story';
+import { quote } from '@core/storyText';
+import { EmptyState, Icon, LevelBadge, Screen, Section, StoryGate, Text, Touchable } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
+import { AidedLine, AidedProse } from '../../text';
+import { isGrammarPoint, notesOf, phraseOf, type StoryNote } from './storyNotes';
+import { useEncounters } from './useEncounters';
+
+interface NoteEntryProps {
+  story: Story;
+  note: StoryNote;
+  met?: boolean;
+}
+
+function NoteEntry({ story, note, met }: NoteEntryProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      testID="note-entry"
+      onPress={() => navigation.navigate('Note', { storyId: story.id, noteId: note.id })}
+      className="border-b border-border pb-3 pt-4"
+    >
+      <View className="flex-row items-center gap-2">
+        {isGrammarPoint(note) ? (
+          <>
+            <AidedProse text={note.aided.pattern} variant="title" className="shrink" />
+            <LevelBadge level={note.level} />
+          </>
+        ) : (
+          <View className="-mt-2 flex-1">
+            <AidedLine text={phraseOf(story, note)} variant="title" />
+          </View>
+        )}
+        <View className="ml-auto flex-row items-center gap-1">
+          {met !== undefined && (
+            <Text variant="overline" tone={met ? 'muted' : 'green'}>
+              {met ? 'Met before' : 'New'}
+            </Text>
+          )}
+          <Icon name="chevron-right" size={22} tone="muted" />
+        </View>
+      </View>
+      <AidedProse text={isGrammarPoint(note) ? [note.meaning] : note.aided.meaning} tone="muted" className="mb-1" />
+      <AidedLine text={quote(story, note.anchor).text} />
+    </Touchable>
+  );
+}
+
+function Notes({ story }: { story: Story }): ReactElement {
+  const encounters = useEncounters(story);
+  return (
+    <Screen title="Grammar & Notes" testID="notes">
+      {notesOf(story).length === 0 && <EmptyState icon="note" title="This story has no notes." />}
+      <View className="-mt-4">
+        {story.grammarPoints.length > 0 && (
+          <Section title="Grammar">
+            {story.grammarPoints.map(point => (
+              <NoteEntry
+                key={point.id}
+                story={story}
+                note={point}
+                met={encounters && Boolean(encounters.get(point.id)?.length)}
+              />
+            ))}
+          </Section>
+        )}
+        {story.notes.length > 0 && (
+          <Section title="Learning notes">
+            {story.notes.map(note => (
+              <NoteEntry key={note.id} story={story} note={note} />
+            ))}
+          </Section>
+        )}
+      </View>
+    </Screen>
+  );
+}
 
 export function NotesScreen({ route }: ScreenProps<'Notes'>): ReactElement {
-  return (
-    <StoryGate storyId={route.params.storyId}>
-      {story => (
-        <Screen title={story.title}>
-          {story.paragraphs.map(({ index, tokens }) => (
-            <Text key={index}>{surfaceOf(tokens)}</Text>
-          ))}
-        </Screen>
-      )}
-    </StoryGate>
-  );
+  return <StoryGate storyId={route.params.storyId}>{story => <Notes story={story} />}</StoryGate>;
 }
