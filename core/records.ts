@@ -70,6 +70,8 @@ export const storyEntrySchema = stampSchema.extend({
   seriesId: z.uuid().optional(),
   chapter: z.int().positive(),
   saved: z.boolean(),
+  /** The learner chose `saved`. Merely opening a story on one device must not unsave it on another. */
+  saveChosen: z.boolean().optional(),
   /** Swiped out of the Library, until it is opened again. */
   removed: z.boolean(),
   openedAt: instantSchema,

@@ -4,9 +4,8 @@ import fastifySwagger from '@fastify/swagger';
 import fastify, { type FastifyBaseLogger } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { version } from '../../../package.json';
-import { guardRoutes, SECURITY_SCHEMES } from './accounts/guard';
-import { addAccountRoutes } from './accounts/routes';
-import { Sessions } from './accounts/sessions';
+import { addAccounts } from './accounts';
+import { SECURITY_SCHEMES } from './accounts/guard';
 import { addDailyRoutes } from './daily/routes';
 import { DailyStories } from './daily/service';
 import type { Shelf } from './daily/shelf';
@@ -17,6 +16,8 @@ import { addMetaRoutes } from './http/meta';
 import { RateLimiter } from './http/rateLimit';
 import { serveWebApp } from './http/web';
 import type { Settings } from './settings';
+import { addSyncRoutes } from './sync/routes';
+import { SyncService } from './sync/service';
 
 /** Everything outside the process that the server touches, so that tests and the demo can bring their own. */
 export interface AppParts {
@@ -26,6 +27,8 @@ export interface AppParts {
   now: Clock;
   shelf: Shelf;
   webDirectory?: string;
+  /** Where Sign in with Apple answers, if not at Apple. */
+  appleOrigin?: string;
 }
 
 export async function buildApp(parts: AppParts): Promise<Api> {
@@ -60,9 +63,8 @@ export async function buildApp(parts: AppParts): Promise<Api> {
   addDailyRoutes(app, dailyStories, now);
 
   const limiter = new RateLimiter(db, now);
-  const sessions = new Sessions(db, now);
-  guardRoutes(app, sessions);
-  addAccountRoutes(app, { sessions, limiter });
+  const sessions = addAccounts(app, parts, limiter);
+  addSyncRoutes(app, new SyncService(db, now), limiter);
 
   addMetaRoutes(app, db);
   await serveWebApp(app, webDirectory);

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { accountSettings, checkAccountSettings } from './accounts/settings';
 import { StartupError } from './startupError';
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
@@ -34,6 +35,7 @@ const settingsSchema = z.object({
       ),
     )
     .optional(),
+  ...accountSettings,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -42,7 +44,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
-  const result = settingsSchema.safeParse(Object.fromEntries(given));
+  const result = settingsSchema.superRefine(checkAccountSettings).safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const { path: where, message } = result.error.issues[0]!;
   throw new StartupError(`${String(where[0])} ${message}.`);

@@ -33,14 +33,11 @@ export const appleIdentities = pgTable(
   table => [index('apple_identities_user').on(table.userId)],
 );
 
-export const emailCodes = pgTable(
-  'email_codes',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    addressHash: text('address_hash').notNull(),
-    codeHash: text('code_hash').notNull(),
-    tries: integer().notNull().default(0),
-    expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
-  },
-  table => [index('email_codes_address').on(table.addressHash)],
-);
+export const emailCodes = pgTable('email_codes', {
+  /** Also the hash's salt. */
+  id: uuid().primaryKey().defaultRandom(),
+  addressHash: text('address_hash').notNull().unique(),
+  codeHash: text('code_hash').notNull(),
+  tries: integer().notNull().default(0),
+  expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
+});

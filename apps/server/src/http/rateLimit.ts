@@ -1,4 +1,4 @@
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import type { Database } from '../database';
@@ -20,6 +20,8 @@ export function clientOf({ ip }: FastifyRequest): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
+const keyOf = (name: string, who: string): string => sha256(`${name}/${who}`);
+
 function inWords(seconds: number): string {
   const minutes = Math.ceil(seconds / 60);
   if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`;
@@ -36,7 +38,7 @@ export class RateLimiter {
   /** Counts one use by `who`, and refuses with 429 `rate_limited` past the limit. */
   async take({ name, times, minutes }: RateLimit, who: string): Promise<void> {
     const now = this.now();
-    const fresh = { key: sha256(`${name}/${who}`), count: 1, resetsAt: new Date(now.getTime() + minutes * 60_000) };
+    const fresh = { key: keyOf(name, who), count: 1, resetsAt: new Date(now.getTime() + minutes * 60_000) };
     const over = lte(rateCounts.resetsAt, now);
     const [counted] = await this.db
       .insert(rateCounts)
@@ -55,6 +57,10 @@ export class RateLimiter {
     throw new ApiError(429, 'rate_limited', `Too many tries. Try again in ${inWords(seconds)}.`, {
       'retry-after': seconds,
     });
+  }
+
+  async forget({ name }: RateLimit, who: string): Promise<void> {
+    await this.db.delete(rateCounts).where(eq(rateCounts.key, keyOf(name, who)));
   }
 
   async forgetExpired(): Promise<void> {

@@ -1,0 +1,124 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Stamp } from '@core/records';
+import { type Change, keyOf, type Page, type Push, type PushAnswer, readChange, SYNC_LIMITS } from '@core/sync';
+import { mergeRecords, onServerClock } from '@core/syncMerge';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { noSession } from '../accounts/guard';
+import { users } from '../accounts/tables';
+import type { Database } from '../database';
+import type { Clock } from '../http/api';
+import { ApiError } from '../http/errors';
+import { syncRecords, syncTotals } from './tables';
+
+type Totals = typeof syncTotals.$inferSelect;
+type Row = typeof syncRecords.$inferSelect;
+
+async function totalsOf(db: Database, userId: string, cursor: number): Promise<Totals> {
+  const [totals = { userId, head: 0, records: 0, size: 0 }] = await db
+    .select()
+    .from(syncTotals)
+    .where(eq(syncTotals.userId, userId));
+  if (cursor <= totals.head) return totals;
+  throw new ApiError(409, 'unknown_cursor', 'The server holds less than this device has seen. Sync from the start.');
+}
+
+async function rowsFor(db: Database, userId: string, changes: Change[]): Promise<Map<string, Row>> {
+  const keys = changes.map(({ kind, record }) => keyOf(kind, record.id));
+  const rows = await db
+    .select()
+    .from(syncRecords)
+    .where(and(eq(syncRecords.userId, userId), inArray(syncRecords.key, keys)));
+  return new Map(rows.map(row => [row.key, row]));
+}
+
+async function save(db: Database, rows: Row[], totals: Totals): Promise<void> {
+  if (rows.length === 0) return;
+  await db
+    .insert(syncRecords)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [syncRecords.userId, syncRecords.key],
+      set: { position: sql`excluded.position`, size: sql`excluded.size`, json: sql`excluded.json` },
+    });
+  await db.insert(syncTotals).values(totals).onConflictDoUpdate({ target: syncTotals.userId, set: totals });
+}
+
+export class SyncService {
+  constructor(
+    private readonly db: Database,
+    private readonly now: Clock,
+  ) {}
+
+  async push(userId: string, { cursor, sentAt, changes: given }: Push): Promise<PushAnswer> {
+    const receivedAt = this.now().getTime();
+    const read = given.map(readChange);
+    const changes = read.filter(change => 'record' in change);
+    const rejected = read.flatMap((change, index) => ('problem' in change ? [{ index, ...change }] : []));
+    let full = false;
+
+    const nextCursor = await this.db.transaction(async tx => {
+      // An account's pushes take turns, so positions commit in order and a pull never skips one.
+      const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+      if (!user) throw noSession();
+      const totals = await totalsOf(tx, userId, cursor);
+      const stored = await rowsFor(tx, userId, changes);
+      const written = new Map<string, Row>();
+      let deviceIsCurrent = cursor === totals.head;
+
+      for (const change of changes) {
+        const { kind, record } = change;
+        const key = keyOf(kind, record.id);
+        const row = written.get(key) ?? stored.get(key);
+        const before = row && (JSON.parse(row.json) as Stamp);
+        const merged = mergeRecords(kind, before, onServerClock(change, sentAt, receivedAt));
+        const json = JSON.stringify(merged);
+        // Where the device holds something else, even an unchanged record is written again, for it to pull.
+        const takenAsSent = isDeepStrictEqual(merged, record);
+        if (takenAsSent && json === row?.json) continue;
+
+        const records = totals.records + (row ? 0 : 1);
+        const size = totals.size + json.length - (row?.size ?? 0);
+        if (records > SYNC_LIMITS.accountRecords || size > SYNC_LIMITS.accountSize) {
+          full = true;
+          continue;
+        }
+        Object.assign(totals, { records, size, head: totals.head + 1 });
+        written.set(key, { userId, key, kind, position: totals.head, size: json.length, json });
+        deviceIsCurrent &&= takenAsSent;
+      }
+      await save(tx, [...written.values()], totals);
+      return deviceIsCurrent ? totals.head : cursor;
+    });
+
+    if (full) throw new ApiError(413, 'account_full', 'Your account is full, so new items stay on this device only.');
+    return { cursor: nextCursor, rejected };
+  }
+
+  async pull(userId: string, cursor: number): Promise<Page> {
+    const { head } = await totalsOf(this.db, userId, cursor);
+    if (head === cursor) return { changes: [], cursor, more: false };
+
+    const { kind, json, position, size } = syncRecords;
+    const next = this.db
+      .select({ kind, json, position, size })
+      .from(syncRecords)
+      .where(and(eq(syncRecords.userId, userId), gt(position, cursor)))
+      .orderBy(position)
+      .limit(SYNC_LIMITS.batchRecords)
+      .as('next');
+    const sizeBefore = sql`sum(${next.size}) over (order by ${next.position}) - ${next.size}`.as('size_before');
+    const page = this.db
+      .select({ kind: next.kind, json: next.json, position: next.position, sizeBefore })
+      .from(next)
+      .as('page');
+    const rows = await this.db
+      .select({ kind: page.kind, json: page.json, position: page.position })
+      .from(page)
+      .where(sql`${page.sizeBefore} < ${SYNC_LIMITS.batchSize}`)
+      .orderBy(page.position);
+
+    const last = rows.at(-1)?.position ?? head;
+    const changes = rows.map(row => ({ kind: row.kind, record: JSON.parse(row.json) as Stamp }));
+    return { changes, cursor: last, more: last < head };
+  }
+}

@@ -1,0 +1,32 @@
+import { bigint, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+
+/** `head` counts the account's writes. The totals are kept here so that no sync has to count rows. */
+export const syncTotals = pgTable('sync_totals', {
+  userId: uuid('user_id')
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  head: bigint({ mode: 'number' }).notNull(),
+  records: integer().notNull(),
+  size: bigint({ mode: 'number' }).notNull(),
+});
+
+export const syncRecords = pgTable(
+  'sync_records',
+  {
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    key: text().notNull(),
+    kind: text().notNull(),
+    /** The account's head when this record was last written. */
+    position: bigint({ mode: 'number' }).notNull(),
+    size: integer().notNull(),
+    /** Text, since jsonb refuses some strings that a phone can hold. */
+    json: text().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    uniqueIndex('sync_records_position').on(table.userId, table.position),
+  ],
+);

@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { deepDiveSchema } from './premiumGeneration';
+import {
+  instantSchema,
+  progressSchema,
+  quizAttemptSchema,
+  settingRecordSchema,
+  stampSchema,
+  storyEntrySchema,
+  tombstoneSchema,
+  vocabItemSchema,
+  type Stamp,
+} from './records';
+import { storySchema } from './story';
+
+/** A custom story's text. Its entry in the Library is a record of its own. */
+const customStorySchema = stampSchema
+  .extend({ story: storySchema })
+  .refine(({ id, story }) => id === story.id && story.kind === 'custom', 'is not a custom story with this id');
+
+const SMALL = 16_000;
+
+/** In the order of a first upload: a story's text goes before the entry that lists it. Sizes are characters of JSON. */
+const KINDS = {
+  setting: { schema: settingRecordSchema, largest: SMALL },
+  customStory: { schema: customStorySchema, largest: 1_000_000 },
+  story: { schema: storyEntrySchema, largest: SMALL },
+  progress: { schema: progressSchema, largest: SMALL },
+  word: { schema: z.union([vocabItemSchema, tombstoneSchema]), largest: SMALL },
+  attempt: { schema: quizAttemptSchema, largest: SMALL },
+  deepDive: { schema: deepDiveSchema, largest: 100_000 },
+};
+
+export type SyncKind = keyof typeof KINDS;
+export const SYNC_KINDS = Object.keys(KINDS) as SyncKind[];
+export type SyncRecord<Kind extends SyncKind = SyncKind> = z.infer<(typeof KINDS)[Kind]['schema']>;
+
+export function isSyncKind(kind: string): kind is SyncKind {
+  return SYNC_KINDS.includes(kind as SyncKind);
+}
+
+export const SYNC_LIMITS = {
+  idLength: 200,
+  /** A push and a page of a pull both hold this much. */
+  batchRecords: 500,
+  batchSize: 1_000_000,
+  /** A full batch of Japanese, at three bytes a character. */
+  bodyBytes: 4_000_000,
+  accountRecords: 200_000,
+  accountSize: 1_000_000_000,
+};
+
+export interface Change {
+  kind: SyncKind;
+  record: Stamp;
+}
+
+/** Names a record within an account. JSON escapes what a database's text cannot hold. */
+export function keyOf(kind: SyncKind, id: string): string {
+  return JSON.stringify([kind, id]);
+}
+
+const envelopeSchema = z.object({
+  kind: z.enum(SYNC_KINDS),
+  record: z.looseObject({ id: z.string().max(SYNC_LIMITS.idLength) }),
+});
+
+function explain({ issues: [issue] }: z.ZodError): { problem: string } {
+  return { problem: `${issue!.path.join('.') || 'record'}: ${issue!.message}` };
+}
+
+/** Changes are read one by one, so that an invalid one never holds up the rest. */
+export function readChange(given: unknown): Change | { problem: string } {
+  const envelope = envelopeSchema.safeParse(given);
+  if (!envelope.success) return explain(envelope.error);
+  const { kind } = envelope.data;
+  const { schema, largest } = KINDS[kind];
+  const record = schema.safeParse(envelope.data.record);
+  if (!record.success) return explain(record.error);
+  if (JSON.stringify(record.data).length > largest) return { problem: `record: longer than ${largest} characters` };
+  return { kind, record: record.data };
+}
+
+/** How many of the account's writes a device has seen. */
+export const cursorSchema = z.int().nonnegative();
+
+const changesSchema = z.array(z.unknown().describe(`{kind, record}, where kind is one of ${SYNC_KINDS.join(', ')}`));
+
+export const pushSchema = z.object({
+  cursor: cursorSchema,
+  sentAt: instantSchema.describe("The device's clock as it sends"),
+  changes: changesSchema.max(SYNC_LIMITS.batchRecords, `may hold at most ${SYNC_LIMITS.batchRecords} records`),
+});
+export type Push = z.infer<typeof pushSchema>;
+
+export const pushAnswerSchema = z.object({
+  cursor: cursorSchema.describe('Moves past this push if the device has nothing to learn from pulling it'),
+  rejected: z.array(z.object({ index: z.int(), problem: z.string() })),
+});
+export type PushAnswer = z.infer<typeof pushAnswerSchema>;
+
+export const pageSchema = z.object({ changes: changesSchema, cursor: cursorSchema, more: z.boolean() });
+export type Page = z.infer<typeof pageSchema>;
