@@ -6,7 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { Column, showToast, ToastHost } from './components';
+import { useReminderService } from './device/reminders/useReminderService';
 import { hideSplash } from './device/splash';
+import { openStory } from './navigation/openStory';
 import { RootNavigator } from './navigation/RootNavigator';
 import { onStorageProblem, type StorageProblem } from './store/storage';
 import { ThemeProvider, useTheme } from './theme';
@@ -23,6 +25,7 @@ onStorageProblem(problem => showToast(PROBLEM_MESSAGES[problem]));
 /** What runs for as long as the app is open. It is mounted once navigation is ready. */
 function Services(): null {
   useEffect(hideSplash, []);
+  useReminderService(openStory);
   return null;
 }
 

@@ -11,6 +11,11 @@ export function getProgress(storyId: string): ReadingProgress | undefined {
   return progress.get(storyId);
 }
 
+export function getPosition(storyId: string): Position {
+  const { paragraphIndex, offset } = progress.get(storyId) ?? START;
+  return { paragraphIndex, offset };
+}
+
 export function useIsFinished(storyId: string): boolean {
   return useRecordValue(progress, storyId, record => record?.finished ?? false);
 }
@@ -29,7 +34,7 @@ function shareRead(story: Story, { paragraphIndex, offset }: Position): number {
 /** Writes only if the position moved, so that an idle Reader never overwrites another device's progress. */
 export function savePosition(story: Story, position: Position): boolean {
   const before = progress.get(story.id);
-  const { paragraphIndex, offset } = before ?? START;
+  const { paragraphIndex, offset } = getPosition(story.id);
   if (position.paragraphIndex === paragraphIndex && position.offset === offset) return true;
   return progress.put({
     ...position,

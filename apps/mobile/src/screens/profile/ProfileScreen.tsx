@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { LevelSheet, Row, Screen, Section } from '../../components';
 import { useLevel } from '../../store/settings';
+import { RemindersSection } from './RemindersSection';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
@@ -10,6 +11,7 @@ export function ProfileScreen(): ReactElement {
     <Screen tab title="Profile">
       <Row title="Level" value={useLevel()} onPress={() => setChoosingLevel(true)} />
       <LevelSheet visible={choosingLevel} onClose={() => setChoosingLevel(false)} />
+      <RemindersSection />
       <Section title="App">
         <Row title="About" detail="Version, credits and licences" onPress={() => navigation.navigate('About')} />
       </Section>

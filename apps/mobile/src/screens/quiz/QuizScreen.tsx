@@ -1,18 +1,50 @@
 import type { ReactElement } from 'react';
-import { surfaceOf } from '@core/storyText';
-import { Screen, StoryGate, Text } from '../../components';
+import type { Story } from '@core/story';
+import { Button, EmptyState, ProgressBar, Screen, StoryGate, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
+import { Question } from './Question';
+import { Result } from './Result';
+import { useQuiz } from './useQuiz';
 
-export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactElement {
-  return (
-    <StoryGate storyId={route.params.storyId}>
-      {story => (
-        <Screen title={story.title}>
-          {story.paragraphs.map(({ index, tokens }) => (
-            <Text key={index}>{surfaceOf(tokens)}</Text>
-          ))}
-        </Screen>
-      )}
-    </StoryGate>
+function Quiz({ story, onBack }: { story: Story; onBack: () => void }): ReactElement {
+  const { step, orders, answers, answer, next, retry } = useQuiz(story);
+  const total = story.quiz.length;
+  const question = story.quiz[step];
+
+  if (total === 0) {
+    return (
+      <Screen title="Quiz" onBack={onBack}>
+        <EmptyState icon="note" title="This story has no quiz." />
+      </Screen>
+    );
+  }
+  if (!question) return <Result story={story} answers={answers} onRetry={retry} onBack={onBack} />;
+
+  const counter = <Text variant="caption" tone="muted" className="pr-2">{`${step + 1} of ${total}`}</Text>;
+  const onward = (
+    <Button
+      label={step + 1 === total ? 'See result' : 'Next question'}
+      disabled={answers.length === step}
+      onPress={next}
+    />
   );
+  return (
+    <Screen title="Quiz" onBack={onBack} actions={counter} scroll={false} footer={onward}>
+      <ProgressBar thin label="Questions answered" value={answers.length / total} />
+      <Question
+        key={step}
+        story={story}
+        question={question}
+        order={orders[step]!}
+        answer={answers[step]}
+        onAnswer={answer}
+      />
+    </Screen>
+  );
+}
+
+export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactElement {
+  const { storyId } = route.params;
+  const backToStory = (): void => navigation.popTo('Reader', { storyId });
+  return <StoryGate storyId={storyId}>{story => <Quiz key={story.id} story={story} onBack={backToStory} />}</StoryGate>;
 }

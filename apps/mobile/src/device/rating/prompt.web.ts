@@ -1,0 +1,3 @@
+export function showRatingPrompt(): void {
+  // A browser has no store to rate the app in.
+}

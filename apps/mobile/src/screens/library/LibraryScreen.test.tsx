@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { wordId } from '@core/records';
+import { renderApp } from '../../../jest/renderApp';
+import { sampleId, sampleStory, UMBRELLA } from '../../../jest/sampleStory';
+import { recordAttempt } from '../../store/attempts';
+import { setStorySaved } from '../../store/library';
+import { setSetting } from '../../store/settings';
+import { cacheStory } from '../../store/storyCache';
+import { gradeWord, saveWord, words } from '../../store/words';
+
+const EMPTY = 'Save stories or tap words to build your library.';
+const story = sampleStory();
+const press = (name: string): void => fireEvent.press(screen.getByRole('button', { name }));
+const showWords = (): void => fireEvent.press(screen.getByRole('tab', { name: 'Words' }));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  setSetting('level', 'N4');
+});
+
+test('a story that is merely cached is not listed', async () => {
+  await cacheStory(story);
+  await renderApp('/library');
+  expect(screen.getByText(EMPTY)).toBeOnTheScreen();
+});
+
+test('a story shows its best score; unsaving it keeps its words and can be undone', async () => {
+  setStorySaved(story, true);
+  saveWord(story, UMBRELLA);
+  recordAttempt(sampleId(8), story, [0, 1, 2, 0]);
+  recordAttempt(sampleId(9), story, [0, 0, 0, 0]);
+  await renderApp('/library');
+  press('Unsave 駅の傘');
+  expect(screen.getByText(EMPTY)).toBeOnTheScreen();
+  expect(words.all()).toHaveLength(1);
+  press('Undo');
+  expect(screen.getByText('N4 · Saved · Finished · Best score 3/4')).toBeOnTheScreen();
+});
+
+test('undoing a deleted word brings its card back as it was', async () => {
+  saveWord(story, UMBRELLA);
+  gradeWord(wordId(UMBRELLA), 'easy');
+  await renderApp('/library');
+  showWords();
+  press('Delete 傘');
+  expect(screen.getByText(EMPTY)).toBeOnTheScreen();
+  press('Undo');
+  expect(screen.getByText('umbrella')).toBeOnTheScreen();
+  expect(words.all()[0]?.card).toMatchObject({ ease: 265, reps: 1 });
+});
+
+test('a long list draws only what is near the screen', async () => {
+  for (let nth = 0; nth < 500; nth++) saveWord(story, { ...UMBRELLA, lemma: `傘${nth}` });
+  await renderApp('/library');
+  showWords();
+  expect(screen.getAllByTestId('saved-word').length).toBeLessThan(40);
+});

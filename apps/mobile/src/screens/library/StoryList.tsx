@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { LibraryStory } from '@core/library';
+import type { StoryEntry } from '@core/records';
+import { showToast, StorySummary } from '../../components';
+import { removeStory, storyEntries, useLibrary } from '../../store/library';
+import { LibraryList } from './LibraryList';
+import { SwipeRow } from './SwipeRow';
+
+const REMOVALS = {
+  custom: { verb: 'Delete', done: 'Deleted', icon: 'trash' },
+  saved: { verb: 'Unsave', done: 'Unsaved', icon: 'bookmark-filled' },
+  other: { verb: 'Remove', done: 'Removed', icon: 'trash' },
+} as const;
+
+function removalOf({ kind, saved }: StoryEntry): (typeof REMOVALS)[keyof typeof REMOVALS] {
+  if (kind === 'custom') return REMOVALS.custom;
+  return saved ? REMOVALS.saved : REMOVALS.other;
+}
+
+function factsOf({ entry, finished, fraction, best }: LibraryStory): string[] {
+  const facts: string[] = [entry.level];
+  if (entry.kind === 'custom') facts.push(entry.chapter > 1 ? `Custom, chapter ${entry.chapter}` : 'Custom');
+  if (entry.saved) facts.push('Saved');
+  facts.push(finished ? 'Finished' : `${Math.round(fraction * 100)}% read`);
+  if (best) facts.push(`Best score ${best.score}/${best.total}`);
+  return facts;
+}
+
+function StoryItem({ item }: { item: LibraryStory }): ReactElement {
+  const navigation = useNavigation();
+  const { entry } = item;
+  const removal = removalOf(entry);
+
+  const remove = (): boolean => {
+    const removed = removeStory(entry);
+    if (removed) showToast(`${removal.done} ${entry.title}`, { label: 'Undo', onPress: () => storyEntries.put(entry) });
+    return removed;
+  };
+
+  return (
+    <SwipeRow
+      name={entry.title}
+      removal={removal}
+      onRemove={remove}
+      onPress={() => navigation.navigate('Reader', { storyId: entry.id })}
+    >
+      <StorySummary story={entry} facts={factsOf(item)} />
+    </SwipeRow>
+  );
+}
+
+const idOf = (story: LibraryStory): string => story.entry.id;
+
+export function StoryList(): ReactElement {
+  return <LibraryList items={useLibrary()} idOf={idOf} Row={StoryItem} />;
+}

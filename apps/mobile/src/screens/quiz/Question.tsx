@@ -1,0 +1,109 @@
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { OptionOrder } from '@core/quiz';
+import type { AidedText, QuizQuestion, Story } from '@core/story';
+import { plainText, quote } from '@core/storyText';
+import { Icon, Text, Touchable } from '../../components';
+import { AidedLine } from '../../text';
+
+const LOOKS = {
+  open: { box: 'border-border bg-surface', spoken: '' },
+  right: { box: 'border-bar bg-tint', spoken: ', the right answer' },
+  wrong: { box: 'border-red bg-red-tint', spoken: ', your answer, wrong' },
+} as const;
+
+interface OptionProps {
+  text: AidedText;
+  state: keyof typeof LOOKS;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+function Option({ text, state, disabled, onPress }: OptionProps): ReactElement {
+  return (
+    <Touchable
+      testID="quiz-option"
+      feedback="shrink"
+      aria-label={plainText(text) + LOOKS[state].spoken}
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-row flex-row items-center gap-2 rounded-button border py-2 pl-4 pr-3 ${LOOKS[state].box}`}
+    >
+      <View className="flex-1">
+        <AidedLine text={text} variant="label" weight="regular" />
+      </View>
+      <View className="w-6">
+        {state === 'right' && <Icon name="check" tone="green" />}
+        {state === 'wrong' && <Icon name="cross" tone="red" />}
+      </View>
+    </Touchable>
+  );
+}
+
+function Verdict({ story, question, right }: { story: Story; question: QuizQuestion; right: boolean }): ReactElement {
+  const { text, translation } = quote(story, question.anchor);
+  return (
+    <View className="gap-1 pt-5">
+      <Text role="alert" variant="title" tone={right ? 'green' : 'red'}>
+        {right ? 'Correct' : 'Not quite'}
+      </Text>
+      <AidedLine text={question.aided.explanation} />
+      <View className="mt-3 gap-1 border-l-2 border-border pl-3">
+        <Text variant="overline" tone="muted">
+          In the story
+        </Text>
+        <AidedLine text={text} />
+        <Text tone="muted">{translation}</Text>
+      </View>
+    </View>
+  );
+}
+
+interface QuestionProps {
+  story: Story;
+  question: QuizQuestion;
+  order: OptionOrder;
+  /** The chosen option, as the story lists them. */
+  answer?: number;
+  onAnswer: (option: number) => void;
+}
+
+/** Keeps the last option in sight above a verdict that has to be scrolled to. */
+const ABOVE_VERDICT = 140;
+
+export function Question({ story, question, order, answer, onAnswer }: QuestionProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  const answered = answer !== undefined;
+
+  const stateOf = (option: number): OptionProps['state'] => {
+    if (answered && option === question.correctIndex) return 'right';
+    return option === answer ? 'wrong' : 'open';
+  };
+
+  const showVerdict = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scroller.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ABOVE_VERDICT), animated });
+
+  return (
+    <ScrollView ref={scroller} tabIndex={answered ? 0 : undefined} contentContainerClassName="px-gutter pb-4 pt-5">
+      <AidedLine text={question.aided.prompt} variant="title" />
+      <View className="mt-4 gap-2">
+        {order.map(option => (
+          <Option
+            key={option}
+            text={question.aided.options[option]!}
+            state={stateOf(option)}
+            disabled={answered}
+            onPress={() => onAnswer(option)}
+          />
+        ))}
+      </View>
+      {answered && (
+        <View onLayout={showVerdict}>
+          <Verdict story={story} question={question} right={answer === question.correctIndex} />
+        </View>
+      )}
+    </ScrollView>
+  );
+}

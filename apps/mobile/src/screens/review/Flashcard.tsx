@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { VocabItem } from '@core/records';
+import { Text, Touchable } from '../../components';
+import { gradeWord } from '../../store/words';
+import { AidedLine } from '../../text';
+import { shadows } from '../../theme';
+import { GradeButtons } from './GradeButtons';
+import { useSourceSentence } from './useSourceSentence';
+
+const CARD = 'grow justify-center rounded-card border border-border bg-surface px-5 py-8';
+const LIFTED = { boxShadow: shadows.card };
+const HEADWORD = { fontSize: 40, lineHeight: 54 };
+
+/** The card reveals and the row below it grades. They never share a place, so a double tap cannot do both. */
+export function Flashcard({ word }: { word: VocabItem }): ReactElement {
+  const [revealed, setRevealed] = useState(false);
+  const sentence = useSourceSentence(word);
+
+  const headword = (
+    <Text variant="display" lang="ja" className="text-center" style={HEADWORD}>
+      {word.lemma}
+    </Text>
+  );
+
+  return (
+    <>
+      <ScrollView contentContainerClassName="grow px-gutter pb-4 pt-2">
+        {revealed ? (
+          <View aria-live="polite" className={CARD} style={LIFTED}>
+            {headword}
+            <Text variant="title" weight="regular" tone="muted" lang="ja" className="text-center">
+              {word.reading}
+            </Text>
+            <Text variant="title" className="mt-3 text-center">
+              {word.gloss}
+            </Text>
+            <View className="mt-6 gap-1 border-t border-border pt-5">
+              <AidedLine text={sentence} variant="title" weight="regular" />
+              <Text tone="muted">{word.sentenceTranslation}</Text>
+            </View>
+          </View>
+        ) : (
+          <Touchable onPress={() => setRevealed(true)} className={CARD} style={LIFTED}>
+            {headword}
+            <Text tone="muted" className="mt-3 text-center">
+              Tap to reveal
+            </Text>
+          </Touchable>
+        )}
+      </ScrollView>
+      <View className="min-h-[72px] justify-center px-gutter pb-4">
+        {revealed ? (
+          <GradeButtons card={word.card} onGrade={grade => gradeWord(word.id, grade)} />
+        ) : (
+          <Text variant="caption" tone="muted" className="text-center">
+            Recall its reading and meaning first.
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
