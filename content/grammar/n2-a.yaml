@@ -21,7 +21,7 @@
   nuance: It takes one basic or minor point and lets it speak for the whole, usually in criticism. It can also give the clue behind an impression.
   unlike: 〜からすると | only gives grounds for a judgement, with no sense of "even this".
   match:
-    - '!(これ)|(今)|(明日)|(朝)|(昔)|(前)|(後) <noun> からして !いる~ !ください !おく~ !くる~ !みる~ !も'
+    - '!(これ|今|明日|朝|昔|前|後|他人|最初)|<te>|<auxiliary>|<verb>|<i-adj> からして !いる~|ある~|おく~|ください|くれる~|もらう~|しまう~ !くる~ !みる~ !も'
   examples:
     - この店は、店員の態度からして気に入らない。 | I dislike this shop, starting with the attitude of the staff.
     - その映画は題名からして怖そうだ。 | Even the title of that film sounds scary.
@@ -51,9 +51,9 @@
   nuance: It names the observer or the aspect on which an assessment rests. から見ても adds that the verdict holds from that angle too.
   unlike: 〜にとって | says what something means to a person who is affected by it.
   match:
-    - '!(上)|(窓)|(空)|(遠く)|(外)|(ここ)|(そこ)|(横)|(後ろ)|(山)|(屋上)|(下)|(飛行機)|(頂上)|(最初)|(近く) <noun> から 見ると|みると|見れば|みれば|見て|みて|見ても|みても|見たら|みたら !いる~ !ください'
+    - '!(上|窓|空|遠く|外|ここ|そこ|横|後ろ|山|屋上|下|飛行機|頂上|最初|近く|宇宙|正面|台|側)|<te>|<auxiliary>|<verb>|<i-adj> から 見ると|みると|見れば|みれば|見て|みて|見ても|みても|見たら|みたら !いる~|ある~|おく~|ください|くれる~|もらう~|しまう~'
   examples:
-    - 外国人から見ると、日本の電車は驚くほど正確だ。 | To a foreigner, Japanese trains are astonishingly punctual.
+    - 外国人から見ると、{日本:にほん}の電車は驚くほど正確だ。 | To a foreigner, Japanese trains are astonishingly punctual.
     - 足跡の大きさから見て、熊に違いない。 | Going by the size of the prints, it must be a bear.
   counterexamples:
     - 屋上から見ると、海が光っていた。
@@ -95,7 +95,7 @@
   nuance: It announces your reaction before the news itself, which makes the reader wait for it. A fact follows, never a plan.
   unlike: 〜ことにする | follows an action and is a decision.
   match:
-    - '(驚いた)|(おどろいた)|(困った)|(うれしい)|(嬉しい)|(悲しい)|(残念な)|(不思議な)|(幸いな)|(幸運な)|(不幸な)|(ありがたい)|(面白い)|(おもしろい)|(悔しい)|(くやしい)|(恥ずかしい)|(意外な)|(悪い)|(あきれた)|(珍しい)|(惜しい)|(恐ろしい)|(皮肉な)|(奇妙な)|(情けない)|(幸せな)|(びっくりした)|(興味深い)|(べき)|(おかしな)|(腹立たしい)|(寂しい) ことに|事に は? !なる~ !する~ !気づく~ !気 !違い !変わり'
+    - '(驚いた|おどろいた|困った|うれしい|嬉しい|悲しい|残念な|不思議な|幸いな|幸運な|不幸な|ありがたい|面白い|おもしろい|悔しい|くやしい|恥ずかしい|意外な|悪い|あきれた|珍しい|惜しい|恐ろしい|皮肉な|奇妙な|情けない|幸せな|びっくりした|興味深い|べき|おかしな|腹立たしい|寂しい) ことに|事に は? !なる~ !する~ !気づく~ !きづく~ !気付く~ !気がつく~ !気 !違い !変わり'
   examples:
     - 驚いたことに、その犬は一匹で家まで帰ってきた。 | To our amazement, the dog made its own way home.
     - 残念なことに、祭りは雨で中止になりました。 | Sadly, the festival was rained off.
@@ -125,7 +125,7 @@
   nuance: An urge from inside is too strong to hold back. It describes the speaker's own feelings, so add ようだ or らしい for others.
   unlike: 〜ざるを得ない | is compulsion from outside, against your wishes.
   match:
-    - 'ずに|ないで は? いられ|居られ|おられ|おれ <+negative> <+past>?'
+    - '<verb> ずにはいられ|ないではいられ|ずにいられ|ないでいられ|ずにはおられ|ずにはおれ|ずには居られ <+negative>'
   examples:
     - その話を聞いて、笑わずにはいられなかった。 | When I heard the story, I couldn't help laughing.
     - 困っている人を見ると、助けないではいられません。 | When I see someone in trouble, I just have to help.
@@ -139,7 +139,8 @@
   nuance: The result lives up to someone's effort, status or reputation. It is admiring, and さすが often comes with it.
   unlike: 〜だけに | also works for bad outcomes, and can mean "all the more".
   match:
-    - '!<counter>|(一つ)|(少し) <any> だけあって|だけあり !ます'
+    - '!<counter>|(一つ|少し|ひとつ) だけあって'
+    - '<plain>|(な) だけあり <comma>'
     - 'だけのことは|だけのことが ある~'
     - '<plain> だけ は? ある|あります $'
   examples:
@@ -156,7 +157,8 @@
   unlike: 〜だけあって | is kept for praise of something that meets expectations.
   match:
     - '<plain>|(な) だけに !する~ !なる~ !とどまる~ !終わる~'
-    - '!<pronoun> <noun> だけに <comma>'
+    - '!<pronoun>|<counter>|<particle>|(さん) だけに <comma>'
+    - '!<pronoun>|<counter>|<particle>|(さん) だけに (さすが|期待|余計|よけい|なおさら|いっそう|一層|残念)'
   examples:
     - 期待していただけに、中止と聞いてがっかりした。 | I had been looking forward to it, so the cancellation was all the more disappointing.
     - 祖父は高齢なだけに、手術が心配です。 | My grandfather's age makes the operation all the more worrying.
@@ -187,10 +189,11 @@
   nuance: After a noun, something has a strong air of it, often unflatteringly. After 忘れる, 怒る or 飽きる it describes a character flaw. It is conversational.
   unlike: '〜らしい | approves of something as true to type: 子どもらしい is childlike, 子どもっぽい childish.'
   match:
-    - 'っぽい~|ぽい~'
-    - '忘れっぽい~|怒りっぽい~|飽きっぽい~|子供っぽい~|子どもっぽい~|安っぽい~|水っぽい~|白っぽい~|黒っぽい~|油っぽい~|熱っぽい~|大人っぽい~|男っぽい~|女っぽい~|湿っぽい~|理屈っぽい~|あきっぽい~|ほこりっぽい~'
+    - '!(これ) っぽい~'
+    - '<noun> ぽい~'
+    - '忘れっぽい~|怒りっぽい~|飽きっぽい~|子供っぽい~|子どもっぽい~|安っぽい~|水っぽい~|白っぽい~|黒っぽい~|油っぽい~|脂っぽい~|熱っぽい~|大人っぽい~|男っぽい~|女っぽい~|湿っぽい~|理屈っぽい~|あきっぽい~|ほこりっぽい~|色っぽい~'
   examples:
-    - 最近、年のせいか忘れっぽくなった。 | Perhaps it's my age, but I've become forgetful lately.
+    - 弟は飽きっぽいので、何をやっても続かない。 | My brother gets bored easily and never sticks at anything.
     - そんなことで怒るなんて、子どもっぽいよ。 | It's childish to get angry over something like that.
 
 - id: tsutsu-while
@@ -202,7 +205,7 @@
   nuance: One person carries on two activities together. It is a written ながら, and favours mental or long-running actions.
   unlike: 〜ながら | is the everyday form.
   match:
-    - '!(思い)|(知り)|(言い)|(いい)|(感じ) <verb> つつ !ある~ !も'
+    - '<verb> -(思い|知り|言い|いい|感じ) つつ !ある~ !も'
   examples:
     - 窓の外の景色を眺めつつ、昔のことを考えた。 | I thought about the past as I gazed out of the window.
     - 住民と相談しつつ、計画を進めていきます。 | We will take the plan forward in consultation with residents.
@@ -219,7 +222,7 @@
   unlike: 〜ながらも | means the same and can also follow adjectives and nouns.
   match:
     - 'つつも'
-    - '(思い)|(知り)|(言い)|(いい)|(感じ) つつ !ある~'
+    - '(思い|知り|言い|いい|感じ) つつ !ある~'
   examples:
     - 返事を書こうと思いつつ、一か月が過ぎてしまった。 | I kept meaning to reply, and a month has gone by.
     - 悪いと知りつつも、日記を読んでしまった。 | I knew it was wrong, but I read the diary.
@@ -247,9 +250,9 @@
   nuance: It passes on something that you heard without being sure of the details. The vagueness also makes it a tactful way to raise someone's news.
   unlike: 〜そうだ | reports the information more definitely.
   match:
-    - '!(とか) <plain> とか $'
+    - '<plain> とか $'
     - '<plain> とかで'
-    - '<plain> とか (聞く~)|(いう話)|(いうこと)|(言っていた)|(言っていました)|(言ってた)'
+    - '<plain> とか (聞く~|いう話|いうこと|言っていた|言っていました|言ってた)'
   examples:
     - 娘さんが来春ご結婚なさるとか。 | I gather that your daughter is getting married next spring.
     - 田中さんは急用ができたとかで、先に帰りました。 | Tanaka left early, something about urgent business.
@@ -266,7 +269,7 @@
   unlike: 〜たところだ | says that something has just been done.
   match:
     - '!<te> <verb.dictionary>|<negative> ところ|所 だった|でした|であった'
-    - '(もう少しで)|(危うく)|(あやうく)|(たら)|(ば) … <plain> ところ|所 だった|でした|であった'
+    - '(もう少しで|危うく|あやうく|たら|ば) … <plain> ところ|所 だった|でした|であった'
   examples:
     - もう少しで車にひかれるところだった。 | I was very nearly run over.
     - 教えてくれてありがとう。忘れるところでした。 | Thanks for telling me. I almost forgot.
@@ -325,7 +328,7 @@
   nuance: One change follows from another as it advances. It is written language, suited to stating regular tendencies.
   unlike: 〜につれて | is less formal and only describes natural change.
   match:
-    - '<verb.dictionary>|(化)|(発展)|(増加)|(変化)|(進歩)|(上昇)|(普及)|(成長)|(発達)|(経過) にしたがって|に従って|にしたがい|に従い'
+    - '<verb.dictionary>|(化|発展|増加|変化|進歩|上昇|普及|成長|発達|経過) にしたがって|に従って|にしたがい|に従い'
   examples:
     - 年を取るにしたがって、体力は落ちていく。 | Strength declines as you get older.
     - 台風が近づくに従い、風が強くなった。 | The wind grew stronger as the typhoon approached.
@@ -341,7 +344,7 @@
   nuance: You act as an authority or guide directs, without departing from it.
   unlike: 〜に沿って | keeps to the general line of something and leaves more freedom.
   match:
-    - '!(化)|(発展)|(増加)|(変化)|(進歩)|(上昇)|(普及)|(成長)|(発達)|(経過) <noun> にしたがって|に従って|にしたがい|に従い !いる~ !ます !ません !なさい !ました !たい'
+    - '!(化|発展|増加|変化|進歩|上昇|普及|成長|発達|経過)|<verb> にしたがって|に従って|にしたがい|に従い !いる~ !ます !ません !なさい !ました !たい'
   examples:
     - 係員の指示に従って、外へ出てください。 | Please leave the building as the staff direct.
     - 説明書にしたがって、棚を組み立てた。 | I assembled the shelves according to the manual.
@@ -357,7 +360,7 @@
   nuance: You put yourself in another's place and guess how they feel. It is seldom used of yourself, and ends in だろう or かもしれない as often as not.
   unlike: 〜にとって | evaluates something for a person and can be used of yourself.
   match:
-    - '(彼)|(彼女)|(彼ら)|(親)|(母)|(父)|(両親)|(子ども)|(子供)|(人)|(者)|(さん)|(たち)|(側)|(客)|(学生)|(先生)|(本人)|(住民)|(猫)|(犬)|(社員)|(身)|(立場)|(妻)|(夫)|(相手)|(母親)|(父親)|(生徒)|(員)|(息子)|(娘)|(上司)|<人名> にしたら|にすれば !どう !いい !いかが !よかった'
+    - '(彼|彼女|彼ら|親|母|父|両親|子ども|子供|人|者|さん|たち|側|客|学生|先生|本人|住民|猫|犬|社員|身|立場|妻|夫|相手|母親|父親|生徒|員|息子|娘|上司)|<人名> にしたら|にすれば !どう !いい !いかが !よかった'
   examples:
     - 親にしたら、娘の一人旅は心配だろう。 | For her parents, their daughter travelling alone must be a worry.
     - 猫にすれば、毎週のお風呂は迷惑な話だ。 | From the cat's point of view, a weekly bath is a nuisance.
@@ -373,7 +376,7 @@
   nuance: It gives the reason for a closure, restriction or special measure. You will see it on signs and official notices, and hardly ever hear it in conversation.
   unlike: 〜のため | gives a formal reason and can be spoken too.
   match:
-    - '(中)|(日)|(雨天)|(好評)|(祝日)|(休業)|(工事)|(不在)|(品)|(私有地)|(満席)|(改装)|(たて)|(立て)|(多忙)|(不良)|(故障)|(期間)|(危険)|(限定)|(定休日)|(本日)|(年始)|(セール) につき !ます !ました !まして'
+    - '(中|日|雨天|好評|祝日|休業|工事|不在|品|私有地|満席|改装|たて|立て|多忙|不良|故障|期間|危険|限定|定休日|本日|年始|セール) につき !ます !ました !まして'
   examples:
     - 工事中につき、この道は通れません。 | Road closed owing to construction.
     - 好評につき、セールを延長いたします。 | By popular demand, the sale has been extended.
@@ -390,7 +393,7 @@
   unlike: 〜ずつ | follows the amount that each one gets, not the unit.
   match:
     - '<number> <counter> (様)? につき !ます !ました'
-    - '(一人)|(ひとり)|(一つ)|(一人様)|(一回)|(一家族) (様)? につき'
+    - '(一人|ひとり|一つ|一人様|一回|一家族) (様)? につき'
   examples:
     - 駐車料金は一時間につき三百円です。 | Parking costs three hundred yen per hour.
     - お一人様につき、二個までとさせていただきます。 | Purchases are limited to two per customer.
@@ -447,7 +450,7 @@
   unlike: 〜に応じて | means adjusting to whatever the situation is.
   match:
     - '<noun> に 応えて|応え|応える|応えた|応えられる'
-    - '(期待)|(要望)|(声援)|(アンコール)|(声)|(要求)|(希望)|(リクエスト)|(ニーズ)|(応援) に こたえて|こたえ|こたえる|こたえた'
+    - '(期待|要望|声援|アンコール|声|要求|希望|リクエスト|ニーズ|応援) に こたえて|こたえ|こたえる|こたえた'
   examples:
     - 客の要望に応えて、営業時間を延ばした。 | In response to customers' requests, we extended our hours.
     - 彼女は皆の期待にこたえ、見事に優勝した。 | She lived up to everyone's hopes and won in style.
@@ -479,7 +482,7 @@
   nuance: The speaker thinks it too obvious to need proof. It is emotional and conversational, and can sound impatient.
   unlike: 〜に違いない | is an inference from signs, and is more at home in writing.
   match:
-    - '!(日)|(時)|(曜日)|(月)|(こと)|(よう)|(すで) <any> に 決まっ|きまっ ている|ています|てる|てます'
+    - '!(日|時|曜日|月|こと|よう|すで) に 決まっ|きまっ ている|ています|てる|てます'
   examples:
     - そんなうまい話は、うそに決まっている。 | An offer that good is bound to be a lie.
     - 毎晩ケーキを食べたら、太るに決まってるよ。 | Of course you'll put on weight if you eat cake every night.
@@ -540,7 +543,7 @@
   nuance: One small cause brings a bad result out of all proportion. After たい, someone goes to extremes out of a single desire.
   unlike: 〜せいで | assigns blame without the rueful "if only for that".
   match:
-    - '<past>|<i-adj>|(ない)|(たい)|(な)|(である)|(いる)|(ある) ばかりに !なる~'
+    - '<past>|<i-adj>|(ない|たい|な|である|いる|ある) ばかりに !なる~'
   examples:
     - 一言余計なことを言ったばかりに、友達を失った。 | I lost a friend, all because of one careless remark.
     - 彼女に会いたいばかりに、雪の中を三時間歩いた。 | He walked three hours through the snow just to see her.
@@ -572,13 +575,16 @@
   nuance: It looks like a question but is a defiant denial, said with falling intonation. 二度と and 絶対 often go with it.
   unlike: 〜ないものか | is a real wish that something could be done.
   match:
-    - '<verb.dictionary>|<i-adj.dictionary>|(な) ものか|もんか|ものですか|もんですか $'
+    - '<verb.dictionary>|<i-adj.dictionary>|(な) ものか|もんか|もんですか $'
+    - '(二度と|絶対|なんか|なんて|など|誰が|だれが|あんな|こんな|そんな|決して) … <verb.dictionary>|<i-adj.dictionary>|(な) ものですか $'
+    - '(負ける|ある|知る|分かる|わかる|できる) ものですか $'
     - '<verb.dictionary> ものか|もんか (と)'
   examples:
     - あんな失礼な人と、二度と話すものか。 | I'm never speaking to someone that rude again.
     - 君に僕の気持ちが分かるもんか。 | As if you could know how I feel.
   counterexamples:
     - これはだれのものか分からない。
+    - これは何に使うものですか。
 
 - id: mono-ga-aru
   pattern: 〜ものがある
@@ -589,7 +595,7 @@
   nuance: You feel a quality strongly without pinning down its source. It makes a personal reaction sound considered, and the subject usually takes には.
   match:
     - '(には) … <i-adj>|(な)|<verb.dictionary>|<negative> もの が ある~'
-    - '(寂しい)|(さびしい)|(つらい)|(辛い)|(厳しい)|(感慨深い)|(感じる)|(させる)|(見張る)|(すごい)|(悲しい)|(残念な)|(通じる)|(打つ)|(響く)|(難しい) もの が ある~'
+    - '(きつい|寂しい|苦しい|うれしい|素晴らしい|すばらしい|さびしい|つらい|辛い|厳しい|感慨深い|感じる|させる|見張る|すごい|悲しい|残念な|通じる|打つ|響く|難しい) もの が ある~'
   examples:
     - 彼女の歌には、人の心を動かすものがある。 | There is something moving about her singing.
     - 母校がなくなるのは、寂しいものがあります。 | There's something sad about my old school closing.
@@ -606,8 +612,11 @@
   nuance: It states a general truth about people or life, often with a sigh of recognition. Said to someone who has misbehaved, the same truth becomes a lesson in how one ought to act.
   unlike: 〜ことだ | advises one person on one situation.
   match:
-    - '!(これ)|(それ)|(あれ) <noun> (は)|(とは)|(というのは)|(なんて)|(ば)|(ほど) … <verb.dictionary>|<i-adj.dictionary>|(ない)|(な) もの|もん だ|です|である $'
-    - '(と)|(ば)|(たら)|(ても) … <verb.dictionary>|(ない) もの|もん だ|です $'
+    - '(のは|とは|というのは|というものは|なんて|ほど|誰でも|だれでも|誰しも|誰もが|人は|人間は|人生は|子どもは|子供は|親は|赤ちゃんは|学生は|ときは|時は|には) …!(これ|それ|あれ) <verb.dictionary>|<i-adj.dictionary>|(ない|な) もの|もん だ|です|である $'
+    - '(と:接続助詞|ば|たら|ても) … <verb.dictionary>|(ない) もの|もん だ|です $'
+    - '<verb> (やすい|にくい|がちな|ない) もの|もん だ|です|である $'
+    - '(なる|ある|いる|する|くる|言う|聞く|変わる|分かる|わかる) もの|もん だ|です|である $'
+    - '^ <noun> -(これ|それ|あれ|私|彼|彼女) (は) <i-adj.dictionary>|<verb.dictionary> もの|もん だ|です|である $'
   examples:
     - 時間がたつのは早いものだ。 | How time flies.
     - 人に何かしてもらったら、お礼を言うものです。 | When someone does something for you, you thank them.
@@ -638,8 +647,11 @@
   match:
     - '<plain>|(な) もの|もん だから|ですから'
     - '<plain>|(な) もんで'
-    - '(いた)|(かった)|(ない)|(しまった)|(いる)|(てた) もので <comma>|(つい)|(すみません)'
-    - '(ない)|(かった)|(いた)|(な) もので $'
+    - '(ていた|でいた|なかった|しまった|てた)|<i-adj.dictionary>|(ない|ている) もので <comma>|(つい|すみません)'
+    - '<i-adj> <past> もので !は !も !す !ある~'
+    - '<plain>|(な) もので <comma>? (つい|すみません|申し訳|遅れ|遅く|失礼)'
+    - '<plain>|(な) もので $'
+    - '(初めて|はじめて|不慣れ|苦手|急|初心者) (な) もので'
   examples:
     - 道が混んでいたものですから、遅くなりました。 | I'm late because the roads were so busy, I'm afraid.
     - あまりに眠かったもので、つい寝てしまった。 | I was so sleepy, you see, that I just dropped off.
@@ -653,8 +665,8 @@
   nuance: You wish for something that you know is all but impossible. Followed by てみろ, it is a dare.
   unlike: 〜ようものなら | follows the volitional form and warns of dire results.
   match:
-    - '(できる)|(出来る)|(られる)|(れる)|(戻れる)|(帰れる)|(行ける)|(やれる)|(なれる)|(会える)|(やり直せる)|(代われる)|(休める)|(治る)|(飛べる)|(言える)|(勝てる)|(取れる)|(辞められる)|(変われる)|(済む)|(かなう)|(住める)|(消せる) ものなら|もんなら'
-    - '<verb.dictionary> ものなら|もんなら … (たい)|(みろ)|(みなさい)|(ごらん)|(みて)'
+    - '(できる|出来る|られる|れる|戻れる|帰れる|行ける|やれる|なれる|会える|やり直せる|代われる|休める|治る|飛べる|言える|勝てる|取れる|辞められる|変われる|済む|かなう|住める|消せる) ものなら|もんなら'
+    - '<verb.dictionary> ものなら|もんなら … (たい|みろ|みなさい|ごらん|みて)'
   examples:
     - 戻れるものなら、学生時代に戻りたい。 | If only I could, I'd go back to my student days.
     - やれるものなら、やってみろ。 | Go on, do it if you can.
@@ -686,7 +698,8 @@
   match:
     - '<plain>|(な) ものの <comma>'
     - '(は) <verb>|<i-adj> <past>? ものの !値段 !中 !一つ !名前 !ほう !方'
-    - '(いる)|(ある)|(した)|(みた)|(よかった) ものの <noun>|<adverb> !(です) !(だ) !(を)'
+    - '(いる|ある|した|みた|よかった) ものの <noun>|<adverb> !(です) !(だ) !(を)'
+    - 'ものの:接続助詞 !値段 !中 !一つ !名前 !ほう !方 !数 !価値 !多く !うち !よう'
   examples:
     - ギターを買ったものの、一度も弾いていない。 | I bought a guitar, but I haven't played it once.
     - 熱は下がったものの、まだせきが続いています。 | Although the fever has gone down, I still have a cough.
@@ -702,7 +715,7 @@
   nuance: It pulls a couple of items out of a muddle, to show that there was too much to cope with. With adjectives it describes mixed feelings.
   unlike: 〜や〜など | lists examples calmly.
   match:
-    - '!(の)|(どう)|(何) <any> やら … やら'
+    - '!(の|どう|何) やら … やら'
   examples:
     - 引っ越しやら手続きやらで、今月は忙しかった。 | What with moving and paperwork, it's been a busy month.
     - 皆に褒められて、うれしいやら恥ずかしいやら。 | With everyone praising me, I was both pleased and embarrassed.
@@ -748,7 +761,7 @@
   nuance: One and the same thing has two opposite sides, typically a benefit and its cost.
   unlike: 〜のに対して | contrasts two different things.
   match:
-    - '<plain>|(な)|(の)|(その) 反面|半面'
+    - '<plain>|(な|の|その) 反面|半面'
     - '^ 反面 !教師'
   examples:
     - 都会の生活は便利な反面、ストレスも多い。 | City life is convenient, but it's also stressful.
@@ -764,7 +777,7 @@
   unlike: 〜たとたん | reports an unplanned event that has already happened.
   match:
     - '<verb.stem> 次第|しだい !だ|です|だった|でした|である !で'
-    - '(到着)|(終了)|(完成)|(確認)|(決定)|(入荷)|(完了)|(回復)|(届き)|(分かり)|(わかり)|(決まり)|(終わり)|(戻り)|(帰り)|(でき)|(出来)|(入り)|(整い)|(見つけ) 次第|しだい !だ|です|だった|でした|である !で'
+    - '(やみ|止み|着き|済み|到着|終了|完成|確認|決定|入荷|完了|回復|届き|分かり|わかり|決まり|終わり|戻り|帰り|でき|出来|入り|整い|見つけ) 次第|しだい !だ|です|だった|でした|である !で'
   examples:
     - 詳しいことが分かり次第、ご連絡します。 | I'll contact you as soon as I know the details.
     - 雨がやみ次第、試合を再開する。 | Play will resume as soon as the rain stops.
@@ -780,7 +793,7 @@
   nuance: This one factor decides how things turn out. あなた次第 hands the choice or responsibility to the listener.
   unlike: 〜によって | reports variation without making one factor decisive.
   match:
-    - '<noun> 次第|しだい で|では|だ|です|だった|でした|である'
+    - '!(でき|出来|届き|分かり|わかり|決まり|終わり)|<verb>|<auxiliary>|<連体詞>|<particle> 次第|しだい で|では|だ|です|だった|でした|である'
     - '<noun> 次第|しだい $'
   examples:
     - 考え方次第で、人生は楽しくなる。 | Life can be fun, depending on how you look at it.
@@ -797,7 +810,7 @@
   nuance: While the condition holds, so does the result. ない限り names the only thing that could change matters.
   unlike: 〜うちに | urges action before a state ends.
   match:
-    - '!(知る)|(できる)|(出来る)|(見る)|(聞く)|(見渡す)|(思いつく)|(知っている)|(覚えている)|(許す) <verb.dictionary>|<negative>|(である)|(な)|<i-adj.dictionary> 限り|かぎり は? !だ|です|だった|でした|である !で !の'
+    - '!(知る|できる|出来る|見る|聞く|見渡す|思いつく|知っている|覚えている|許す|可能な|られる|の)|<past>|<noun>|<連体詞>|<particle>|^ 限り|かぎり は? !だ|です|だった|でした|である !で !の !ない~ !なく !が !ある~'
   examples:
     - 体が元気な限り、働き続けたい。 | I want to keep working as long as I'm healthy.
     - 彼が謝らない限り、許すつもりはありません。 | I won't forgive him unless he apologises.
@@ -812,7 +825,7 @@
   formation: A verb of knowing or a potential verb + 限り. A noun takes の.
   nuance: With 知る, 見る or 調べる it confines a claim to what you have been able to find out. With できる or 力の it means using everything available.
   match:
-    - '(知る)|(できる)|(出来る)|(見る)|(聞く)|(見渡す)|(思いつく)|(知っている)|(覚えている)|(許す)|(見た)|(聞いた)|(調べた)|(可能な)|(力の)|(声の)|(命の)|(られる) 限り|かぎり'
+    - '(知る|できる|出来る|見る|聞く|見渡す|思いつく|知っている|覚えている|許す|見た|聞いた|調べた|可能な|力の|声の|命の|られる) 限り|かぎり'
   examples:
     - 私の知る限り、彼はうそをついたことがない。 | As far as I know, he has never told a lie.
     - できる限りのことはしました。 | I did everything I could.
@@ -826,7 +839,7 @@
   nuance: A long, tiresome process ends in a bad or futile result. さんざん often comes before it, and the speaker sounds fed up.
   unlike: 〜末に | can end in success and honours the effort.
   match:
-    - '<past>|(の)|(その) あげく|挙句|挙げ句|揚げ句 に|の?'
+    - '<past>|(の|その) あげく|挙句|挙げ句|揚げ句 に|の?'
   examples:
     - さんざん迷ったあげく、何も買わずに帰った。 | After dithering endlessly, I went home without buying anything.
     - 二時間待たされた挙句に、明日来いと言われた。 | I was kept waiting two hours, only to be told to come back tomorrow.
@@ -870,9 +883,9 @@
   nuance: Your position or feelings make it impossible. Staff say かねます to refuse without uttering a blunt negative.
   unlike: 〜かねない | warns that something bad may happen.
   match:
-    - '<verb> かねる|かねます|かねて|かねた|かねました|かね:verb|兼ねる|兼ねます !<negative>'
+    - '<verb> かねる~|兼ねる~ !<negative> '
     - '見かねる~|決めかねる~|待ちかねる~|たまりかねる~'
-    - '(答え)|(分かり)|(わかり)|(受け) かねる|かねます'
+    - '(答え|受け) かねる|かねます'
   examples:
     - 申し訳ありませんが、その質問にはお答えしかねます。 | I'm afraid I am unable to answer that question.
     - どちらの会社に入るか、まだ決めかねている。 | I still can't bring myself to choose between the companies.
@@ -918,8 +931,9 @@
   nuance: A person's look or manner hints at what they feel. It is more literary than そう and isn't used of yourself.
   unlike: 〜そうだ | is the everyday form and applies to things as well as people.
   match:
-    - '<i-adj>|<na-adj>|(た)|(あり)|(自慢)|(満足)|(不安)|(得意)|(不満) げ'
+    - '<i-adj>|<na-adj>|(た|あり|自慢|満足|不安|得意|不満) げ'
     - '悲しげ|寂しげ|楽しげ|さびしげ|得意げ|ありげ|親しげ|苦しげ|自慢げ|満足げ|不安げ|涼しげ|怪しげ|誇らしげ|うれしげ|言いたげ'
+    - '<i-adj.stem> げに'
   examples:
     - 少女は寂しげに窓の外を見ていた。 | The girl was gazing wistfully out of the window.
     - 彼は何か言いたげな顔をしている。 | He looks as if he wants to say something.
@@ -933,7 +947,7 @@
   nuance: It exclaims that a feeling or number was beyond measuring. No answer is expected, and the tone is emotional and somewhat literary.
   unlike: 〜ものか | is a defiant denial.
   match:
-    - '(どんなに)|(どれほど)|(どれだけ)|(何度)|(何回)|(なんと)|(何と)|(いかに)|(なんて)|(何)|(いくら)|(幾度) … <plain>|(な) ことか|事か !ら'
+    - '(どんなに|どれほど|どれだけ|何度|何回|なんと|何と|いかに|なんて|何|いくら|幾度) … <plain>|(な) ことか|事か !ら'
   examples:
     - この日をどんなに待っていたことか。 | How I have waited for this day!
     - 危ないからやめろと、何度注意したことか。 | The number of times I've warned him to stop!
@@ -963,7 +977,7 @@
   nuance: After the た form or a noun, you act while imagining something that isn't so. After the dictionary form, it gives the frame of mind in which you set out.
   unlike: 〜つもりだ | ends a sentence and states a plan.
   match:
-    - '<plain>|(な)|(の) つもりで !は !いる~ !ある~ !も'
+    - '<plain>|(な|の) つもりで !は !いる~ !ある~ !も'
   examples:
     - 旅行したつもりで、そのお金を貯金した。 | I pretended I'd taken the trip and saved the money instead.
     - 本番のつもりで、練習してください。 | Practise as though it were the real thing.
@@ -994,7 +1008,7 @@
   unlike: 〜てでも | shows your own readiness to pay the price.
   match:
     - '<verb> <+te> まで'
-    - '!<counter>|(今)|(ここ)|(最後)|(朝)|(遅く) <noun> までして !くれる~ !いる~ !もらう~ !いただく~ !おく~'
+    - '!<counter>|(今|ここ|最後|朝|遅く|夜|昨日|さっき) までして !くれる~ !いる~ !もらう~ !いただく~ !おく~'
   examples:
     - 体を壊してまで、働く必要はない。 | There's no need to work to the point of ruining your health.
     - 借金までして、車を買いたいとは思いません。 | I don't want a car badly enough to go into debt for it.
@@ -1008,8 +1022,8 @@
   nuance: A feeling or thought arises by itself and won't go away. It is rather formal and leans to worry and regret, with 気がする and 思える as frequent partners.
   unlike: 〜てはならない | has は and is a prohibition.
   match:
-    - '<+te> なら|なり <+negative>'
-    - '<na-adj>|(心配)|(不安)|(残念) で なら|なり <+negative>'
+    - '<+te> ならない~|なりません|ならぬ'
+    - '<na-adj>|(心配|不安|残念) で なら|なり <+negative>'
   examples:
     - 一人で暮らす母のことが心配でならない。 | I can't stop worrying about my mother living alone.
     - 何か忘れているような気がしてなりません。 | I can't shake the feeling that I've forgotten something.
@@ -1021,13 +1035,12 @@
   level: N2
   covers: [てはいられない]
   meaning: can't afford to keep doing
-  formation: Verb in the て form + はいられない. In speech, ちゃいられない or てられない.
+  formation: Verb in the て form + はいられない. In speech, ちゃいられない.
   nuance: Time or circumstances won't let you stay as you are. It shows an urge to get moving.
   unlike: 〜ずにはいられない | means that you can't stop yourself doing something.
   match:
-    - '!(ない) <any> <+te> は|も いられ <+negative>'
-    - 'ちゃ|じゃ いられ <+negative>'
-    - '<na-adj>|(子ども)|(子供)|(まま) では いられ <+negative>'
+    - '<verb>|<auxiliary.連用形> てはいられ|ではいられ|てもいられ|ちゃいられ|じゃいられ <+negative>'
+    - '<na-adj>|(子ども|子供|まま) ではいられ <+negative>'
   examples:
     - もう時間がないから、これ以上待ってはいられない。 | We're out of time and can't afford to wait any longer.
     - 後輩が頑張っているのだから、私も負けてはいられません。 | With my juniors working so hard, I can't let myself fall behind.
@@ -1043,7 +1056,7 @@
   nuance: It forbids something on grounds of law, morals or public duty. It addresses people in general, in regulations and speeches.
   unlike: 〜てはいけない | is what you say to a particular person about an everyday matter.
   match:
-    - '!(なく) <verb>|<auxiliary> <+te> は なら|なり <+negative>'
+    - '<verb> <+te> は なら|なり <+negative>'
   examples:
     - 戦争の悲劇を忘れてはならない。 | We must never forget the tragedy of war.
     - 許可なく、この部屋に入ってはなりません。 | You must not enter this room without permission.
@@ -1089,7 +1102,7 @@
   nuance: At an important new start, you prepare or say a few words. It is formal and forward-looking, so it isn't used for illness or accidents.
   unlike: 〜に際して | simply marks the occasion and can be used for unwelcome ones too.
   match:
-    - '<verb.dictionary>|<サ変接続>|(新年)|(年頭)|(門出)|(開会) にあたって|にあたり|に当たって|に当たり|にあたりまして は|の? !いる~ !ます !ました !しまう~'
+    - '<verb.dictionary>|<サ変接続>|(新年|年頭|門出|開会) にあたって|にあたり|に当たって|に当たり|にあたりまして は|の? !いる~ !ます !ました !しまう~'
   examples:
     - 開会にあたり、一言ごあいさつ申し上げます。 | Allow me to say a few words as we open the meeting.
     - 店を始めるにあたって、多くの人に助けてもらった。 | Many people helped me as I set up the shop.
@@ -1106,7 +1119,7 @@
   unlike: 〜にかけて | gives rough end points rather than the size of the span.
   match:
     - '<noun> にわたって|にわたり|にわたる|にわたった|に亘って|に亘る|にわたりまして'
-    - '<counter>|(間)|(長年)|(長期)|(範囲)|(全体)|(全国)|(分野)|(全域)|(多岐)|(時間) に渡って|に渡り|に渡る|に渡った'
+    - '<counter>|(間|長年|長期|範囲|全体|全国|分野|全域|多岐|時間) に渡って|に渡り|に渡る|に渡った'
   examples:
     - 会議は五時間にわたって続いた。 | The meeting went on for a full five hours.
     - 長年にわたる研究が、ついに実を結んだ。 | Years of research finally bore fruit.
@@ -1122,7 +1135,9 @@
   nuance: Another thing of the same kind is added to what is already there. It is written style.
   unlike: 〜上に | follows whole clauses and is more usual in speech.
   match:
-    - '<noun> に 加えて|くわえて|加え|くわえ !ください !くれる~ !もらう~ !いる~ !おく~ !ます !ました !た !られる~ !ない !たい !混ぜる~ !よう'
+    - '<noun>|(の) に 加えて|くわえて !いる~|ある~|おく~|ください|くれる~|もらう~|しまう~'
+    - '<noun>|(の) に 加え|くわえ <comma>|<noun>'
+    - '^ それに加えて|これに加えて'
   examples:
     - 強い風に加えて、雨まで降り出した。 | On top of the strong wind, it began to rain.
     - 彼女は英語に加え、フランス語も話します。 | She speaks French in addition to English.
@@ -1199,7 +1214,7 @@
     - '<verb> ぬ:auxiliary'
     - '見知らぬ|思わぬ'
   examples:
-    - 知らぬ間に、夜が明けていた。 | Dawn had broken without my noticing.
+    - 知らぬ間に、{夜:よ}が明けていた。 | Dawn had broken without my noticing.
     - 予期せぬ出来事に、皆が驚いた。 | Everyone was startled by the unforeseen event.
   counterexamples:
     - 人はいつか死ぬ。
@@ -1231,7 +1246,7 @@
   match:
     - 'のみならず|のみでなく|のみではなく'
   examples:
-    - この問題は日本のみならず、世界全体に関わる。 | This problem concerns not only Japan but the whole world.
+    - この問題は{日本:にほん}のみならず、世界全体に関わる。 | This problem concerns not only Japan but the whole world.
     - 彼は約束を破ったのみならず、謝りもしなかった。 | Not only did he break his promise, he didn't even apologise.
 
 - id: no-ue-de-wa
@@ -1243,7 +1258,7 @@
   nuance: According to that source it is so, but reality may differ. A "but" usually follows.
   unlike: 〜によると | cites a source without casting doubt on it.
   match:
-    - '(暦)|(こよみ)|(計算)|(データ)|(数字)|(書類)|(地図)|(理論)|(法律)|(統計)|(カレンダー)|(形)|(理屈)|(記録)|(規則)|(形式)|(見かけ)|(仕事)|(予定)|(知識)|(言葉)|(契約)|(帳簿)|(戸籍)|(図面)|(資料)|(歴史)|(制度) の 上|うえ では|でも|で'
+    - '(暦|こよみ|計算|データ|数字|書類|地図|理論|法律|統計|カレンダー|形|理屈|記録|規則|形式|見かけ|仕事|予定|知識|言葉|契約|帳簿|戸籍|図面|資料|歴史|制度) の 上|うえ では|でも|で'
   examples:
     - 暦の上ではもう春だが、まだ寒い。 | By the calendar it's already spring, but it's still cold.
     - 計算の上では、一年で百万円たまるはずです。 | On paper, I should save a million yen in a year.
@@ -1262,7 +1277,7 @@
     - 'を|は 問わず|とわず'
   examples:
     - このスポーツは年齢を問わず楽しめる。 | People of any age can enjoy this sport.
-    - 経験の有無は問わず、やる気のある方を募集します。 | We're looking for motivated people, with or without experience.
+    - 経験の有無は問わず、やる気のある{方:かた}を募集します。 | We're looking for motivated people, with or without experience.
 
 - id: o-keiki-ni
   pattern: 〜を契機に
@@ -1288,7 +1303,8 @@
   unlike: 〜のほかに | can mean "besides", adding to the item rather than excluding it.
   match:
     - '<noun> を 除いて|除き|除けば|除くと|のぞけば|除いた|除く !ください !ます !ました は?'
-    - '<noun> を のぞいて (は)|(全員)|(みんな)|(すべて)|(毎日)'
+    - '<noun> を のぞいて (は) !いけ !なら !だめ'
+    - '<noun> を のぞいて (全員|みんな|すべて|毎日)'
   examples:
     - 月曜日を除いて、毎日営業しています。 | We are open every day except Monday.
     - 少し狭いことを除けば、いい部屋だ。 | Apart from being a bit small, it's a nice room.
@@ -1308,7 +1324,7 @@
     - '<noun> 以来'
     - 'それ以来|あれ以来'
   examples:
-    - 日本に来て以来、毎日日記をつけている。 | I've kept a diary every day since I came to Japan.
+    - '{日本:にほん}に来て以来、毎日日記をつけている。 | I''ve kept a diary every day since I came to Japan.'
     - 彼とは卒業以来、会っていません。 | I haven't seen him since graduation.
 
 - id: uru
@@ -1356,7 +1372,7 @@
   nuance: It warns objectively that something bad may happen. It is the language of forecasts, news and product labels.
   unlike: 〜かねない | is a more personal judgement, usually pointing to a cause.
   match:
-    - '<plain>|(な)|(の) 恐れ|おそれ|虞 が|も|の|は ある~|ない~'
+    - '<plain>|(な|の) 恐れ|おそれ|虞 が|も|の|は ある~|ない~'
   examples:
     - 台風は今夜、九州に上陸する恐れがある。 | There is a risk that the typhoon will hit Kyushu tonight.
     - この地震による津波のおそれはありません。 | There is no danger of a tsunami from this earthquake.

@@ -8,9 +8,10 @@
   unlike: あまり〜ない | comes before a negative and means "not very".
   match:
     - '(の)|<verb.dictionary>|<past> あまり|余り に? <comma>'
-    - '(の) あまり|余り !の !に !<i-adj> !<na-adj>'
-    - '(する)|(思う)|(急ぐ)|(求める)|(願う) あまり|余り'
-    - 'あまりの|余りの … に|で'
+    - '<サ変接続>|(さ)|<na-adj>|(悲しみ|喜び|驚き|怒り|恐怖|苦しみ) (の) あまり|余り'
+    - '<verb.dictionary> あまり|余り !の !に !<i-adj> !<na-adj>'
+    - 'あまりの|余りの …!<comma> に|で'
+    - 'あまり の …!<comma> に|で'
   examples:
     - 緊張のあまり、自分の名前を言い間違えた。 | I was so nervous that I got my own name wrong.
     - あまりの寒さに、夜中に目が覚めました。 | It was so cold that I woke in the middle of the night.
@@ -41,11 +42,13 @@
   nuance: The present state will not last, and afterwards the action will be hard or impossible. What follows is something done on purpose, so advice and requests are common.
   unlike: 〜間に | just places the action within a period, with no feeling that time is running out.
   match:
-    - '<i-adj>|(な)|(の) うちに|内に'
-    - '!<te> <verb.dictionary> うちに|内に'
+    - '<i-adj.dictionary>|(な) うちに|内に !入らない'
+    - '<noun> -(私|僕|彼|彼女|友達|さん|先生|君|あなた|範囲|心|胸|手) (の) うちに|内に !入る~ !帰る~ !来る~ !行く~ !遊び'
+    - '!<te> (いる|ある|できる|出来る|られる|れる|動ける|働ける|行ける|使える|遊べる|休める|歩ける|会える) うちに|内に'
+    - '(生き|覚え|晴れ|起き|空い|残っ|寝) (ている) うちに|内に'
   examples:
     - 温かいうちに召し上がってください。 | Please eat it while it's hot.
-    - 日本にいるうちに、一度富士山に登りたい。 | I want to climb Mt Fuji once while I'm still in Japan.
+    - '{日本:にほん}にいるうちに、一度富士山に登りたい。 | I want to climb Mt Fuji once while I''m still in Japan.'
   counterexamples:
     - 今日は早くうちに帰ります。
     - 話しているうちに、眠くなった。
@@ -59,8 +62,8 @@
   nuance: While one thing goes on, a change creeps in that nobody planned or noticed at first. The second half usually has なる, てくる or てしまう.
   unlike: 〜ながら | joins two things that one person does at once on purpose.
   match:
-    - '<te> (いる)|(いく)|(ゆく)|(行く) うちに|内に'
-    - '(てる)|(でる)|(繰り返す)|(重ねる)|(続ける)|(通う)|(会う)|(聞く)|(使う)|(話す)|(読む) うちに|内に'
+    - '!(生き|覚え|晴れ|起き|空い|残っ|寝) <te> (いる|いく|ゆく|行く) うちに|内に'
+    - '(てる|でる|繰り返す|重ねる|続ける|通う|会う|聞く|使う|話す|読む|する|見る|暮らす|付き合う|やる|歩く|住む) うちに|内に'
   examples:
     - 毎日聞いているうちに、歌詞を覚えてしまった。 | I heard the song every day and ended up knowing the words.
     - 何度も会ううちに、彼のことが好きになりました。 | As we kept meeting, I grew fond of him.
@@ -104,8 +107,8 @@
   nuance: It names the cause of a bad result and blames it. Pointed at a person it is an accusation, so apologies and announcements prefer ため.
   unlike: 〜おかげで | gives the credit for a good result.
   match:
-    - '<plain>|(な)|(の) せい で|だ|です|だった|でした|である|じゃ'
-    - '<plain>|(な)|(の) せい に (は)|(ばかり)? する~'
+    - '<plain>|(な|の) せい で|だ|です|だった|でした|である|じゃ'
+    - '<plain>|(な|の) せい に (は|ばかり)? する~'
   examples:
     - 大雪のせいで、電車が止まってしまった。 | The trains stopped because of the heavy snow.
     - 眠れないのは、コーヒーを飲みすぎたせいだ。 | I can't sleep because I drank too much coffee.
@@ -119,7 +122,7 @@
   nuance: The speaker notices a result and guesses at its cause. The か softens the blame so much that the result may be neutral or even good.
   unlike: 〜せいで | is sure of the cause and blames it.
   match:
-    - '<plain>|(な)|(の) せいか'
+    - '<plain>|(な|の) せいか'
   examples:
     - 年のせいか、最近疲れやすい。 | Maybe it's my age, but I tire easily these days.
     - よく寝たせいか、今朝は頭がすっきりしている。 | Perhaps because I slept well, my head is clear this morning.
@@ -163,7 +166,7 @@
   formation: A number with its counter, or これ or それ, + きり. In speech it is often っきり.
   nuance: It draws a line and says that there is nothing beyond it. 二人きり and 一度きり feel more private or more final than the same words with だけ.
   match:
-    - '<counter>|(これ)|(それ)|(あれ)|(一人)|(二人)|(ひとり)|(ふたり)|(一度)|(一つ) きり|っきり'
+    - '<counter>|(これ|それ|あれ|一人|二人|ひとり|ふたり|一度|一つ) きり|っきり'
     - '一人きり|二人きり|ひとりきり|これきり|それきり|それっきり|これっきり|あれきり|あれっきり'
   examples:
     - 二人きりで話したいことがあります。 | There's something I'd like to discuss, just the two of us.
@@ -193,7 +196,7 @@
   nuance: It criticises or teases someone whose behaviour doesn't fit what they are or know. Both halves are about the same person, and it is too sharp to use to a superior.
   unlike: 〜のに | shows surprise or disappointment without contempt, and its two halves can have different subjects.
   match:
-    - '<plain>|(な)|(の) くせに|くせして|癖に !なる~'
+    - '<plain>|(な|の) くせに|くせして|癖に !なる~'
   examples:
     - 何も知らないくせに、偉そうなことを言うな。 | Don't talk so big when you know nothing about it.
     - うちの犬は体が大きいくせして、猫を怖がる。 | For all his size, our dog is scared of cats.
@@ -225,13 +228,16 @@
   nuance: It gives one person the best course for their situation, often after たければ or なら. It sounds like a teacher or elder speaking, so don't direct it at a superior.
   unlike: 〜ものだ | states what people in general should do, rather than advice for this case.
   match:
-    - '(なら)|(ければ)|(たかったら)|(には)|(ときは)|(時は)|(まず)|(とにかく)|(ためには) … <verb.dictionary>|<negative> ことだ|ことです $'
-    - '<verb> (ない) ことだ|ことです (ね)|(な)|(よ)'
+    - '(なら:auxiliary|たければ|たくなければ|たかったら|には|ときは|時は|まず|とにかく|ためには|ったら|たら) …!(のは|ならない|なりません) <verb.dictionary>|(ない) ことだ|ことです $'
+    - '<verb> (ない) ことだ|ことです (ね|な|よ)'
+    - '<te> (みる|おく) ことだ|ことです $'
+    - '(ゆっくり|もっと|しっかり) <verb.dictionary> ことだ|ことです $'
   examples:
     - 上手になりたければ、毎日練習することだ。 | If you want to get good, the thing to do is practise every day.
     - 早く治したいなら、無理をしないことです。 | If you want to get well soon, don't overdo it.
   counterexamples:
     - 私の夢は医者になることだ。
+    - これは私がやらなければならないことです。
 
 - id: koto-ni-natte-iru
   pattern: 〜ことになっている
@@ -290,7 +296,7 @@
   match:
     - '<verb> <+past> こと|事 に なる~'
   examples:
-    - 今月で、十年日本に住んだことになります。 | As of this month, I will have lived in Japan for ten years.
+    - 今月で、十年{日本:にほん}に住んだことになります。 | As of this month, I will have lived in Japan for ten years.
     - 三回遅刻すると、一回休んだことになる。 | Being late three times counts as one absence.
 
 - id: koto-wa-nai
@@ -303,6 +309,7 @@
   unlike: 〜たことはない | follows the た form and says that you have never done it.
   match:
     - '<verb.dictionary> こと|事 は|なんて|など ない~|ありません'
+    - '<verb.dictionary> こと ない (よ|でしょう|じゃ|だろう|のに|わ)'
   examples:
     - 少し遅れただけだから、謝ることはないよ。 | You were only a little late, so there's no need to apologise.
     - 簡単な検査ですから、心配することはありません。 | It's a simple test, so there's nothing to worry about.
@@ -331,9 +338,12 @@
   formation: A verb or adjective + ことは + the same word again + が or けど.
   nuance: Repeating the word admits that it is true as far as it goes. The real message is the reservation that follows.
   match:
-    - '<verb> <past>? ことは <verb> <auxiliary>? <auxiliary>? (ん)? (です)|(だ)? が|けど|けれど|けれども'
-    - '<i-adj> <past>? ことは <i-adj> <auxiliary>? (ん)? (です)|(だ)? が|けど|けれど|けれども'
-    - '<na-adj> (な) ことは <na-adj> (なん)? <auxiliary> が|けど|けれど|けれども'
+    - '<verb> <past>? ことは !ある~ !できる~ !出来る~ !分かる~ !わかる~ !知る~ !認める~ !覚える~ <noun>? <verb> <te>? (いる|い)? <auxiliary>? <auxiliary>? (ん|の)? (です|だ)? が|けど|けれど|けれども'
+    - '(ある|あった) ことは (ある~) (ん|の)? (です|だ)? が|けど|けれど|けれども'
+    - '(できる|できた) ことは (できる~) (ん|の)? (です|だ)? が|けど|けれど|けれども'
+    - '(分かる|わかる) ことは (分かる~|わかる~) (ん|の)? (です|だ)? が|けど|けれど|けれども'
+    - '<i-adj> <past>? ことは !ない~ <i-adj> <auxiliary>? (ん|の)? (です|だ)? が|けど|けれど|けれども'
+    - '<na-adj> (な) ことは !確か <na-adj> (なん)? <auxiliary> が|けど|けれど|けれども'
   examples:
     - その本は読んだことは読んだが、よく分からなかった。 | I did read the book, but I didn't really understand it.
     - この店はおいしいことはおいしいけど、高すぎる。 | The food here is good, I admit, but it costs too much.
@@ -378,7 +388,7 @@
   unlike: 〜ざるを得ない | is more formal and always reluctant.
   match:
     - '<verb.dictionary> しか ない~|ありません|なさ'
-    - '<verb.dictionary> しか (方法)|(道)|(手) (は)|(が) ない~|ありません'
+    - '<verb.dictionary> しか (方法|道|手) (は|が) ない~|ありません'
   examples:
     - 終電を逃したので、歩いて帰るしかない。 | I missed the last train, so I'll just have to walk home.
     - ここまで来たら、やるしかありません。 | Having come this far, we have to go through with it.
@@ -422,8 +432,9 @@
   nuance: Something has only just been made or finished and still has that newness. It goes with a limited set of verbs, such as 焼く, できる, 塗る and 覚える.
   unlike: 〜たばかり | works with almost any verb and is about recent time, not freshness.
   match:
-    - '<verb.stem>|(焼き)|(炊き)|(揚げ)|(搾り)|(しぼり)|(塗り)|(作り)|(入り)|(洗い)|(生まれ)|(取り)|(採れ)|(出来)|(つき)|(もぎ)|(ゆで)|(覚え)|(習い) たて|立て (の)|(だ)|(です)|(で)|(な)|(を)|(が)|(は)'
-    - '出来立て|できたて|出来たて|焼きたて|焼き立て|とれたて|取れたて|採れたて|炊きたて|揚げたて|生まれたて|しぼりたて|いれたて|淹れたて'
+    - '<verb.stem>|(焼き|炊き|揚げ|搾り|しぼり|塗り|作り|入り|洗い|生まれ|取り|採れ|出来|つき|もぎ|ゆで|覚え|習い) たて|立て (の|だ|です|で|な|を|が|は)'
+    - '塗りたて|塗り立て|作りたて|搾りたて|出来立て|できたて|出来たて|焼きたて|焼き立て|とれたて|取れたて|採れたて|炊きたて|揚げたて|生まれたて|しぼりたて|いれたて|淹れたて'
+    - '<サ変接続> したて (の)'
   examples:
     - 焼きたてのパンはいいにおいがする。 | Freshly baked bread smells wonderful.
     - このベンチはペンキが塗りたてです。 | This bench has just been painted.
@@ -528,9 +539,8 @@
   nuance: You set up an assumption and think from there. としたら suits daydreams and personal wishes, while とすれば and とすると lean towards reasoning from information.
   unlike: 〜たら | can also mean "when" for something sure to happen.
   match:
-    - '!<volitional> <plain> としたら|とすれば|とすると'
-    - '^ だとしたら|だとすれば|だとすると|とすると|とすれば'
-    - '<noun> としたら'
+    - '!<volitional>|<particle>|<adverb>|<noun>|^ としたら|とすれば|とすると'
+    - '^ だとしたら|だとすれば|だとすると|とすると|とすれば|としたら'
   examples:
     - 一か月休めるとしたら、どこへ行きたいですか。 | If you could take a month off, where would you want to go?
     - その話が本当だとすると、大変なことになる。 | If that story is true, there's going to be trouble.
@@ -546,7 +556,7 @@
   nuance: It names the role, status or purpose in which someone or something is being considered. The same person could be seen in other roles too.
   unlike: 〜にとって | says from whose point of view a thing is judged.
   match:
-    - '!(一人)|(一つ)|(一日)|(一度)|(依然)|(時)|(主) <noun> として は|の|も?'
+    - '!(一人|一つ|一日|一度|依然|時|主|ぼんやり|平然|堂々|然)|<adverb>|<auxiliary>|<verb>|<i-adj>|<particle>|^ として は|の|も? !いる~ !ください'
   examples:
     - 姉は看護師として病院で働いている。 | My sister works at a hospital as a nurse.
     - この町は温泉地として知られています。 | This town is known as a hot-spring resort.
@@ -563,7 +573,7 @@
   nuance: This casual など offers an example without insisting on it. With a negative it brushes the thing aside, and after 私 it sounds modest or self-mocking.
   unlike: 〜なんて | can follow a whole clause to show surprise at it.
   match:
-    - '<noun>|<te>|(に)|(で)|(と)|<i-adj.te> なんか'
+    - '<noun>|<te>|(に|で|と)|<i-adj.te> なんか'
   examples:
     - お土産にこのお菓子なんかどうですか。 | How about something like these sweets as a souvenir?
     - お化けなんか怖くないよ。 | I'm not scared of any old ghost.
@@ -579,7 +589,7 @@
   nuance: It holds something up and reacts to it with surprise, scorn or admiration. It is conversational, and the reaction is often left unsaid.
   unlike: 〜なんか | follows nouns rather than clauses, and can take particles such as に after it.
   match:
-    - '<noun>|<plain>|<te>|(に)|(と)|<i-adj.te> なんて'
+    - '<noun>|<plain>|<te>|(に|と)|<i-adj.te> なんて'
   examples:
     - こんな所で会うなんて、びっくりした。 | Fancy meeting you in a place like this!
     - 勉強なんて大嫌いだ。 | Studying? I can't stand it.
@@ -595,7 +605,7 @@
   nuance: A formal で for the place, period or field in which something happens. It belongs to announcements and essays, and sounds pompous about everyday actions.
   unlike: 〜にて | is used in notices for a venue or means, but not for an abstract field.
   match:
-    - '<noun> において|に於いて|におきまして|における|に於ける は|も|の?'
+    - '<noun> において|に於いて|におきまして|における|に於ける は|も|の? !いる~|ある~|おく~|ください|くれる~|もらう~|しまう~ !いく~ !行く~ !くる~ !来る~'
   examples:
     - 卒業式は体育館において行われます。 | The graduation ceremony will be held in the gymnasium.
     - 現代社会における家族の役割について考える。 | We consider the role of the family in modern society.
@@ -611,7 +621,7 @@
   nuance: A fact sets up an expectation, and reality doesn't match it. As praise it can be backhanded, since it shows that you expected less.
   unlike: 〜わりに | can follow words for a scale, such as 年 or 値段, where にしては needs a specific fact.
   match:
-    - '<noun>|<plain> にしては !いけない !いけません !ならない !なりません !だめ !どう !いかが !いる~'
+    - '<noun>|<plain>|(初めて|はじめて) にしては !いけない~ !いけません !ならない !なりません !だめ !駄目 !ダメ !どう !いかが !いる~'
   examples:
     - 初めてにしては、上手にできましたね。 | You did well for a first try.
     - 十年も住んでいたにしては、この町のことを知らない。 | Considering he lived here ten years, he knows little about the town.
@@ -629,7 +639,7 @@
   match:
     - '<noun> について|につきまして は|の|も? !いる~ !行く~ !いく~ !くる~ !来る~'
   examples:
-    - 日本の祭りについて調べています。 | I'm doing research on Japanese festivals.
+    - '{日本:にほん}の祭りについて調べています。 | I''m doing research on Japanese festivals.'
     - 将来についての考えを聞かせてください。 | Tell me your thoughts about the future.
   counterexamples:
     - 犬が私についてきた。
@@ -643,7 +653,7 @@
   nuance: Two gradual changes move together. The second happens naturally, so it can't be an intention or request.
   unlike: 〜にしたがって | is more formal and can also mean following a rule.
   match:
-    - '<verb.dictionary>|<サ変接続>|(変化)|(流れ)|(高まり)|(化) につれて|につれ|に連れて|に連れ !行く~ !いく~ !くる~ !来る~ !行っ'
+    - '<verb.dictionary>|<サ変接続>|(変化|流れ|高まり|化) につれて|につれ|に連れて|に連れ !行く~ !いく~ !くる~ !来る~ !行っ'
   examples:
     - 山を登るにつれて、気温が下がってきた。 | The temperature fell as we climbed the mountain.
     - 町の発展につれ、緑が少なくなった。 | As the town developed, its greenery dwindled.
@@ -659,8 +669,8 @@
   nuance: It names the method or cause that brings a result about. It is a written counterpart of で, too heavy for everyday tools such as a pen or a bus.
   unlike: 〜によると | names a source of information.
   match:
-    - '!(人)|(国)|(場合)|(日)|(季節)|(地域)|(場所)|(天気)|(店)|(地方)|<name> <noun> によって|により|によりまして !は !違う~ !異なる~ !変わる~ !さまざま !様々'
-    - '<noun> による <noun>'
+    - '!(人|国|場合|日|季節|地域|場所|天気|店|地方|例) によって|により|によりまして !は !違う~ !異なる~ !変わる~ !さまざま !様々 !ます'
+    - '<noun> による <noun>|<prefix>'
   useOf: ni-yotte
   examples:
     - 話し合いによって問題を解決した。 | We solved the problem through discussion.
@@ -676,8 +686,10 @@
   formation: Noun + によって + a passive verb.
   nuance: It names who created, discovered or carried out something. Verbs such as 作る, 書く and 建てる need it, because plain に could be read as "for".
   unlike: 〜に | marks the doer in everyday passives that affect a person, such as 母に叱られた.
+  sure:
+    - '<name>|(叔父|父|人|家|者|人々|たち|達|氏|博士|さん|政府|警察|彼|彼女|大工|職人|士|団体) によって|により …!<comma> (れる~|られる~)'
   match:
-    - '<name>|(家)|(者)|(人々)|(たち)|(達)|(氏)|(博士)|(さん)|(政府)|(警察)|(彼)|(彼女)|(大工)|(職人)|(士)|(団体) によって|により … (れる~)|(られる~)'
+    - '<noun> によって|により (書かれ|作られ|建てられ|描かれ|発明され|発見され|設計され|開発され)'
   useOf: ni-yotte
   examples:
     - この橋は有名な建築家によって設計された。 | This bridge was designed by a famous architect.
@@ -693,10 +705,11 @@
   formation: Noun + によって + a word of difference or change, such as 違う or 変わる. による can end a sentence.
   nuance: 'The outcome varies with the noun: another person, place or day gives another result. This use is common in speech as well as writing.'
   unlike: 〜次第で | stresses that one factor decides how things will turn out.
+  sure:
+    - '<noun>|(か) によって|により !は …!(が:接続助詞) (違う~|ちがう~|異なる~|変わる~|変える~|さまざま|様々|決まる~|決める~|それぞれ|いろいろ|差|違い|変化)'
   match:
-    - '<noun>|(か) によって|により !は … (違う~)|(ちがう~)|(異なる~)|(変わる~)|(変える~)|(さまざま)|(様々)|(決まる~)|(決める~)|(それぞれ)|(いろいろ)|(差)|(違い)|(変化)'
-    - '(人)|(国)|(場合)|(日)|(季節)|(地域)|(場所)|(天気)|(店)|(地方) によって|により !は'
-    - '(人)|(場合)|(日)|(場所)|(天気)|(値段)|(状況)|(内容)|(条件)|(か) による|によります $'
+    - '(人|国|場合|日|季節|地域|場所|天気|店|地方) によって|により !は'
+    - '(人|場合|日|場所|天気|値段|状況|内容|条件|か) による|によります $'
   useOf: ni-yotte
   examples:
     - あいさつの仕方は国によって違います。 | Ways of greeting differ from country to country.
@@ -741,7 +754,7 @@
   nuance: It marks the person or thing that an attitude, feeling or response is aimed at. It isn't used for direct physical actions such as handing something over.
   unlike: 〜にとって | marks the one who judges, not the one on the receiving end.
   match:
-    - '!(の) <noun> に対して|に対し|に対する|にたいして|にたいする|に対しまして は|も|の?'
+    - '!(の) に対して|に対し|に対する|にたいして|にたいする|に対しまして は|も|の?'
   examples:
     - お客様に対して、そんな言葉を使ってはいけません。 | You must not use such language to a customer.
     - 環境問題に対する関心が高まっている。 | Interest in environmental issues is growing.
@@ -771,7 +784,7 @@
   formation: Noun + に比べて, に比べ or に比べると. と can replace に.
   nuance: It sets up a standard and measures the topic against it. It sounds more observational than より, so it is common with figures and changes over time.
   match:
-    - '<noun> に|と 比べて|比べ|比べると|比べれば|比べたら|くらべて|くらべ|くらべると|較べて !られる~ !もの !物 !みる~'
+    - '<noun>|(の) に|と 比べて|比べ|比べると|比べれば|比べたら|くらべて|くらべ|くらべると|較べて !<te> !ます !た !られる~ !もの !物 !みる~'
   examples:
     - 今年は去年に比べて雨が少ない。 | There has been less rain this year than last.
     - 東京と比べると、この町は家賃が安いです。 | Compared with Tokyo, rents in this town are low.
@@ -816,7 +829,8 @@
   unlike: 〜くらい | is more casual and can also belittle, which ほど never does.
   match:
     - '<plain>|(な) ほど|程'
-    - '<i-adj>|(な)|<verb.dictionary> <noun> ほど <i-adj>|<verb>|<adverb>|<comma>'
+    - '<i-adj>|(な)|<verb.dictionary> <noun> ほど <i-adj>|<verb>|<adverb>|<comma>|<na-adj>'
+    - '(山) ほど'
   examples:
     - 涙が出るほど笑った。 | I laughed until I cried.
     - 今日は、立っていられないほど風が強いです。 | The wind is so strong today that you can hardly stay on your feet.
@@ -831,10 +845,10 @@
   formation: Noun + くらい or ほど + a description + noun + はない or はいない.
   nuance: It makes a superlative by denying that anything else comes close. It voices personal feeling, so it doesn't suit measurable facts such as which mountain is highest.
   match:
-    - '!<counter> <noun> くらい|ぐらい|ほど … (もの)|(こと)|(人)|(所)|(ところ)|(町)|(国)|(場所)|(物)|(男)|(女)|(日)|(季節)|(仕事)|(料理) は (ほかに)|(他に)? ない~|ありません|いない|いません'
+    - '!<counter> くらい|ぐらい|ほど … (もの|こと|人|所|ところ|町|国|場所|物|男|女|日|季節|仕事|料理|本|年|時|映画|経験|学生|子|店|食べ物|やつ|都市|動物|スポーツ|言葉|先生|選手|話) は (ほかに|他に)? ない|ありません|いない|いません'
   examples:
     - 母くらい料理が上手な人はいない。 | Nobody cooks as well as my mother.
-    - 仕事の後のお風呂ほど気持ちのいいものはありません。 | There's nothing as pleasant as a bath after work.
+    - 仕事の{後:あと}のお風呂ほど気持ちのいいものはありません。 | There's nothing as pleasant as a bath after work.
 
 - id: furi-o-suru
   pattern: 〜ふりをする
@@ -844,7 +858,7 @@
   formation: Plain form + ふりをする. A な-adjective keeps な and a noun takes の.
   nuance: Someone deliberately puts on an appearance that isn't true. 寝たふり and 見て見ぬふり (turning a blind eye) are set expressions.
   match:
-    - '<plain>|(な)|(の)|<negative> ふり|振り|フリ を? する~'
+    - '<plain>|(な|の)|<negative> ふり|振り|フリ を? する~'
   examples:
     - 母が部屋に来たので、寝たふりをした。 | My mother came into the room, so I pretended to be asleep.
     - 知らないふりをしないでください。 | Please don't pretend you don't know.
@@ -858,9 +872,12 @@
   nuance: You would do it if you could, but the means are missing. よう here is an old word for "way", not the volitional ending.
   unlike: 〜られない | may be about ability, where ようがない says that nobody could in these circumstances.
   match:
-    - '<verb.stem>|<verb.nai>|(答え)|(連絡し) よう が|も|の ない~|ありません'
+    - '<verb>|<noun> よう:noun が|も|の ない~|ありません'
+    - '<verb> よう が|も|の ない~|ありません'
+    - '<verb.未然ウ接続> う が|も ない~|ありません'
     - '言いよう|いいよう|しよう|やりよう|例えよう が|も|の ない~|ありません'
     - 'どうしようもない|どうしようもなかった|どうしようもなく|どうしようもありません'
+    - '(の) しようが ない~|ありません'
   examples:
     - 住所が分からないので、手紙の送りようがない。 | I don't know the address, so I have no way of sending a letter.
     - ここまで壊れたら、直しようもありません。 | When it's this badly broken, there's no way to mend it.
@@ -874,7 +891,7 @@
   nuance: Given what the speaker knows, the idea makes no sense. It is a forceful denial and can sound dismissive.
   unlike: 〜わけではない | is a mild, partial denial.
   match:
-    - '<plain>|(な)|(の) わけ|訳 が|は? ない~|ありません'
+    - '<plain>|(な|の) わけ|訳 が|は? ない~|ありません'
   examples:
     - こんな重い物を一人で運べるわけがない。 | There's no way one person could carry something this heavy.
     - あんなに練習したんだから、負けるわけないよ。 | After all that practice, you can't possibly lose.
@@ -933,7 +950,7 @@
     - '<plain>|(な) という|っていう? わけ|訳 だ|です|だった|でした|である|ね|か'
     - 'という|っていう わけ|訳 だ|です|だった|でした|である|ね|か'
   examples:
-    - 寒いわけだ。窓が開いている。 | No wonder it's cold. The window is open.
+    - 寒いわけだ。窓が{開いている:あいている}。 | No wonder it's cold. The window is open.
     - つまり、来月から家賃が上がるというわけですね。 | So that means the rent goes up next month.
   counterexamples:
     - 遅れたわけを話してください。
@@ -974,7 +991,7 @@
   unlike: 〜つつある | reports a change under way without judging it.
   match:
     - '<verb.dictionary> 一方|いっぽう だ|です|だった|でした|である'
-    - '(増える)|(減る)|(なる)|(上がる)|(下がる)|(高まる)|(悪化する) 一方で'
+    - '(増える|減る|なる|上がる|下がる|高まる|悪化する) 一方で'
   examples:
     - 物価は上がる一方だ。 | Prices just keep rising.
     - 使わないので、英語は忘れる一方です。 | I never use my English, so it just keeps slipping away.
@@ -1008,7 +1025,7 @@
   unlike: 〜てから | only puts two actions in order.
   match:
     - '<+past> 上で|うえで の?'
-    - '(相談)|(確認)|(検討)|(承知)|(納得)|(記入)|(了承)|(同意)|(覚悟)|(理解)|(話し合い)|(持参)|(署名)|(予約)|(面接)|(合意) の 上|うえ で?'
+    - '(相談|確認|検討|承知|納得|記入|了承|同意|覚悟|理解|話し合い|持参|署名|予約|面接|合意) の 上|うえ で?'
   examples:
     - 家族と相談した上で、お返事します。 | I'll give you my answer after talking it over with my family.
     - 内容をご確認の上、サインしてください。 | Please check the contents and then sign.
@@ -1057,7 +1074,7 @@
   nuance: It limits a statement to one field, such as law, health or history. It is compact and formal.
   unlike: 〜の上では | contrasts what a source shows with how things really are.
   match:
-    - '(教育)|(法律)|(健康)|(歴史)|(理論)|(安全)|(経験)|(立場)|(職業)|(仕事)|(都合)|(計算)|(衛生)|(制度)|(形式)|(外見)|(表面)|(生活)|(経済)|(政治)|(宗教)|(性質)|(構造)|(文法)|(規則)|(手続き)|(関係)|(統計)|(医学)|(道徳)|(業務)|(管理)|(使用)|(技術)|(書類)|(契約)|(防犯) 上'
+    - '(教育|法律|健康|歴史|理論|安全|経験|立場|職業|仕事|都合|計算|衛生|制度|形式|外見|表面|生活|経済|政治|宗教|性質|構造|文法|規則|手続き|関係|統計|医学|道徳|業務|管理|使用|技術|書類|契約|防犯) 上'
     - '事実上|便宜上'
   examples:
     - 健康上の理由で、仕事を辞めました。 | I left my job for health reasons.
@@ -1074,9 +1091,9 @@
   nuance: It measures the gap between repeats. With minutes or metres it equals "every", but with days or whole items the gap is skipped, so 一日おきに is every other day.
   unlike: 〜ごとに | counts the whole cycle, so 一日ごとに is every day.
   match:
-    - '<counter>|<number>|(一つ)|(ひとつ)|(月)|(一人) おきに|置きに'
+    - '<counter>|<number>|(十分|一つ|ひとつ|月|一人) おきに|置きに'
   examples:
-    - バスは十分おきに来ます。 | The buses come every ten minutes.
+    - バスは十五分おきに来ます。 | The buses come every fifteen minutes.
     - 一日おきに花に水をやっている。 | I water the flowers every other day.
 
 - id: goto-ni
@@ -1103,9 +1120,9 @@
   nuance: An action has begun but not finished. With verbs of sudden change, such as 死ぬ or 忘れる, it very nearly happened. In 話しかける and 呼びかける, かける instead means directing something at a person.
   unlike: 〜始める | starts an action that then carries on.
   match:
-    - '!(話し)|(呼び)|(問い)|(働き)|(語り)|(投げ)|(笑い)|(追い)|(見)|(押し)|(立て)|(吹き)|(微笑み) <verb.stem> かける~|かけ'
-    - '読みかける~|言いかける~|書きかける~|飲みかける~|死にかける~|消えかける~|やりかける~|読みかけ|書きかけ|飲みかけ|食べかけ|やりかけ|吸いかけ|使いかけ'
-    - '(読み)|(飲み)|(書き)|(作り)|(やり)|(使い)|(編み) かけ'
+    - '!(話し|呼び|問い|働き|語り|投げ|笑い|追い|見|押し|立て|吹き|微笑み|出|で)|<particle>|<noun>|<adverb>|<i-adj>|<auxiliary>|<verb.dictionary>|<連体詞>|<記号>|^ かける~|かけ|掛ける~'
+    - '忘れかける~|読みかける~|言いかける~|書きかける~|飲みかける~|死にかける~|消えかける~|やりかける~|読みかけ|書きかけ|飲みかけ|食べかけ|やりかけ|吸いかけ|使いかけ'
+    - '(読み|飲み|書き|作り|やり|使い|編み) かけ'
   examples:
     - 机の上に読みかけの本が置いてある。 | There's a half-read book on the desk.
     - 彼は何か言いかけて、やめた。 | He started to say something, then stopped.
@@ -1123,7 +1140,7 @@
   unlike: 〜から〜まで | gives a definite start and end.
   match:
     - 'から … <noun> にかけて の|は? !ください !ある~ !おく~ !いる~ !くれる~'
-    - '(朝)|(夜)|(夕方)|(週末)|(明日)|(年末)|(春)|(夏)|(秋)|(冬)|(明け方)|(午後) にかけて'
+    - '(朝|夜|夕方|週末|明日|年末|春|夏|秋|冬|明け方|午後) にかけて'
   examples:
     - 今夜から明日の朝にかけて、雪が降るでしょう。 | Snow is expected from tonight into tomorrow morning.
     - 首から肩にかけて痛みがあります。 | I have pain running from my neck into my shoulder.
@@ -1142,7 +1159,7 @@
     - '<noun> から 言うと|いうと|言えば|いえば|言って|いって|言ったら|いったら|言いますと !ください !いる~ !おく~ !くれる~ も?'
   examples:
     - 私の経験から言うと、この方法が一番早い。 | Speaking from experience, this way is the quickest.
-    - 値段から言えば、こちらのほうがお得です。 | In terms of price, this one is the better buy.
+    - 値段から言えば、こちらのほうが{お得:おとく}です。 | In terms of price, this one is the better buy.
   counterexamples:
     - 私から言っておきます。
 
@@ -1202,7 +1219,7 @@
   nuance: The speaker looks back with feeling on something done often long ago. よく and 昔は commonly go with it, and a single event doesn't fit.
   unlike: 〜ていた | reports a past habit with no emotion.
   match:
-    - '(よく)|(昔)|(頃)|(ころ)|(時代)|(とき)|(時)|(以前)|(かつて)|(当時)|(いつも)|(毎日) … <+past> もの|もん だ|です|である|だった|でした !から'
+    - '(よく|昔|頃|ころ|時代|とき|時|以前|かつて|当時|いつも|毎日) … <+past> もの|もん だ|です|である|だった|でした !から'
   examples:
     - 子どものころは、よくこの川で泳いだものだ。 | As a child I often used to swim in this river.
     - 学生時代は、朝まで友達と話したものです。 | In my student days I would talk with friends until morning.
@@ -1292,6 +1309,7 @@
     - 'て|で しかた|仕方|しよう が? ない~|ありません'
     - 'て|で しょうが ない~|ありません'
     - 'て|で しょうがない~|仕方ない~|しかたない~|仕方がない~'
+    - '<na-adj>|<サ変接続> でしょうがない~|でしょうがありません'
   examples:
     - 昨日寝ていないので、眠くてしかたがない。 | I didn't sleep last night, so I'm terribly sleepy.
     - 試験の結果が心配でしょうがない。 | I can't stop worrying about my exam results.
@@ -1352,7 +1370,9 @@
   unlike: 〜ずに済む | names the trouble that you were spared.
   match:
     - 'て|で 済む~'
-    - '(だけ)|<counter>|(けが)|(怪我)|(電話) で すむ~'
+    - '(だけ)|<counter>|(けが|怪我|電話) で すむ~'
+    - '<+te> すむ'
+    - '<+te> すんだ|すみました'
   examples:
     - 事故にあったが、軽いけがで済んだ。 | I was in an accident but got away with minor injuries.
     - これは謝って済む問題ではない。 | This isn't something an apology can settle.
@@ -1385,7 +1405,7 @@
   nuance: An experience brings a realisation or a possibility that wasn't there before. 分かる, 知る and 気づく often follow.
   unlike: 〜てから | gives the order of events without saying that the first was needed.
   match:
-    - '<verb> !(生まれ) <+te> はじめて|初めて !の !だ !です'
+    - '!(生まれ|うまれ) <+te> はじめて|初めて !の !だ !です'
   examples:
     - 病気になってはじめて、健康の大切さが分かった。 | Only when I fell ill did I understand how much health matters.
     - 人に言われて初めて、自分の癖に気づきました。 | I didn't notice my habit until someone pointed it out.
@@ -1400,10 +1420,11 @@
   formation: Plain form + ということだ or とのことだ.
   nuance: It passes on information from a particular source, more formally than そうだ. とのことです is the usual way to relay a message at work.
   unlike: 〜そうだ | can't be put in the past, while ということでした can.
+  sure:
+    - '(によると|によれば|話では|ニュースでは|予報では|によりますと) … ということ だ|です|だった|でした|である'
   match:
     - 'とのこと だ|です|だった|でした|である?'
-    - '(によると)|(によれば)|(話では)|(ニュースでは)|(予報では)|(によりますと) … ということ だ|です|だった|でした|である'
-    - '!(つまり) <plain> ということ だ|です|だった|でした|である !か !ね'
+    - '<plain> ということ だ|です|だった|でした|である !か !ね'
   useOf: to-iu-koto-da
   examples:
     - ニュースによると、来月から電気代が上がるということだ。 | According to the news, electricity prices go up next month.
@@ -1417,9 +1438,10 @@
   formation: Plain form or noun + ということだ, often after つまり. In speech, ってことだ.
   nuance: It spells out what a fact or remark amounts to. With ね or か it checks that you have understood correctly.
   unlike: 〜わけだ | adds the feeling that the reasoning now makes sense.
+  sure:
+    - '(つまり|のは|要するに|というのは|ということは|とは) … ということ|ってこと だ|です|だった|でした|である'
   match:
-    - '(つまり)|(要するに)|(というのは)|(ということは)|(とは) … ということ|ってこと だ|です|だった|でした|である'
-    - '<plain>|<noun> ということ|ってこと だ|です|だった|でした|である'
+    - '<plain>|<noun>|<括弧閉> ということ|ってこと だ|です|だった|でした|である'
   useOf: to-iu-koto-da
   examples:
     - つまり、この計画は中止だということですね。 | In other words, the plan is off.
@@ -1450,7 +1472,7 @@
   unlike: 〜ながら | after an action verb means doing two things at the same time.
   match:
     - 'ながらも'
-    - '<i-adj>|<negative>|<na-adj>|(知り)|(思い)|(あり)|(子ども)|(子供) ながら'
+    - '<i-adj>|<negative>|<na-adj>|(知り|思い|あり|子ども|子供) ながら'
     - '<te> (い) ながら'
   examples:
     - 狭いながらも、楽しい我が家だ。 | It may be small, but it's our own happy home.
@@ -1467,7 +1489,7 @@
   nuance: You accept a fact or an excuse and still find something to object to. After a noun, it can offer one case as typical of the rest.
   unlike: 〜としても | supposes something that may well be untrue, and needn't lead to a complaint.
   match:
-    - '<plain>|<na-adj>|(冗談)|<pronoun>|<name>|(さん)|(の)|(子ども)|(子供) にしても !いい !よい !らう'
+    - '<plain>|(初めて|冗談|いたずら)|<pronoun>|<name>|(さん|の|子ども|子供) にしても !いい !よい !良い !かまわない'
   examples:
     - 遅れるにしても、連絡ぐらいするべきだ。 | Even if you're going to be late, you should at least call.
     - 冗談にしても、言いすぎですよ。 | Even as a joke, that's going too far.
@@ -1519,7 +1541,7 @@
     - 'に 違いない~|ちがいない~'
   examples:
     - 電気がついているから、だれかいるに違いない。 | The light is on, so someone must be in.
-    - あの人は日本に長く住んでいたに違いありません。 | She must have lived in Japan for a long time.
+    - あの人は{日本:にほん}に長く住んでいたに違いありません。 | She must have lived in Japan for a long time.
 
 - id: ni-kagiru
   pattern: 〜に限る
@@ -1604,7 +1626,7 @@
   nuance: It imagines how things would be under a condition that isn't met. のに supplies the regret, and 〜ばいいのに can be a nudge or a mild reproach.
   unlike: 〜のに | in mid-sentence contrasts two real facts.
   match:
-    - 'ば|たら|なら !ならない !いけない … のに $'
+    - '!(なら) ば|たら|なら !ならない !いけない … のに $'
   examples:
     - もう少し安ければ、買うのに。 | If only it were a bit cheaper, I'd buy it.
     - 言ってくれれば、手伝ったのに。 | If you'd told me, I would have helped.
@@ -1618,7 +1640,7 @@
   nuance: Something happens again after a gap that felt long. The number gives the length of the gap, not the date of the last time.
   unlike: 〜以来 | follows the point in time when it last happened.
   match:
-    - '<counter>|(年)|(月)|(半年)|(しばらく) ぶり|振り に?'
+    - '<counter>|(年|月|半年|しばらく) ぶり|振り に?'
   examples:
     - 五年ぶりに国へ帰った。 | I went back to my country for the first time in five years.
     - 二週間ぶりの雨ですね。 | It's the first rain in two weeks, isn't it?
@@ -1636,7 +1658,7 @@
   match:
     - 'っぷり'
     - '飲みっぷり|食べっぷり|話しぶり|暮らしぶり|仕事ぶり'
-    - '<サ変接続>|(働き)|(話し)|(暮らし) ぶり'
+    - '<サ変接続>|(働き|話し|暮らし) ぶり'
   examples:
     - 彼の食べっぷりは、見ていて気持ちがいい。 | It's a pleasure to watch him tuck in.
     - 新人の仕事ぶりに、みんな感心した。 | Everyone was impressed by the way the newcomer worked.
@@ -1695,11 +1717,12 @@
   nuance: It gives a personal excuse and expects sympathy. もん sounds childlike or playfully sulky and もの softer, so keep both for people close to you.
   unlike: 〜から | gives a reason without pleading.
   match:
-    - '(んだ)|(のだ)|(です)|(だ)|(ます) もの|もん $'
+    - '(んだ|のだ|です|だ|ます) もの|もん $'
     - '<plain> もん $'
     - '(だって) … <plain> もの $'
+    - '(だ|です) もの|もん <comma>'
   examples:
-    - 「どうして食べないの？」「だって、辛いんだもん。」 | "Why aren't you eating?" "Because it's spicy!"
+    - 「どうして食べないの？」「だって、{辛い:からい}んだもん。」 | "Why aren't you eating?" "Because it's spicy!"
     - 知らなくて当然よ。だれも教えてくれなかったんですもの。 | Of course I didn't know. Nobody told me.
   counterexamples:
     - これは私が作ったものです。
@@ -1717,7 +1740,7 @@
     - '<noun> をはじめ|を始め <comma>|<noun>|<adverb>|<連体詞>'
   examples:
     - 京都には金閣寺をはじめ、有名な寺がたくさんある。 | Kyoto has many famous temples, Kinkakuji foremost among them.
-    - 校長先生をはじめとする先生方に感謝します。 | I thank the principal and all the other teachers.
+    - 校長先生をはじめとする{先生方:せんせいがた}に感謝します。 | I thank the principal and all the other teachers.
   counterexamples:
     - 先月、ピアノをはじめた。
 
@@ -1730,7 +1753,9 @@
   nuance: A person, medium or experience is the channel by which something reaches you. を通して suggests using it deliberately, and を通じて is a little more formal.
   unlike: 〜によって | names a direct method or cause rather than a go-between.
   match:
-    - '!(年)|(年間)|(一生)|(生涯)|(四季)|(目)|(火)|(糸)|(袖)|(日)|(期間) <noun> を通して|を通じて|をとおして|をつうじて|を通じ|を通し <comma>|<noun>|<verb>|<i-adj>|<adverb>|<連体詞>|(の)|<prefix>|(しか)|(も)'
+    - '!(年|年間|一生|生涯|四季|目|火|糸|袖|日|期間|週間|時代) を通して|を通じて|をとおして|をつうじて !いる~|ある~|おく~|ください|くれる~|もらう~|しまう~'
+    - '!(年|年間|一生|生涯|四季|目|火|糸|袖|日|期間|週間|時代) を通じ|を通し <comma>'
+    - 'を通じた|を通した <noun>'
   examples:
     - ボランティア活動を通して、多くのことを学んだ。 | I learned a great deal through volunteering.
     - 二人は共通の友人を通じて知り合いました。 | The two met through a mutual friend.
@@ -1745,7 +1770,7 @@
   formation: A period, such as 一年 or 一生, + を通じて or を通して.
   nuance: The same state holds from the start of the period to its end. It is typical of descriptions of climates and careers.
   match:
-    - '(年)|(一年)|(年間)|(一生)|(生涯)|(四季)|(日)|(期間)|(週間)|(時代) を通して|を通じて|をとおして|をつうじて|を通じ'
+    - '(年|一年|年間|一生|生涯|四季|日|期間|週間|時代) を通して|を通じて|をとおして|をつうじて|を通じ'
   examples:
     - この島は一年を通じて暖かい。 | This island is warm all year round.
     - 彼は生涯を通して、平和のために働いた。 | He worked for peace throughout his life.
@@ -1774,7 +1799,7 @@
   nuance: Effort carries a piece of work through to a finished product. With verbs of movement, such as 持ち上げる, it keeps its literal sense of "up".
   unlike: 〜終わる | says only that the action stopped, with no sense of achievement.
   match:
-    - '(書き)|(作り)|(育て)|(編み)|(調べ)|(まとめ)|(焼き)|(描き)|(磨き)|(鍛え)|(築き)|(歌い)|(縫い)|(織り)|(やり)|(勤め)|(練り) 上げる~|あげる~'
+    - '(書き|作り|育て|編み|調べ|まとめ|焼き|描き|磨き|鍛え|築き|歌い|縫い|織り|やり|勤め|練り) 上げる~|あげる~'
     - '書き上げる~|書きあげる~|作り上げる~|作りあげる~|育て上げる~|編み上げる~|調べ上げる~|まとめ上げる~|焼き上げる~|磨き上げる~|鍛え上げる~|築き上げる~|仕上げる~'
   examples:
     - 一晩でレポートを書き上げた。 | I got the whole report written in one night.
@@ -1791,7 +1816,7 @@
   nuance: The thing being made reaches its finished state, and nobody is named as the maker. With 晴れる or 震える it means "thoroughly".
   unlike: 〜上げる | takes an object and credits the person who completes it.
   match:
-    - '(焼き)|(炊き)|(でき)|(出来)|(書き)|(編み)|(刷り)|(ゆで)|(晴れ)|(震え)|(染め) 上がる~|あがる~'
+    - '(焼き|炊き|でき|出来|書き|編み|刷り|ゆで|晴れ|震え|染め) 上がる~|あがる~'
     - '焼き上がる~|炊き上がる~|出来上がる~|でき上がる~|できあがる~|仕上がる~|晴れ上がる~|震え上がる~|刷り上がる~'
   examples:
     - パンが焼き上がりました。 | The bread is out of the oven.
@@ -1808,8 +1833,8 @@
   nuance: 'Nothing is left over: you use it all, or keep going to the finish. With states such as 疲れる it means "utterly", and 言い切る is to state flatly.'
   unlike: 〜終わる | just marks the end, without stressing that the whole amount was got through.
   match:
-    - '!(で) <verb.stem> 切る~|きる~'
-    - '使い切る~|使いきる~|疲れ切る~|疲れきる~|言い切る~|読み切る~|走り切る~|売り切る~|分かり切る~|わかりきる~|冷え切る~|出し切る~|やり切る~|逃げ切る~'
+    - '<verb.stem> 切る~|きる~ !こない'
+    - '使い切る~|使いきる~|疲れ切る~|疲れきる~|言い切る~|読み切る~|走り切る~|売り切る~|分かり切る~|わかりきる~|冷え切る~|出し切る~|やり切る~|逃げ切る~|言いきる~|読みきる~|走りきる~|飲み切る~|飲みきる~|泳ぎ切る~|信じ切る~|困り切る~|乗り切る~|冷えきる~'
   examples:
     - 長い小説を三日で読み切った。 | I got through the long novel in three days.
     - 父は疲れきった顔で帰ってきました。 | My father came home looking utterly exhausted.
@@ -1843,7 +1868,7 @@
   unlike: 一緒に | means doing something side by side, not to each other.
   match:
     - '<verb.stem> 合う~|あう~'
-    - '話し合う~|話しあう~|助け合う~|助けあう~|愛し合う~|語り合う~|分け合う~|分かち合う~|抱き合う~|見つめ合う~|支え合う~|競い合う~|譲り合う~|言い合う~|殴り合う~|励まし合う~|出し合う~'
+    - '話し合う~|話しあう~|助け合う~|助けあう~|愛し合う~|語り合う~|分け合う~|分かち合う~|抱き合う~|見つめ合う~|支え合う~|競い合う~|譲り合う~|言い合う~|殴り合う~|励まし合う~|出し合う~|協力し合う~|信じ合う~|教え合う~|分かり合う~|理解し合う~|見せ合う~|向かい合う~|取り合う~|奪い合う~|触れ合う~'
   examples:
     - 困ったときは、お互いに助け合いましょう。 | Let's help each other when we're in trouble.
     - 二人は夜遅くまで夢を語り合った。 | The two of them shared their dreams until late at night.
@@ -1923,7 +1948,7 @@
   nuance: A formal とき for a particular occasion or procedure. You will hear it in announcements and read it in instructions.
   unlike: 〜に際して | is kept for the start of a major, one-off event.
   match:
-    - '<plain>|(の)|(その) 際 に|は|には?'
+    - '<plain>|(の|その) 際 に|は|には?'
   examples:
     - お降りの際は、足元にご注意ください。 | Please watch your step when getting off.
     - 部屋を借りる際に、身分証明書が必要です。 | You need identification when renting a room.
@@ -1981,25 +2006,10 @@
   nuance: It holds up an expression to define it, ask about it or comment on it. Definitions end in ことだ or という意味だ.
   unlike: 〜は | talks about the thing itself and assumes that the listener knows the word.
   match:
-    - '<noun>|<plain> というのは|と言うのは|っていうのは'
+    - '<noun>|<plain>|<括弧閉> というのは|と言うのは|っていうのは'
   examples:
-    - 「各停」というのは、全部の駅に止まる電車のことです。 | "Kakutei" means a train that stops at every station.
+    - 「パソコン」というのは、個人用のコンピューターのことです。 | "Pasokon" means a computer for personal use.
     - 会社を辞めるというのは本当ですか。 | Is it true that you're leaving the company?
-
-- id: nazenara
-  pattern: なぜなら／というのは
-  level: N3
-  covers: [なぜなら, というのは]
-  meaning: the reason is that
-  formation: Put it at the start of a sentence, and end that sentence with からだ.
-  nuance: The conclusion comes first and its reason second. なぜなら suits essays and speeches, while というのは and というのも explain circumstances more gently.
-  unlike: だから | goes the other way, from reason to result.
-  match:
-    - 'なぜなら|何故なら|なぜならば|なぜかというと|なぜかと言うと|どうしてかというと'
-    - '^ というのは|というのも'
-  examples:
-    - 私は反対です。なぜなら、お金がかかりすぎるからです。 | I'm against it, because it would cost too much.
-    - 明日は休ませてください。というのは、母が入院するんです。 | Please let me have tomorrow off. The thing is, my mother is going into hospital.
 
 - id: to-ittemo
   pattern: 〜といっても
@@ -2010,8 +2020,7 @@
   nuance: A word may raise expectations, so you quickly scale them down. The second half often has だけ or a small amount.
   unlike: 〜からといって | rejects a reason as insufficient, rather than correcting an impression.
   match:
-    - '!(何)|(なん) <noun>|<plain> といっても|と言っても|とはいっても|とは言っても !いい !よい !過言'
-    - '^ といっても|と言っても|とはいっても|とは言っても'
+    - '!(何|なん|なに|と|か|を) といっても|と言っても|とはいっても|とは言っても !いい !よい !良い !過言'
   examples:
     - 料理ができるといっても、卵焼きぐらいです。 | When I say I can cook, I mean little more than an omelette.
     - 庭といっても、木が一本あるだけだ。 | I call it a garden, but it has just one tree.
@@ -2118,7 +2127,7 @@
   nuance: 'One thing takes the place of another. After a clause it often strikes a balance: a favour for a favour, or a drawback for a benefit.'
   unlike: 〜に代わって | is formal and limited to taking over a role.
   match:
-    - '<plain>|(な)|(の) 代わりに|かわりに|替わりに|代りに'
+    - '<plain>|(な|の) 代わりに|かわりに|替わりに|代りに'
     - '<plain>|(な) 代わり|かわり <comma>'
     - 'その代わり|そのかわり に?'
     - '^|<comma> 代わりに|かわりに'
@@ -2177,7 +2186,9 @@
   nuance: Someone is on the point of acting or is making the attempt, and has not yet succeeded. With たら or とき an interruption usually follows. With things, としている means that an event is imminent.
   unlike: 〜てみる | means that you really do it, to see what it is like.
   match:
-    - '<+volitional> と する~'
+    - '<+volitional> と する~ !<negative>'
+    - '<+volitional> として (も|いる~)'
+    - '<+volitional> としても'
   examples:
     - 家を出ようとしたとき、電話が鳴った。 | The phone rang just as I was about to leave.
     - 赤ちゃんが一生懸命立とうとしています。 | The baby is trying hard to stand up.
@@ -2206,7 +2217,7 @@
   unlike: 〜と思う | presents a judgement that you stand behind.
   match:
     - 'ような 気|き が|も する~'
-    - '<plain>|(な) 気 が|も する~'
+    - '<plain>|(な) 気 が|も する~ !<negative>'
   examples:
     - この人には、前に会ったような気がする。 | I have a feeling I've met this person before.
     - 今日は何かいいことがある気がします。 | I feel as though something good will happen today.
@@ -2220,7 +2231,7 @@
   nuance: The activity is under way, which makes it common on signs such as 営業中. With に it sets the time within which something happens.
   unlike: 〜中（じゅう） | means all through a time or all over a place.
   match:
-    - '<サ変接続>|(午前)|(休み)|(夏休み)|(期間)|(休暇)|(留守)|(今週)|(今月)|(来週)|(来月)|(話し)|(戦争) 中'
+    - '<サ変接続>|(午前|休み|夏休み|期間|休暇|留守|今週|今月|来週|来月|話し|戦争) 中'
     - '午前中|話し中|話中'
   examples:
     - この道は今、工事中です。 | This road is under repair at the moment.
@@ -2237,7 +2248,7 @@
   nuance: 'It covers the whole of a time or area with no gaps. 今日中に and 今年中に are deadlines: before that period is out.'
   unlike: 〜中（ちゅう） | says that an activity is in progress.
   match:
-    - '(一日)|(日)|(一年)|(年)|(晩)|(一晩)|(世界)|(日本)|(町)|(家)|(体)|(国)|(部屋)|(村)|(学校)|(今日)|(今年)|(街)|(顔)|(夏)|(冬) 中|じゅう'
+    - '(一日|日|一年|年|晩|一晩|世界|日本|町|家|体|国|部屋|村|学校|今日|今年|街|顔|夏|冬) 中|じゅう'
     - '世界中|日本中|一日中|一晩中|一年中|体中|家中|国中'
   examples:
     - 昨日は一日中、雨が降っていた。 | It rained all day yesterday.
@@ -2254,8 +2265,7 @@
   nuance: It denies that there is anything special where the listener supposes there is. On its own as an answer, 別に sounds curt.
   unlike: 全然〜ない | denies something totally rather than playing it down.
   match:
-    - '!(と)|(は)|<noun> 別に|べつに … <+negative>'
-    - '<pronoun> (は) 別に|べつに … <+negative>'
+    - '!(と|とは)|<noun> 別に|べつに …!<comma> <+negative>'
   examples:
     - 別に怒っていないよ。 | I'm not angry or anything.
     - 今は別に欲しい物はありません。 | There's nothing I particularly want just now.
@@ -2287,7 +2297,8 @@
   nuance: By its nature the thing suits a kind of person or purpose. After a compass point it means "facing" instead.
   unlike: 〜向け | says that it was deliberately made for them.
   match:
-    - '!(南)|(北)|(東)|(西)|(上)|(下)|(前)|(横)|(後ろ)|(右)|(左)|(内)|(外)|(逆)|(反対) <noun> 向き|むき'
+    - '!(南|北|東|西|上|下|前|横|後ろ|右|左|内|外|逆|反対|表)|<particle>|<連体詞>|<verb>|<auxiliary> 向き:noun'
+    - '夏向き|冬向き|子供向き|万人向き'
   examples:
     - この山は道がなだらかで、初心者向きだ。 | This mountain has gentle paths and suits beginners.
     - 軽くて涼しい、夏向きの服を探しています。 | I'm looking for light, cool clothes suitable for summer.
@@ -2332,8 +2343,8 @@
   nuance: Here とても doesn't mean "very". The speaker has sized up the task and finds it far beyond reach.
   unlike: あまり〜ない | is the way to say "not very".
   match:
-    - 'とても (じゃないが)|(じゃないけど)? <verb> (られ)|(れ)|(きれ)|(切れ)? <+negative>'
-    - 'とても !<i-adj> !<na-adj> … (でき)|(出来)|(られ)|(思え)|(見え)|(買え)|(言え)|(行け)|(きれ)|(そうに)|(そうも) <+negative>'
+    - 'とても (じゃないが|じゃないけど)? <verb> (られ|れ|きれ|切れ)? <+negative>'
+    - 'とても !<i-adj> !<na-adj> …!<接続助詞> (持て|払え|勝て|読め|でき|出来|られ|思え|見え|買え|言え|行け|きれ|そうに|そうも) <+negative>'
   examples:
     - こんな高い車は、とても買えない。 | I couldn't possibly afford such an expensive car.
     - あの人が八十歳だなんて、とても信じられません。 | I simply can't believe she is eighty.
@@ -2398,24 +2409,8 @@
   match:
     - 'すなわち|即ち'
   examples:
-    - 日本の首都、すなわち東京には人口が集中している。 | The population is concentrated in Japan's capital, namely Tokyo.
+    - '{日本:にほん}の首都、すなわち東京には人口が集中している。 | The population is concentrated in Japan''s capital, namely Tokyo.'
     - 言葉を学ぶことは、すなわち文化を学ぶことだ。 | To learn a language is to learn a culture.
-
-- id: suruto
-  pattern: すると／そうすると
-  level: N3
-  covers: [すると, そうすると]
-  meaning: and then; in that case
-  formation: Put it at the start of a sentence.
-  nuance: In a story, it brings in what happened or was discovered right after an action. In conversation it draws a conclusion from what you've just heard. What follows is never the speaker's own deliberate act.
-  unlike: そこで | leads to an action that someone chooses to take.
-  match:
-    - '^ すると|そうすると'
-  examples:
-    - 箱を開けた。すると、白い煙が出てきた。 | He opened the box, and out came white smoke.
-    - 会議は三時からですか。そうすると、あと一時間ありますね。 | The meeting is at three? Then we have another hour.
-  counterexamples:
-    - 運動すると、おなかがすく。
 
 - id: sokode
   pattern: そこで
@@ -2426,8 +2421,8 @@
   nuance: The previous sentence describes a situation or problem, and そこで brings in what someone decided to do about it.
   unlike: だから | can lead to any result, including states and opinions.
   match:
-    - '^ そこで:conjunction'
     - '^ そこで <comma>'
+    - '^ そこで … (ことにする~)'
   examples:
     - 道が分からなくなった。そこで、交番で聞くことにした。 | I lost my way, so I decided to ask at the police box.
     - 客が減ってきました。そこで、新しいメニューを考えました。 | Customers were falling off, so we came up with a new menu.
@@ -2448,20 +2443,6 @@
     - 昨夜、大雪が降った。そのため、学校は休みになった。 | It snowed heavily last night, so school was cancelled.
     - 留学したい。そのために、毎月貯金している。 | I want to study abroad, and to that end I save every month.
 
-- id: soretomo
-  pattern: それとも
-  level: N3
-  covers: [それとも]
-  meaning: or (in questions)
-  formation: A question + それとも + another question.
-  nuance: It asks the listener to choose between alternatives, or shows you wavering between them. It isn't used in statements or instructions.
-  unlike: または | offers options in statements and instructions.
-  match:
-    - 'それとも'
-  examples:
-    - コーヒーにしますか。それとも、紅茶にしますか。 | Will you have coffee, or tea?
-    - 就職するか、それとも進学するか、迷っている。 | I can't decide whether to get a job or go on studying.
-
 - id: tatte
   pattern: 〜たって
   level: N3
@@ -2471,9 +2452,10 @@
   nuance: It is the spoken version of ても, often with a shrug that the effort is useless. Keep it for people you know well.
   unlike: 〜って | at the end of a sentence passes on what someone said.
   match:
-    - '<verb> たって:接続助詞|だって:接続助詞'
+    - '<verb> たって:接続助詞|だって:接続助詞 !言う~ !いう~ !聞く~ !本当 !こと !話 !$'
     - '<i-adj.te>|(なく) たって'
-    - '<verb.te>|<verb.stem> たって|だって <comma>|(無駄)|(だめ)|(むだ)|(いい)|(平気)'
+    - '<verb.連用タ接続> たって|だって <comma>|(無駄|だめ|むだ|いい|平気)'
+    - '(いくら|どんなに|たとえ) … <verb> たって|だって'
   examples:
     - 今から走ったって、間に合わないよ。 | Even if you run now, you won't make it.
     - 高くたって、欲しい物は欲しい。 | Even if it's expensive, I want what I want.
@@ -2534,7 +2516,7 @@
   nuance: It names a mishap that you want to guard against, and the precaution follows. Nothing is being forbidden.
   unlike: 〜てはいけない | on its own is a prohibition.
   match:
-    - '(忘れ)|(遅れ)|(なっ)|(あっ)|(ひい)|(引い)|(間違え)|(なくし)|(濡れ)|(ぬれ)|(降っ)|(かけ)|(遅刻し)|(迷っ)|(起こし)|(寝坊し) ては いけない から|ので'
+    - '(忘れ|遅れ|なっ|あっ|ひい|引い|間違え|なくし|濡れ|ぬれ|降っ|かけ|遅刻し|迷っ|起こし|寝坊し) ては いけない から|ので'
     - '<verb.dictionary> と いけない|いけません から|ので'
   examples:
     - 忘れてはいけないから、メモしておこう。 | I'll make a note so that I don't forget.
@@ -2552,7 +2534,7 @@
   unlike: 〜かどうか | embeds a question whose answer does matter.
   match:
     - 'ても|でも <comma>? <verb>|<i-adj> なくても'
-    - 'ても|でも <comma>? <noun> (し)|(で)|(じゃ) なくても'
+    - 'ても|でも <comma>? <noun> (し|で|じゃ) なくても'
     - 'あっても <comma>? なくても'
     - 'でも <comma>? (そうで) なくても'
   examples:
@@ -2569,10 +2551,10 @@
   unlike: そういえば | needs no noun and brings up something that you have just remembered.
   match:
     - '<noun> といえば|と言えば'
-    - '<noun> というと|と言うと|といったら|と言ったら <comma>? (やはり)|(やっぱり)|(まず)'
+    - '<noun> というと|と言うと|といったら|と言ったら <comma>? (やはり|やっぱり|まず)'
     - '<noun> というと'
   examples:
-    - 日本の春といえば、やはり桜だ。 | Spring in Japan means cherry blossom, of course.
+    - '{日本:にほん}の春といえば、やはり桜だ。 | Spring in Japan means cherry blossom, of course.'
     - 京都と言えば、来月姉が京都で結婚するんです。 | Speaking of Kyoto, my sister is getting married there next month.
 
 - id: toori
@@ -2584,11 +2566,12 @@
   nuance: What happens matches a model, an instruction or a prediction in every detail.
   unlike: 〜ように | only needs a resemblance, not an exact match.
   match:
-    - '<verb>|<past>|(の)|(その) とおり に|の?'
-    - '(言う)|(いう)|(思う)|(おっしゃる)|(する)|(やる)|(いる)|(ある)|<past>|(その) 通り に|の? !を'
-    - '(説明)|(予想)|(以下)|(次)|(ご覧)|(ご存じ)|(ご存知)|(指示)|(図)|(書)|(計画)|(約束)|(レシピ)|(地図)|(見本) (の) 通り に?'
+    - '<verb>|<past>|(の|その) とおり に|の?'
+    - '(言う|いう|思う|おっしゃる|する|やる|いる|ある)|<past> 通り に|の? !を'
+    - 'その 通り に|だ|です|だった|でした|である|$'
+    - '(説明|予想|以下|次|ご覧|ご存じ|ご存知|指示|図|書|計画|約束|レシピ|地図|見本) (の) 通り に?'
     - '<noun> どおり に|の?'
-    - '(予定)|(予想)|(計画)|(時間)|(約束)|(期待)|(希望)|(指示)|(説明)|(思い)|(いつも)|(予報)|(想像)|(命令)|(規則) 通り に|の?'
+    - '(予定|予想|計画|時間|約束|期待|希望|指示|説明|思い|いつも|予報|想像|命令|規則) 通り に|の?'
     - 'そのとおり|思い通り|思いどおり'
   examples:
     - 私が言うとおりに書いてください。 | Please write exactly what I say.
@@ -2605,7 +2588,7 @@
   nuance: You grant a supposition, often an unlikely one, and say that it would make no difference. たとえ or 仮に often comes first.
   unlike: 〜ても | can also be used of things that really happened.
   match:
-    - '!<volitional> <plain> としても|としたって'
+    - '!<volitional>|<particle>|<adverb>|<noun> としても|としたって'
   examples:
     - 今すぐ出たとしても、もう間に合わない。 | Even if we left right now, we wouldn't make it.
     - 冗談だとしたって、ひどすぎるよ。 | Even supposing it was a joke, it's too cruel.
@@ -2621,7 +2604,8 @@
   nuance: It is an old-fashioned でも or だって, saying that this case is no exception. You will meet it in novels and speeches rather than conversation.
   unlike: 〜だって | says the same in everyday speech.
   match:
-    - '!(こと) <noun>|<past>|(から)|(だ) とて !も'
+    - '!(こと)|<particle>|<adverb>|^ とて !も'
+    - '<plain> (から) とて !も'
   examples:
     - 私とて、好きで反対しているわけではない。 | I don't enjoy opposing it any more than anyone else would.
     - 今さら悔やんだとて、どうにもならない。 | Regret it as you may, nothing can be done now.
@@ -2651,7 +2635,7 @@
   nuance: It admits that something is more impressive or more demanding than you thought. Since it sounds like an assessment, avoid it when praising a superior.
   unlike: なかなか〜ない | says that something is slow or difficult to happen.
   match:
-    - 'なかなか|中々 <i-adj.dictionary>|<na-adj>|(の)|(よかっ)|(おいしかっ)|(面白かっ)|(おもしろかっ)|(おいしそう) !に'
+    - 'なかなか|中々 <i-adj.dictionary>|<na-adj>|(の|よかっ|おいしかっ|面白かっ|おもしろかっ|おいしそう) !に'
   examples:
     - この映画はなかなか面白い。 | This film is really rather good.
     - 初めてにしては、なかなか上手ですね。 | That's pretty good for a first attempt.
@@ -2711,38 +2695,11 @@
   nuance: It makes a noun for a quality that you sense or experience, such as sweetness, warmth or sorrow. Only a limited set of adjectives takes it.
   unlike: 〜さ | goes on nearly any adjective and gives a measurable degree.
   match:
-    - '重み|甘み|深み|厚み|強み|弱み|苦み|痛み:noun|悲しみ:noun|苦しみ:noun|温かみ|暖かみ|ありがたみ|丸み|赤み|面白み|おもしろみ|辛み|うまみ|高み'
-    - '<i-adj.stem>|(真剣)|(新鮮) み:noun'
+    - '重み|甘み|深み|厚み|強み|弱み|苦み|悲しみ:noun|苦しみ:noun|温かみ|暖かみ|ありがたみ|丸み|赤み|面白み|おもしろみ|辛み|うまみ|高み'
+    - '<i-adj.stem>|(真剣|新鮮) み:noun'
   examples:
     - このスープは野菜の甘みがよく出ている。 | The sweetness of the vegetables really comes through in this soup.
     - 経験者の言葉には重みがある。 | The words of someone who has been through it carry weight.
-
-- id: moshika-shitara
-  pattern: もしかしたら
-  level: N3
-  covers: [もしかしたら]
-  meaning: perhaps, just possibly
-  formation: もしかしたら or もしかすると + かもしれない. もしかして goes with questions.
-  nuance: It warns at the start that what follows is only a slim possibility. もしかして makes a guess about the listener sound tentative and polite.
-  unlike: たぶん | is for something that you think is likely.
-  match:
-    - 'もしかしたら|もしかすると|もしかして|ひょっとしたら|ひょっとすると|ひょっとして'
-  examples:
-    - もしかしたら、明日は行けないかもしれません。 | I might possibly not be able to come tomorrow.
-    - もしかして、山田さんの妹さんですか。 | Are you Yamada's sister, by any chance?
-
-- id: moshimo
-  pattern: もしも〜なら／もしも〜たら
-  level: N3
-  covers: [もしも〜なら]
-  meaning: if by any chance
-  formation: もしも + a conditional in なら, たら or ば.
-  nuance: It is a stronger もし that stresses how hypothetical the case is. It suits daydreams and emergencies, and もしものとき is a gentle way to say "if the worst happens".
-  match:
-    - 'もしも … なら|たら|だら|ば|ならば'
-  examples:
-    - もしも空を飛べるなら、どこへ行きたい？ | If you could fly, where would you go?
-    - もしも地震が起きたら、まず頭を守ってください。 | If an earthquake should strike, protect your head first.
 
 - id: wazawaza
   pattern: わざわざ
@@ -2767,8 +2724,8 @@
   nuance: The result is out of proportion to a price, age or effort. The mismatch may be a pleasant or an unpleasant surprise.
   unlike: 〜にしては | follows a specific fact, such as 八十歳, rather than a scale, such as 年.
   match:
-    - '<plain>|(な)|(の) わりに|割に|割りに は?'
-    - '<plain>|(な)|(の) わりには'
+    - '<plain>|(な|の) わりに|割に|割りに は?'
+    - '<plain>|(な|の) わりには'
   examples:
     - この店は値段のわりにおいしい。 | The food here is good for the price.
     - よく勉強した割には、点が悪かった。 | Considering how hard I studied, my marks were poor.
@@ -2781,8 +2738,8 @@
   formation: 一体 + a question word.
   nuance: It shows that the speaker is baffled or exasperated. Aimed at the listener it sounds like an interrogation.
   match:
-    - '一体|いったい !と !に !の !化 !感 !が !を … <question>|(どう)|(どうして)|(なぜ)|(どういう)|(どんな)|(どの)|(どうやって)|(何)|(何時)|(どれ)'
-    - '<question>|(どうして)|(なぜ) (が)|(を)|(は)? 一体|いったい'
+    - '一体|いったい !と !に !の !化 !感 !が !を … <question>|(どう|どうして|なぜ|どういう|どんな|どの|どうやって|何|何時|どれ)'
+    - '<question>|(どうして|なぜ) (が|を|は)? 一体|いったい'
   examples:
     - こんな時間に、一体どこへ行くんだ。 | Where on earth are you going at this hour?
     - いったい何があったんですか。 | What in the world happened?
@@ -2812,9 +2769,9 @@
   nuance: は sets the amount as a floor, and the real figure may well be higher. It often goes with estimates and with 少なくとも.
   unlike: 〜も | after a number says that the amount is surprisingly large.
   match:
-    - '(少なくとも)|(最低)|(最低でも)|(せめて) <number> <number>? <number>? <counter> は'
-    - '<number> <counter> (くらい)|(ぐらい)? は (かかる~)|(必要)|(待つ~)|(寝る~)|(いる~)|(ある~)|(持つ~)'
-    - '(に) <number> (回)|(度) は'
+    - '(少なくとも|最低|最低でも|せめて) <+number>? <+number>? <+counter> は'
+    - '<+number> <+counter> くらい|ぐらい? は (かかる~|必要|待つ~|寝る~|ある~|持つ~)'
+    - '(週|月|日|年) (に) <+number>? <+counter> は'
   examples:
     - 駅まで歩くと、三十分はかかる。 | It takes at least half an hour to walk to the station.
     - 週に一回は運動するようにしています。 | I try to exercise at least once a week.
@@ -2831,7 +2788,7 @@
   unlike: 〜あげく | nearly always ends badly and sounds fed up.
   match:
     - '<past> 末|すえ に|の?'
-    - '<サ変接続>|(戦い)|(話し合い)|(迷い)|(争い)|(激戦)|(戦)|(悩み) (の) 末|すえ に?'
+    - '<サ変接続>|(戦い|話し合い|迷い|争い|激戦|戦|悩み) (の) 末|すえ に?'
   examples:
     - 何日も悩んだ末に、会社を辞めることにした。 | After days of agonising, I decided to leave the company.
     - 長い議論の末、ようやく結論が出ました。 | After long debate, we at last reached a conclusion.
@@ -2848,6 +2805,7 @@
   unlike: 〜らしい | praises something as a true example of its kind.
   match:
     - '<noun> 的:suffix'
+    - '伝統的|具体的|積極的|消極的|一般的|基本的|国際的|個人的|経済的|効果的|魅力的|科学的|抽象的|客観的|主観的|精神的|合理的|現実的|一時的|自動的|典型的|代表的|歴史的|社会的|世界的|理想的|比較的|最終的|定期的|本格的|画期的|圧倒的|感情的|論理的'
   examples:
     - 京都には伝統的な建物が多い。 | Kyoto has many traditional buildings.
     - その計画は経済的に難しいです。 | That plan is financially difficult.
@@ -2881,3 +2839,35 @@
   examples:
     - 確かに便利だが、値段が高すぎる。 | It's certainly convenient, but it costs too much.
     - 書類は確かに受け取りました。 | I have safely received the documents.
+
+- id: kurai-degree
+  pattern: 〜くらい（程度）
+  level: N3
+  covers: [くらい, ぐらい]
+  meaning: so much that, to the point of
+  formation: Plain verb or adjective + くらい or ぐらい. It can end a sentence as くらいだ.
+  nuance: It conveys how intense something is by giving a vivid example of its effect. It is the conversational partner of ほど.
+  unlike: 〜ほど | sounds more written, and is the only choice for "the more, the more".
+  match:
+    - '<plain>|(な) くらい|ぐらい !なら !しか !は'
+  examples:
+    - 声が出ないくらい驚いた。 | I was so surprised that I couldn't speak.
+    - 宿題が多すぎて、泣きたいぐらいです。 | I have so much homework that I could cry.
+  counterexamples:
+    - 駅まで十分くらいかかる。
+
+- id: kurai-at-least
+  pattern: 〜くらい（軽視）
+  level: N3
+  covers: [くらい, ぐらい]
+  meaning: at least, something as small as
+  formation: Noun + くらい or ぐらい, replacing は, が or を.
+  nuance: It treats something as trivial, or as the very least that can be expected. A reproach or a "surely you can" often follows.
+  unlike: 〜ほど | measures a degree but can't make light of something.
+  match:
+    - '!<counter>|<number>|<pronoun>|<連体詞>|<auxiliary>|<verb>|<i-adj>|<particle>|(同じ|半分|十分|半|どれ|いくら|いつ|昼|中) くらい|ぐらい は? !の !だ !です !しか !に !まで !から …!(が:接続助詞) (なさい|しろ|してよ|してください|自分で|できる~|たら|べき|いい|平気|大丈夫|知っている|たい~|ほしい|てよ|だろう|でしょう)'
+  examples:
+    - あいさつくらい、きちんとしなさい。 | You could at least say hello properly.
+    - 簡単な料理ぐらい、私にもできます。 | Even I can manage something like a simple meal.
+  counterexamples:
+    - 三十人くらい来るだろう。
