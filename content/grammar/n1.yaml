@@ -398,7 +398,7 @@
   formation: Noun + には及ばない. 遠く及ばない widens the gap.
   nuance: The subject does not reach the level of the one named. Said of oneself, it is a modest way to praise another.
   match:
-    - '!(心配) !(礼) !(お礼) !(遠慮) !(それ) !(返事) !(返信) !(気遣い) !(連絡) !(説明) !(謝罪) !<verb> には (遠く)|(到底)|(とても)? 及ば|及び|およば|および <+negative>'
+    - '!心配 !礼 !お礼 !遠慮 !それ !返事 !返信 !気遣い !連絡 !説明 !謝罪 !<verb> には (遠く)|(到底)|(とても)? 及ば|及び|およば|および <+negative>'
   examples:
     - 料理の腕では、まだ母には及ばない。 | As a cook I am still no match for my mother.
     - どんな写真も実物の美しさには及びません。 | No photograph comes up to the beauty of the real thing.
@@ -612,7 +612,7 @@
   formation: A time word such as 今日 or 今回 + を限りに or 限りで.
   nuance: Something that has gone on until now stops at that point, often by a firm decision. 声を限りに is a separate idiom for at the top of one's voice.
   match:
-    - '!(声) を 限りに|かぎりに'
+    - '!声 を 限りに|かぎりに'
     - '(今日)|(本日)|(今回)|(今月)|(今年)|(年度)|(今季)|(シーズン)|(月)|(今週)|(日)|(今期) 限りで|かぎりで !す'
   examples:
     - 今日を限りに、たばこをやめます。 | As of today, I am giving up smoking.
@@ -647,7 +647,7 @@
   match:
     - '極まりない~|きわまりない~'
     - '極まり|きわまり ない~|無い~|ありません'
-    - '!(感) <na-adj>|(迷惑)|(失礼)|(退屈) 極まる|きわまる'
+    - '!感 <na-adj>|(迷惑)|(失礼)|(退屈) 極まる|きわまる'
   examples:
     - 夜の山道を一人で歩くのは危険極まりない。 | Walking a mountain path alone at night is extremely dangerous.
     - 店員の失礼極まる態度に腹が立った。 | I was furious at the assistant's utterly rude manner.
@@ -1581,3 +1581,1793 @@
     - 一か月も休めるとは、うらやましい限りだ。 | A whole month off! I am green with envy.
   counterexamples:
     - 割引は今日限りだ。
+
+- id: ikan
+  pattern: 〜いかんだ／〜いかんで
+  level: N1
+  covers: [いかんだ, いかんでは, いかんによっては]
+  meaning: depending on
+  formation: Noun (+ の) + いかんだ, いかんで or いかんによって.
+  nuance: The outcome hangs on what something turns out to be like. With は (いかんでは), one possible outcome is singled out. It is official in tone.
+  unlike: 〜次第だ | means the same and is usual in speech.
+  match:
+    - '<noun> の? いかん|如何 だ|だった|です|でした|である|であった|だろう|でしょう|で|では|によって|によっては|により|による|にかかって'
+  examples:
+    - 成功するかどうかは、本人の努力いかんだ。 | Success depends on his own effort.
+    - 検査の結果いかんでは、入院もあり得ます。 | Depending on the test results, you may have to stay in hospital.
+  counterexamples:
+    - そんなことをしてはいかん。
+
+- id: ikan-ni-yorazu
+  pattern: 〜いかんによらず／〜いかんにかかわらず
+  level: N1
+  covers: [いかんによらず, いかんにかかわらず, いかんをとわず]
+  meaning: regardless of
+  formation: Noun (+ の) + いかんによらず, いかんにかかわらず or いかんを問わず.
+  nuance: A rule applies whatever the reason or result may be. It is the wording of contracts and official notices.
+  unlike: 〜いかんで | says the opposite, that the outcome does depend on it.
+  match:
+    - 'の? いかん|如何 によらず|にかかわらず|に関わらず|に拘わらず|を問わず|をとわず'
+  examples:
+    - 理由のいかんによらず、返金はいたしません。 | No refunds will be given, whatever the reason.
+    - 結果のいかんを問わず、必ず報告すること。 | Be sure to report back regardless of the result.
+
+- id: ka-ina-ka
+  pattern: 〜か否か
+  level: N1
+  covers: [か否か]
+  meaning: whether or not
+  formation: Plain form or noun + か否か.
+  nuance: 否 means no, so the phrase sets out a strict choice of two. It belongs to reports, law and debate.
+  unlike: 〜かどうか | is the everyday equivalent.
+  match:
+    - 'か否か|かいなか'
+  examples:
+    - 計画を続けるか否か、明日の会議で決める。 | We will decide at tomorrow's meeting whether or not to continue with the plan.
+    - その話が事実であるか否かは分かりません。 | I do not know whether that story is true or not.
+
+- id: kitte-no
+  pattern: 〜きっての
+  level: N1
+  covers: [きっての]
+  meaning: the foremost in
+  formation: Noun for a place or group + きっての + noun.
+  nuance: It names the outstanding example within that group. It is usually praise, and is common when introducing someone.
+  match:
+    - '<noun> きっての'
+  examples:
+    - 彼女は社内きっての中国通だ。 | She is the company's foremost expert on China.
+    - ここは関西きっての桜の名所です。 | This is the finest spot for cherry blossom in all Kansai.
+
+- id: kirai-ga-aru
+  pattern: 〜きらいがある
+  level: N1
+  covers: [きらいがある, 嫌いがある]
+  meaning: have an unfortunate tendency to
+  formation: Dictionary form, ない-form, or noun + の, + きらいがある.
+  nuance: It points to a bad leaning in someone's character or way of thinking. The criticism is measured and formal, and has nothing to do with disliking.
+  unlike: 〜がち | is about things that often happen, and can describe the weather or one's health.
+  match:
+    - '<plain>|(の) きらい|嫌い が|も|は ある~'
+  examples:
+    - 彼は物事を悪いほうに考えるきらいがある。 | He has a tendency to look on the dark side.
+    - この報告書は、やや説明不足のきらいがあります。 | This report is rather inclined to leave things unexplained.
+  counterexamples:
+    - 弟は食べ物の好き嫌いがある。
+
+- id: kurai-nara
+  pattern: 〜くらいなら
+  level: N1
+  covers: [くらいなら, ぐらいなら]
+  meaning: rather than do that
+  formation: Dictionary form + くらいなら or ぐらいなら, often followed by ほうがましだ.
+  nuance: The first option is so unwelcome that even a poor alternative is better. It expresses strong distaste or blunt advice.
+  match:
+    - '<verb.dictionary>|(ない) くらいなら|ぐらいなら'
+  examples:
+    - あの人に頭を下げるくらいなら、辞めたほうがましだ。 | I would rather resign than bow to that man.
+    - 途中でやめるぐらいなら、最初からやるな。 | If you're going to quit halfway, don't start at all.
+  counterexamples:
+    - 十分くらいなら待てます。
+
+- id: koto-dashi
+  pattern: 〜ことだし
+  level: N1
+  covers: [ことだし]
+  meaning: seeing that, since after all
+  formation: Plain or polite form + ことだし. A noun takes の or である.
+  nuance: It offers one reason among several for a suggestion or decision. The tone is easygoing, as though the time simply seems right.
+  unlike: 〜ことだから | predicts what someone will do from their character.
+  match:
+    - '<predicate>|(の)|(な) ことだし|ことですし|事だし'
+  examples:
+    - 雨もやんだことだし、そろそろ出かけようか。 | Seeing that the rain has stopped, shall we get going?
+    - 全員そろったことですし、始めましょう。 | Since everyone is here, let's begin.
+
+- id: zu-ni-wa-sumanai
+  pattern: 〜ずには済まない／〜ないでは済まない
+  level: N1
+  covers: [ずにはすまない, ずには済まない, ないではすまない, ないでは済まない]
+  meaning: cannot get away without
+  formation: ない-stem + ずには済まない or ないでは済まない. する becomes せずには.
+  nuance: Duty or common decency demands the action, and the matter won't be closed until it is done. It often concerns apologising or paying.
+  unlike: 〜ずにはいられない | comes from an inner urge, not from social obligation.
+  match:
+    - 'ずには|ないでは 済ま|すま|済み|すみ <+negative>'
+    - 'ずには|ないでは すまない|すみません|済まされない|すまされない'
+  examples:
+    - 人の物を壊したのだから、弁償せずには済まない。 | You broke someone's property, so you will have to pay for it.
+    - ここまで迷惑をかけたら、謝らないでは済まないだろう。 | After causing this much trouble, you can hardly avoid apologising.
+
+- id: dewa-sumanai
+  pattern: 〜では済まない
+  level: N1
+  covers: [では済まない]
+  meaning: will not be settled by just
+  formation: Noun or a quoted excuse + では済まない or では済まされない.
+  nuance: The matter is too serious to be closed with that excuse or that small a cost. It warns of consequences.
+  match:
+    - '!ない では|じゃ 済ま|済み|すま さ? れ? <+negative>'
+    - '!ない では|じゃ すまされない|済まされない|すまない'
+  examples:
+    - 「知らなかった」では済まない問題だ。 | This is not a matter where "I didn't know" will do.
+    - 一歩間違えば、けがだけでは済まなかった。 | One false step and it would have been worse than an injury.
+
+- id: te-sumu-koto-dewa-nai
+  pattern: 〜て済むことではない
+  level: N1
+  covers: [て済むことではない]
+  meaning: is not something that doing this can put right
+  formation: て-form + 済むことではない or 済む問題ではない.
+  nuance: It rejects an apology or payment as nowhere near enough. The speaker is angry, or is admitting the gravity of their own fault.
+  match:
+    - '<+te> 済む|すむ こと|問題|話|もの では|じゃ ない~|無い~|ありません'
+  examples:
+    - これは謝って済むことではない。 | This is not something that an apology can put right.
+    - お金を払って済む問題じゃありません。 | You can't settle this just by paying.
+
+- id: tada-nomi
+  pattern: ただ〜のみ
+  level: N1
+  covers: [ただ〜のみ]
+  meaning: nothing but, only
+  formation: ただ + noun or dictionary form + のみ.
+  nuance: Everything else has been ruled out and one thing remains. It is a solemn ただ〜だけ, often used when one has done all one can.
+  match:
+    - 'ただ … のみ !ならず !なら !か !で'
+  examples:
+    - 準備は終わった。あとはただ結果を待つのみだ。 | The preparations are over. All that remains is to wait for the result.
+    - 聞こえるのは、ただ波の音のみだった。 | The only thing to be heard was the sound of the waves.
+
+- id: ba-sore-made-da
+  pattern: 〜ばそれまでだ／〜たらそれまでだ
+  level: N1
+  covers: [ばそれまでだ, たらそれまでだ]
+  meaning: if that happens, that is the end of it
+  formation: ば-form or たら-form + それまでだ.
+  nuance: One event would make everything before it count for nothing. It often follows いくら〜ても, and 〜と言えばそれまでだが concedes a point that could end the discussion.
+  match:
+    - 'ば|たら|だら <comma>? それまで|其れまで だ|だった|です|でした|である|であった|だろう|でしょう|の|さ|よ'
+    - 'ば|たら|だら それまで $'
+  examples:
+    - いくらお金があっても、死んでしまえばそれまでだ。 | However rich you are, once you die that's the end of it.
+    - 高いカメラも、壊れたらそれまでです。 | Even an expensive camera is worthless once it breaks.
+  counterexamples:
+    - 六時に来るなら、それまで待ちます。
+
+- id: tari-tomo
+  pattern: 〜たりとも〜ない
+  level: N1
+  covers: [たりとも〜ない]
+  meaning: not even one
+  formation: 一 + counter (or 少し, 何人) + たりとも + a negative.
+  nuance: It refuses even the smallest unit. It is stern and formal, and suits vows and prohibitions.
+  unlike: 〜なりとも | asks for or offers at least a little.
+  match:
+    - 'たりとも'
+  examples:
+    - 試験まで、一日たりとも無駄にできない。 | I can't waste a single day before the exam.
+    - 故郷のことは一瞬たりとも忘れたことがない。 | I have never forgotten my home for even a moment.
+
+- id: hyoushi-ni
+  pattern: 〜た拍子に／〜た弾みに
+  level: N1
+  covers: [た拍子に, た弾みに]
+  meaning: in the act of, with the jolt of
+  formation: た-form, or noun + の, + 拍子に, 弾みに or 弾みで.
+  nuance: One movement accidentally sets off something else, usually a small mishap. What follows is never intended.
+  unlike: 〜たとたん | only says that the second event came at once, not that the first caused it.
+  match:
+    - '<+past>|(の) 拍子|ひょうし に|で'
+    - '<+past>|(の) 弾み|はずみ に|で'
+  examples:
+    - 転んだ拍子に、眼鏡が飛んでいった。 | As I fell, my glasses went flying.
+    - ぶつかった弾みに、コーヒーをこぼしてしまった。 | The bump made me spill my coffee.
+
+- id: dano-dano
+  pattern: 〜だの〜だの
+  level: N1
+  covers: [だの〜だの]
+  meaning: this and that and so on (complaining)
+  formation: Noun or plain form + だの, twice.
+  nuance: It lists samples of things that the speaker finds tiresome, often other people's complaints or demands. It is conversational.
+  unlike: 〜とか〜とか | lists examples with no irritation.
+  match:
+    - 'だの !に !で !だ !です !か … だの'
+  examples:
+    - 息子は暑いだの疲れただの、文句ばかり言う。 | My son does nothing but complain that he's hot, he's tired and so on.
+    - 家賃だの電気代だので、給料はすぐなくなる。 | What with rent, electricity and the rest, my pay is soon gone.
+
+- id: te-mo-sashitsukaenai
+  pattern: 〜ても差し支えない
+  level: N1
+  covers: [ても差し支えない]
+  meaning: there is no objection to
+  formation: て-form + も + 差し支えない. A noun takes でも.
+  nuance: 差し支え is a hindrance, so it says that nothing stands in the way. It is a businesslike way to give or ask for permission.
+  unlike: 〜てもいい | is the everyday form.
+  match:
+    - '<+te>|で も? 差し支え|さしつかえ|差支え は? ない~|無い~|ありません|ございません'
+    - '<+te>|で も? 差し支えない~'
+  examples:
+    - 軽い運動なら、しても差し支えありません。 | There is no harm in your doing light exercise.
+    - お支払いは来週でも差し支えない。 | Payment next week would be no problem.
+
+- id: to-iu-ka
+  pattern: 〜というか〜というか
+  level: N1
+  covers: [というか〜というか]
+  meaning: I don't know whether to call it this or that
+  formation: Noun, adjective or plain form + というか, twice.
+  nuance: The speaker tries out two descriptions and finds neither quite right. It is spoken, and often conveys half-amused disbelief.
+  match:
+    - 'というか|と言うか|っていうか … というか|と言うか|っていうか|なんというか|何というか'
+  examples:
+    - '一人で冬山に登るなんて、勇敢というか無謀というか。 | Climbing a mountain alone in winter: I don''t know whether to call it brave or reckless.'
+    - うれしいというか恥ずかしいというか、複雑な気分です。 | I'm sort of happy and sort of embarrassed. It's a mixed feeling.
+
+- id: to-itta-tokoro-da
+  pattern: 〜といったところだ／〜というところだ
+  level: N1
+  covers: [といったところだ, というところだ]
+  meaning: about that, at most
+  formation: An amount or a description + といったところだ or というところだ.
+  nuance: It gives a rough estimate and suggests that it is nothing much. せいぜい and まあ often go with it.
+  match:
+    - 'といった|という|と言った|と言う|って ところ|とこ だ|だった|です|でした|である|であった|だろう|でしょう|か|かな'
+  examples:
+    - 睡眠時間は、せいぜい五時間といったところだ。 | I get five hours' sleep at the most.
+    - 出来はまあまあというところですね。 | I'd say it turned out about so-so.
+
+- id: to-iwazu
+  pattern: 〜といわず〜といわず
+  level: N1
+  covers: [といわず〜といわず, といわず]
+  meaning: not just here or there, but all over
+  formation: Noun + といわず, twice.
+  nuance: Two examples stand for every place or every hour, with no distinction made. The speaker is usually overwhelmed by the extent.
+  unlike: 〜といい〜といい | picks two features in order to pass judgement.
+  match:
+    - 'といわず|と言わず … といわず|と言わず'
+  examples:
+    - 手といわず足といわず、蚊に刺された。 | I was bitten by mosquitoes on my hands, my legs, everywhere.
+    - 昼といわず夜といわず、電話がかかってくる。 | The phone rings at all hours of the day and night.
+
+- id: ni-shita-tokoro-de
+  pattern: 〜にしたところで／〜としたところで
+  level: N1
+  covers: [にしたところで, としたところで]
+  meaning: even for; even supposing
+  formation: Noun + にしたところで, or plain form + としたところで.
+  nuance: Even from that person's position, or on that assumption, things would be no better. A negative or resigned judgement follows.
+  unlike: 〜にしても | is more general, and need not lead to anything negative.
+  match:
+    - '<noun>|<pronoun>|<name> にしたところで'
+    - '<plain>|<noun>|<pronoun>|<name> としたところで'
+  examples:
+    - 社長にしたところで、いい案があるわけではない。 | Even the president doesn't have a good idea.
+    - 今から急ぐとしたところで、間に合わないだろう。 | Even supposing we hurried now, we wouldn't make it.
+
+- id: to-naru-to
+  pattern: 〜となると／〜となれば
+  level: N1
+  covers: [となると, となれば, となったら]
+  meaning: when it comes to; if that is so
+  formation: Noun or plain form + となると, となれば or となったら.
+  nuance: It raises a case, or a new development, that changes the picture. The second half says what then becomes necessary or difficult.
+  unlike: 〜ともなると | implies that a higher stage has been reached.
+  match:
+    - '<plain>|(こと)|(か)|(話) となると|となれば|となったら|となりますと'
+    - '^ となると|となれば'
+    - '(いざ) … となると|となれば|となったら'
+    - '<noun> となると <comma>'
+  examples:
+    - 読むのは得意だが、話すとなると自信がない。 | I'm good at reading, but when it comes to speaking I have no confidence.
+    - 留学するとなれば、かなりのお金が必要だ。 | If I am to study abroad, I'll need a fair amount of money.
+
+- id: kurabemono-ni-naranai
+  pattern: 〜とは比べものにならない
+  level: N1
+  covers: [とは比べものにならない]
+  meaning: is beyond comparison with
+  formation: Noun + とは比べものにならない, often followed by ほど or くらい.
+  nuance: The gap is so great that comparing makes no sense. Context tells you which side is better.
+  match:
+    - 'とは|と? 比べもの|比べ物|くらべもの|比較 に なら|なり <+negative>'
+  examples:
+    - 今のパソコンは、昔とは比べものにならないほど速い。 | Today's computers are incomparably faster than the old ones.
+    - 私の腕など、プロとは比べ物になりません。 | My skill is nothing compared with a professional's.
+
+- id: tomo-arou
+  pattern: 〜ともあろう
+  level: N1
+  covers: [ともあろう, ともあろうものが]
+  meaning: someone of such standing, of all people
+  formation: Noun for a position + ともあろう + 者, 人 or 方, usually with が.
+  nuance: A person has behaved in a way unworthy of their rank. The speaker is shocked, and the sentence often ends in とは.
+  unlike: 〜たるもの | states the standard in general, before anyone has failed it.
+  match:
+    - 'ともあろう'
+  examples:
+    - 警察官ともあろう者が、盗みを働くとは。 | To think that a police officer, of all people, would steal!
+    - 先生ともあろう方が、そんな間違いをなさるんですか。 | Would a scholar like you really make such a mistake?
+
+- id: nai-tomo-kagiranai
+  pattern: 〜ないとも限らない
+  level: N1
+  covers: [ないとも限らない]
+  meaning: it could just happen
+  formation: ない-form + とも限らない.
+  nuance: An unwelcome event is unlikely but can't be ruled out. It is the reason for a precaution, which usually comes in the same breath.
+  unlike: 〜とは限らない | denies that something is always true.
+  match:
+    - 'ない|ぬ とも 限ら|かぎら|限り|かぎり <+negative>'
+  examples:
+    - 誰かに聞かれないとも限らないから、小声で話そう。 | Someone might just overhear, so let's keep our voices down.
+    - 事故が起きないとも限りません。 | There is always a chance of an accident.
+
+- id: nai-mono-ka
+  pattern: 〜ないものか／〜ないものだろうか
+  level: N1
+  covers: [ないものか, ないものだろうか]
+  meaning: is there no way that
+  formation: ない-form, often of a potential verb, + ものか, ものだろうか or ものでしょうか.
+  nuance: The speaker longs for something that is hard to bring about. 何とか often comes with it, and the polite form makes a hesitant request.
+  unlike: 〜ものか | after an affirmative verb is a fierce refusal.
+  match:
+    - 'ない もの|もん か|だろうか|でしょうか|かな|かしら|だろう'
+  examples:
+    - この渋滞は何とかならないものだろうか。 | Can nothing be done about this traffic?
+    - もっと安く行けないものかと調べてみた。 | I looked into whether there wasn't some cheaper way to go.
+
+- id: nakushite
+  pattern: 〜なくして(は)
+  level: N1
+  covers: [なくして, なくしては]
+  meaning: without (this, nothing is possible)
+  formation: Noun + なくして or なくしては, then a negative.
+  nuance: It names the one thing that an achievement depends on. It is formal, and common in thanks and mottoes.
+  unlike: 〜なしに | can also simply describe doing something without a usual step.
+  match:
+    - '<noun> なくして|無くして は? !しまう~ !いる~'
+  examples:
+    - 皆様のご協力なくしては、成功はあり得ませんでした。 | Without your help, success would have been impossible.
+    - 努力なくして成長はない。 | There is no growth without effort.
+  counterexamples:
+    - 財布をなくして困った。
+
+- id: nashi-ni
+  pattern: 〜なしに／〜なしで
+  level: N1
+  covers: [なしに, なしで]
+  meaning: without
+  formation: Noun + なしに or なしで.
+  nuance: Something normally present or expected is missing. なしに is a little formal and often concerns permission or warning, while なしで is everyday.
+  match:
+    - '<noun>|(も) なしに|なしで|無しに|無しで !は'
+  examples:
+    - 許可なしに写真を撮ってはいけません。 | You must not take photographs without permission.
+    - 辞書なしで新聞が読めるようになった。 | I can now read the newspaper without a dictionary.
+
+- id: nara-madashimo
+  pattern: 〜ならまだしも／〜はまだしも
+  level: N1
+  covers: [ならまだしも, はまだしも]
+  meaning: it would be one thing if, but
+  formation: Noun or plain form + ならまだしも, or noun + はまだしも.
+  nuance: The first case is not good but could be tolerated, whereas the real one cannot. It leads into a complaint.
+  unlike: 〜ならいざしらず | sets the first case aside as wholly different, without calling it tolerable.
+  match:
+    - 'なら|は|ならば <comma>? まだしも'
+  examples:
+    - 一度ならまだしも、三度も同じ失敗をするとは。 | Once would be one thing, but the same mistake three times!
+    - 暑いのはまだしも、この湿気には耐えられない。 | The heat I can put up with, but not this humidity.
+
+- id: ni-kakatte-iru
+  pattern: 〜にかかっている
+  level: N1
+  covers: [にかかっている]
+  meaning: hinges on
+  formation: Noun, or a question ending in か, + にかかっている.
+  nuance: An important outcome rests on this one factor. It often puts responsibility on the listener.
+  match:
+    - '(か)|(努力)|(次第)|(肩)|(腕)|(君)|(あなた)|(判断)|(結果)|(決断)|(力)|(出来)|(やる気)|(活躍)|(いかん)|(双肩)|(行動)|(頑張り)|(教育)|(選択) に かかって|懸かって|掛かって いる~'
+    - '(かどうか)|(未来)|(将来)|(成功)|(運命)|(勝敗)|(成否) (は) … に かかって|懸かって いる~'
+  examples:
+    - 合格できるかどうかは、この夏の努力にかかっている。 | Whether you pass hinges on how hard you work this summer.
+    - 会社の将来は君たちにかかっています。 | The company's future rests on you.
+  counterexamples:
+    - 絵が壁にかかっている。
+
+- id: ni-kamakete
+  pattern: 〜にかまけて
+  level: N1
+  covers: [にかまけて]
+  meaning: too taken up with
+  formation: Noun + にかまけて.
+  nuance: One thing absorbs all the attention and something more important is neglected. It is often a rueful confession, as in 忙しさにかまけて.
+  unlike: 〜にかこつけて | is using something as a deliberate excuse.
+  match:
+    - 'に かまけて|かまけ'
+  examples:
+    - 忙しさにかまけて、実家に電話もしていない。 | I've been so caught up in being busy that I haven't even phoned home.
+    - 遊びにかまけて、勉強がおろそかになった。 | I was too busy having fun and let my studies slide.
+
+- id: ni-wa-ataranai
+  pattern: 〜には当たらない
+  level: N1
+  covers: [には当たらない]
+  meaning: does not call for
+  formation: Dictionary form or action noun (驚く, 非難, 感心) + には当たらない.
+  nuance: Given the facts, that reaction would be out of place. It is a cool, formal judgement.
+  unlike: 〜には及ばない | politely spares someone trouble.
+  match:
+    - '<verb.dictionary>|(非難)|(称賛)|(賞賛)|(心配)|(感心)|(批判) には|に 当たら|あたら|当たり|あたり <+negative>'
+  examples:
+    - あれだけ練習したのだから、優勝も驚くには当たらない。 | After all that practice, her victory is no cause for surprise.
+    - 彼の判断は非難するには当たりません。 | His decision does not deserve criticism.
+  counterexamples:
+    - ボールは的には当たらなかった。
+
+- id: ni-wa-muri-ga-aru
+  pattern: 〜には無理がある
+  level: N1
+  covers: [には無理がある]
+  meaning: is unrealistic, is a stretch
+  formation: Noun, or verb + の, + には無理がある.
+  nuance: A plan or argument has a built-in flaw. It is a calmer, more analytical objection than 無理だ.
+  match:
+    - 'には|に|は|のは <comma>? <adverb>? 無理 が ある~'
+  examples:
+    - 三日で完成させるという計画には無理がある。 | The plan to finish in three days is unrealistic.
+    - その説明には少し無理があります。 | That explanation is a bit of a stretch.
+
+- id: ni-hikikae
+  pattern: 〜にひきかえ
+  level: N1
+  covers: [にひきかえ]
+  meaning: in sharp contrast to
+  formation: Noun, or plain form + の, + にひきかえ. それにひきかえ opens a sentence.
+  nuance: It sets two opposites side by side, approving of one and not the other. The speaker's feelings are part of the comparison.
+  unlike: 〜に対して | contrasts without taking sides.
+  match:
+    - 'に ひきかえ|引きかえ|引き換え|引き替え|ひき換え !て !る !た !ます !られ !券'
+  examples:
+    - 働き者の姉にひきかえ、弟は寝てばかりいる。 | In contrast to his hard-working sister, he does nothing but sleep.
+    - 去年の大雪にひきかえ、今年は暖かくて助かる。 | After last year's heavy snow, this year's warmth is a relief.
+
+- id: ni-yorazu
+  pattern: 〜によらず
+  level: N1
+  covers: [によらず]
+  meaning: regardless of; contrary to
+  formation: Noun or question word + によらず.
+  nuance: The thing named does not decide the matter. 見かけによらず (despite appearances) and 何事によらず (in all things) are the commonest phrases.
+  match:
+    - 'によらず|に依らず'
+  examples:
+    - 彼は見かけによらず、力が強い。 | He is stronger than he looks.
+    - 年齢や経験によらず、能力で評価します。 | We judge people on ability, regardless of age or experience.
+
+- id: ni-taenai-unbearable
+  pattern: 〜に堪えない
+  level: N1
+  covers: [に堪えない]
+  meaning: too awful to
+  formation: Dictionary form (見る, 聞く, 読む) or an action noun + に堪えない.
+  nuance: The thing is so bad or so painful that one cannot go on looking or listening. It is formal and harsh.
+  unlike: 〜に忍びない | holds back out of pity or attachment, not disgust.
+  match:
+    - '<verb.dictionary>|(鑑賞)|(正視)|(使用) に 堪え|たえ|耐え <+negative>'
+  examples:
+    - 聞くに堪えない悪口が続いた。 | There followed a stream of abuse too vile to listen to.
+    - 事故の現場は見るに堪えなかった。 | The scene of the accident was too awful to look at.
+  counterexamples:
+    - 感謝に堪えません。
+
+- id: ni-taenai-feeling
+  pattern: 〜に堪えない
+  level: N1
+  covers: [に堪えない]
+  meaning: be overcome with (gratitude, regret)
+  formation: Noun of feeling (感謝, 喜び, 遺憾, 同情) + に堪えない.
+  nuance: The feeling is more than the speaker can contain. It is a formula of speeches and official statements.
+  match:
+    - '(感謝)|(喜び)|(遺憾)|(同情)|(念)|(感激)|(悲しみ)|(後悔)|(慚愧)|(憂慮) に 堪え|たえ <+negative>'
+  examples:
+    - 皆様のご支援、感謝に堪えません。 | I cannot thank you all enough for your support.
+    - このような事故が起きたことは、遺憾に堪えない。 | It is a matter of the deepest regret that such an accident occurred.
+  counterexamples:
+    - 見るに堪えない映画だ。
+
+- id: ni-taeru
+  pattern: 〜に堪える
+  level: N1
+  covers: [に堪える, に耐える]
+  meaning: be good enough for, stand up to
+  formation: Dictionary form or action noun (鑑賞, 批判, 使用) + に堪える.
+  nuance: The quality is high enough to bear serious attention or use. It is the language of reviews.
+  match:
+    - '(読む)|(見る)|(聞く)|(鑑賞)|(観賞)|(批判)|(使用)|(実用)|(評価)|(批評) に 堪える|耐える|たえる|堪えうる|耐えうる|堪え得る|耐え得る|たえうる'
+  examples:
+    - これは大人の鑑賞に堪えるアニメだ。 | This is an animated film that stands up to adult viewing.
+    - 読むに堪える文章を書くのは難しい。 | It is hard to write prose that is worth reading.
+  counterexamples:
+    - 痛みに耐えるしかない。
+
+- id: ni-shinobinai
+  pattern: 〜に忍びない
+  level: N1
+  covers: [に忍びない]
+  meaning: not have the heart to
+  formation: Dictionary form + に忍びない.
+  nuance: Pity or attachment makes the action too painful. It is formal and often follows 捨てる, 見る or 言う.
+  unlike: 〜に堪えない | turns away because the thing itself is so awful.
+  match:
+    - 'に|には|のは 忍びない~|しのびない~'
+    - 'に|には|のは 忍び|しのび <+negative>'
+  examples:
+    - 母の手紙は捨てるに忍びない。 | I don't have the heart to throw away my mother's letters.
+    - 悲しむ友人の姿は、見るに忍びなかった。 | I couldn't bear to see my friend grieving.
+
+- id: ni-terashite
+  pattern: 〜に照らして
+  level: N1
+  covers: [に照らして]
+  meaning: in the light of, judged against
+  formation: Noun for a standard (法律, 経験, 常識) + に照らして.
+  nuance: A case is held up against a standard to see whether it passes. It is typical of legal and official reasoning.
+  match:
+    - 'に 照らして|照らし|照らせば|照らすと|てらして|照らし合わせて !いる~ !出す~'
+  examples:
+    - 法律に照らして、厳しく処分する。 | We will take strict action in accordance with the law.
+    - 自分の経験に照らして考えてみてください。 | Think about it in the light of your own experience.
+
+- id: ni-itaru
+  pattern: 〜に至る
+  level: N1
+  covers: [に至る, に至った, に至り]
+  meaning: reach the point of, lead to
+  formation: Noun or dictionary form + に至る.
+  nuance: A long course of events ends in a significant result. It is formal, and 至らなかった often reports that the worst was avoided.
+  match:
+    - 'に|には 至る~|いたる~ !まで !所 !ところ'
+  examples:
+    - 長い話し合いの末、両社は合意に至った。 | After long talks, the two companies reached an agreement.
+    - 彼が辞職を決意するに至った理由は分からない。 | Nobody knows what led him to decide to resign.
+
+- id: ni-itatte
+  pattern: 〜に至って
+  level: N1
+  covers: [に至って]
+  meaning: only when it came to
+  formation: Noun or dictionary form + に至って, often with 初めて or ようやく.
+  nuance: Nothing was done or noticed until matters had become extreme. It implies that this was too late.
+  match:
+    - 'に 至って|いたって !は !も !いる~ !い !おる~'
+  examples:
+    - 死者が出るに至って、国はようやく調査を始めた。 | Only when there were deaths did the government finally investigate.
+    - ことここに至って、彼も誤りを認めた。 | With things having come to this, even he admitted his mistake.
+
+- id: ni-itatte-wa
+  pattern: 〜に至っては
+  level: N1
+  covers: [に至っては]
+  meaning: and as for (the most extreme case)
+  formation: Noun + に至っては, after other examples.
+  nuance: It caps a list with the most striking example, usually the worst. The speaker sounds appalled or amazed.
+  match:
+    - 'に 至っては|いたっては'
+  examples:
+    - 家族はみな朝に弱く、兄に至っては昼まで起きない。 | None of my family are morning people, and as for my brother, he sleeps till noon.
+    - どの科目も悪かったが、数学に至っては零点だった。 | I did badly in every subject, and in maths I actually got zero.
+
+- id: ni-itatte-mo
+  pattern: 〜に至っても
+  level: N1
+  covers: [に至っても]
+  meaning: even at that stage
+  formation: Noun or dictionary form + に至っても, often with まだ or なお.
+  nuance: Things have gone far enough that a change would be expected, yet none comes. It is formal and critical.
+  match:
+    - 'に 至っても|いたっても'
+  examples:
+    - 証拠が出るに至っても、彼は罪を認めなかった。 | Even when the evidence came out, he would not admit his guilt.
+    - 現在に至っても、問題は解決していない。 | Even now the problem has not been solved.
+
+- id: ni-taranai
+  pattern: 〜に足りない／〜に足らない
+  level: N1
+  covers: [に足りない, に足らない]
+  meaning: not worth
+  formation: Dictionary form or action noun + に足りない or に足らない.
+  nuance: The thing is too slight to merit that response. 取るに足りない (trivial) and 恐れるに足りない (nothing to fear) are the usual phrases.
+  match:
+    - '<verb.dictionary>|(信頼)|(信用)|(尊敬) に 足り|足ら|たり|たら <+negative>'
+    - '取るに足りない|取るに足らない|とるにたらない|取るに足らぬ'
+  examples:
+    - そんな取るに足りないことで悩むな。 | Don't fret over something so trivial.
+    - 今度の相手など、恐れるに足らない。 | Our next opponents are nothing to be afraid of.
+  counterexamples:
+    - 千円に足りない。
+
+- id: ni-kakawaru
+  pattern: 〜に関わる
+  level: N1
+  covers: [に関わる]
+  meaning: affect, put at stake
+  formation: Noun + に関わる.
+  nuance: With nouns such as 命, 名誉 and 信用, it says that something vital is at risk. With others it simply means to be concerned with.
+  unlike: 〜に関する | only names a topic, with no sense of consequence.
+  match:
+    - 'に|にも 関わる|かかわる|係わる|関わります|かかわります'
+  examples:
+    - 幸い、命に関わるけがではなかった。 | Fortunately the injury was not life-threatening.
+    - 約束を破れば、店の信用にかかわります。 | If we break our word, the shop's reputation is at stake.
+  counterexamples:
+    - 天候にかかわらず行います。
+
+- id: ni-katakunai
+  pattern: 〜に難くない
+  level: N1
+  covers: [に難くない, にかたくない]
+  meaning: is not hard to (imagine)
+  formation: 想像, 理解 or 察する + に難くない.
+  nuance: The circumstances make it easy to guess, usually at how someone feels. It is a set phrase of formal writing.
+  match:
+    - 'に 難くない~|かたくない~'
+    - 'に 難く|かたく ない~|無い~|ありません'
+  examples:
+    - 子を失った親の悲しみは、想像に{難くない:かたくない}。 | It is not hard to imagine the grief of a parent who has lost a child.
+    - 彼が反対した理由は、察するにかたくない。 | It is easy to guess why he objected.
+
+- id: ba-koso
+  pattern: 〜ばこそ
+  level: N1
+  covers: [ばこそ]
+  meaning: precisely because
+  formation: ば-form + こそ, often closed by のだ. A noun takes であればこそ.
+  nuance: It insists on the true reason, generally a good one behind something that looks harsh. It is old-fashioned and earnest.
+  unlike: 〜からこそ | is the usual form, and can give a bad reason as well.
+  match:
+    - 'ばこそ'
+  examples:
+    - 君のためを思えばこそ、厳しく言うのだ。 | It is precisely because I care about you that I am being strict.
+    - 家族の支えがあればこそ、ここまで続けられた。 | It is only thanks to my family's support that I have come this far.
+
+- id: bekushite
+  pattern: 〜べくして
+  level: N1
+  covers: [べくして]
+  meaning: as was bound to happen
+  formation: Dictionary form + べくして + the same verb, in the past.
+  nuance: Looking back, the speaker sees that the result was no accident. It is used of both disasters and deserved victories.
+  match:
+    - 'べくして'
+  examples:
+    - この事故は起こるべくして起こった。 | This was an accident waiting to happen.
+    - あのチームは勝つべくして勝ったのです。 | That team won because it was always going to.
+
+- id: beku-mo-nai
+  pattern: 〜べくもない
+  level: N1
+  covers: [べくもない]
+  meaning: cannot possibly
+  formation: Dictionary form (望む, 知る, 比べる) + べくもない.
+  nuance: The circumstances put it entirely out of reach. It is literary.
+  unlike: 〜ようがない | is the everyday way to say that there is no means of doing it.
+  match:
+    - 'べくも ない~|無い~|ありません'
+  examples:
+    - この給料では、家を買うことなど望むべくもない。 | On this salary I cannot possibly hope to buy a house.
+    - 幼い私は、父の苦労を知るべくもなかった。 | As a small child I had no way of knowing my father's hardships.
+
+- id: makuru
+  pattern: 〜まくる
+  level: N1
+  covers: [まくる]
+  meaning: do like mad, do on and on
+  formation: Verb stem + まくる.
+  nuance: The action is repeated with great energy and no restraint. It is colloquial.
+  match:
+    - '<verb.stem> まくる~'
+  examples:
+    - 旅行中は写真を撮りまくった。 | I took photos like mad all through the trip.
+    - 昨日はカラオケで歌いまくって、声が出ない。 | I sang my head off at karaoke yesterday and have lost my voice.
+  counterexamples:
+    - シャツの袖をまくった。
+
+- id: majiki
+  pattern: 〜まじき／〜にあるまじき
+  level: N1
+  covers: [まじき, にあるまじき]
+  meaning: unbecoming of, that must not be
+  formation: Position + にあるまじき or としてあるまじき + noun. Also 許すまじき.
+  nuance: It condemns conduct as unthinkable for someone in that role. It is a classical form kept for formal censure.
+  match:
+    - 'に|として? あるまじき'
+    - 'まじき'
+  examples:
+    - それは医師にあるまじき発言だ。 | That remark is unbecoming of a doctor.
+    - 弱い者をいじめるのは、許すまじき行為です。 | Bullying the weak is an unforgivable act.
+
+- id: mono-to-shite
+  pattern: 〜ものとして
+  level: N1
+  covers: [ものとして]
+  meaning: on the assumption that
+  formation: Plain form + ものとして.
+  nuance: Something is treated as true so that matters can go ahead, whether or not it is. It is common in business and in instructions.
+  match:
+    - '<past>|(ない)|(いる)|(ある)|(来る) ものとして <comma>? … (扱う)|(扱い)|(扱わ)|(進め)|(進める)|(考え)|(考える)|(処理)|(計算)|(あきらめ)|(諦め)|(始め)|(準備)|(話)|(みなし)|(見なし)|(貯金)|(計画)'
+  examples:
+    - 返事がない場合は、参加しないものとして扱います。 | If we receive no reply, we will assume that you are not attending.
+    - この話は聞かなかったものとして、準備を進めてください。 | Please go ahead with the preparations as though you had never heard this.
+  counterexamples:
+    - 祖母の指輪は大切なものとして残してある。
+
+- id: o-kaerimizu
+  pattern: 〜を顧みず／〜も顧みず
+  level: N1
+  covers: [を顧みず, も顧みず]
+  meaning: without regard for
+  formation: Noun such as 危険, 迷惑 or 家庭 + を顧みず or も顧みず.
+  nuance: Someone presses on without stopping to consider the cost. It can describe heroism or selfishness.
+  unlike: 〜をものともせず | is always admiring.
+  match:
+    - 'を|も 顧みず|かえりみず|省みず|顧みることなく|顧みないで に?'
+  examples:
+    - 彼は危険を顧みず、川に飛び込んだ。 | With no thought for the danger, he dived into the river.
+    - 父は家族の迷惑も顧みず、夢を追い続けた。 | My father went on chasing his dream, whatever it cost the family.
+
+- id: yue-ni
+  pattern: 〜ゆえに
+  level: N1
+  covers: [ゆえに]
+  meaning: because of, therefore
+  formation: Noun (+ の) or plain form (+ が) + ゆえに, or ゆえの before a noun.
+  nuance: It gives a cause in literary or logical language. がゆえに often shows a good quality leading to trouble.
+  unlike: 〜ために | is the ordinary written way to give a cause.
+  match:
+    - '!何 が? ゆえ|故 に|の'
+    - 'ゆえに|故に|それゆえ|それ故'
+    - '<noun> ゆえ <comma>'
+  examples:
+    - 彼はまじめであるがゆえに、悩みも多い。 | Because he is so conscientious, he has many worries.
+    - 若さゆえの失敗は、誰にでもある。 | Everyone makes mistakes born of youth.
+
+- id: you-ga
+  pattern: 〜ようが／〜ようと
+  level: N1
+  covers: [ようが, ようと, よう]
+  meaning: no matter whether, no matter how
+  formation: Volitional form + が or と(も), often after a question word or たとえ. An い-adjective takes かろう.
+  nuance: Whatever happens, the second half stays the same. It sounds more determined or more indifferent than ても.
+  unlike: 〜ようとする | means to try to do something.
+  match:
+    - '<+volitional> が !<verb.nai> … <any>'
+    - '(何)|(なん)|(誰)|(だれ)|(どんなに)|(どんな)|(いくら)|(たとえ)|(どう)|(どこ)|(どれだけ)|(どれほど)|(いかに) … <+volitional> と も? !する~ !思う~ !おもう~ !考える~ !言う~ !いう~ !決める~ !は !し !努力 !努める~ !試みる~ !決心 !必死'
+  examples:
+    - 誰が何と言おうと、私の決心は変わらない。 | Whatever anyone says, my mind is made up.
+    - どんなに反対されようが、彼女は留学するつもりだ。 | No matter how much they object, she intends to study abroad.
+  counterexamples:
+    - 何か食べようと思う。
+
+- id: you-ga-mai-ga
+  pattern: 〜ようが〜まいが／〜ようと〜まいと
+  level: N1
+  covers: [ようが〜まいが, ようと〜まいと]
+  meaning: whether or not
+  formation: Volitional form + が or と, then the same verb + まいが or まいと.
+  nuance: Doing and not doing come to the same thing. It often sounds detached or defiant.
+  unlike: 〜ようか〜まいか | is wavering between the two.
+  match:
+    - '<+volitional> が|と … まい が|と'
+  examples:
+    - 君が行こうが行くまいが、私は行く。 | Whether you go or not, I'm going.
+    - 客が来ようと来るまいと、店は毎日開ける。 | Customers or no customers, I open the shop every day.
+
+- id: you-ga-you-ga
+  pattern: 〜ようが〜ようが／〜ようと〜ようと
+  level: N1
+  covers: [ようが〜ようが, ようと〜ようと]
+  meaning: whether this or that
+  formation: Two volitional forms, each followed by が or by と.
+  nuance: Two contrasting or extreme cases are named to show that none would matter. It conveys stubbornness or indifference.
+  match:
+    - '<+volitional> が … <+volitional> が'
+    - '<+volitional> と !する~ !思う~ !言う~ … <+volitional> と !する~ !思う~ !言う~'
+  examples:
+    - 雨が降ろうが風が吹こうが、祖父は畑に出る。 | Come rain or wind, my grandfather goes out to his fields.
+    - 笑われようと叱られようと、気にしない。 | Whether they laugh at me or scold me, I don't care.
+
+- id: o-mono-tomo-sezu
+  pattern: 〜をものともせず(に)
+  level: N1
+  covers: [をものともせず, をものともせずに]
+  meaning: undaunted by
+  formation: Noun for a hardship + をものともせず(に).
+  nuance: Someone faces a serious obstacle as though it were nothing. It is admiring, and so is not used of oneself.
+  unlike: 〜をよそに | ignores other people's concern, and is often critical.
+  match:
+    - 'を|も ものとも|物とも せず|しないで|しない|しなかった に?'
+  examples:
+    - 選手たちは強風をものともせず、走り続けた。 | Undaunted by the gale, the athletes ran on.
+    - 彼女は周囲の批判をものともせずに、改革を進めた。 | She pushed on with the reforms, undeterred by criticism.
+
+- id: o-sakai-ni
+  pattern: 〜を境に
+  level: N1
+  covers: [を境に, を境にして]
+  meaning: from that point on
+  formation: Noun for a time or event + を境に(して).
+  nuance: 境 is a boundary, and things are clearly different on its two sides. It reports the change without necessarily naming a cause.
+  unlike: 〜を機に | is taking an occasion as the chance to act.
+  match:
+    - 'を 境|さかい に|にして|として'
+  examples:
+    - あの日を境に、彼は別人のようになった。 | From that day on he was like a different person.
+    - 十月を境にして、急に寒くなる。 | Once October comes, it suddenly turns cold.
+
+- id: o-oshite
+  pattern: 〜を押して
+  level: N1
+  covers: [を押して]
+  meaning: in spite of (illness, opposition)
+  formation: Noun such as 病気, けが or 反対 + を押して.
+  nuance: Someone forces themselves on, knowing that it is unwise or unwelcome. It suggests strain as well as resolve.
+  match:
+    - '(病気)|(病)|(けが)|(怪我)|(ケガ)|(反対)|(熱)|(高熱)|(無理)|(痛み)|(不調)|(不良)|(風邪)|(危険)|(悪天候)|(負傷) を 押して|おして'
+  examples:
+    - 彼はけがを押して、決勝に出場した。 | He played in the final in spite of his injury.
+    - 母は高熱を押して仕事に出かけた。 | My mother went to work despite a high fever.
+  counterexamples:
+    - ボタンを押してください。
+
+- id: o-oshikitte
+  pattern: 〜を押し切って
+  level: N1
+  covers: [を押し切って]
+  meaning: overriding
+  formation: 反対 or a similar noun + を押し切って.
+  nuance: Someone hears the objections and goes ahead by force of will. There is an open clash.
+  unlike: 〜をよそに | simply pays no attention.
+  match:
+    - 'を 押し切って|押しきって|おしきって|押し切り'
+  examples:
+    - 姉は両親の反対を押し切って結婚した。 | My sister married in defiance of our parents.
+    - 政府は野党の抵抗を押し切り、法案を通した。 | The government overrode the opposition and passed the bill.
+
+- id: o-ki-ni
+  pattern: 〜を機に
+  level: N1
+  covers: [を機に]
+  meaning: taking the occasion of
+  formation: Noun, or plain form + の, + を機に.
+  nuance: A milestone is used as the moment to begin or change something. It is formal, and typical of marriage, moving and retirement.
+  unlike: 〜をきっかけに | is less formal, and also covers chance triggers.
+  match:
+    - 'を 機 に|として|にして'
+  examples:
+    - 退職を機に、田舎へ引っ越した。 | I took my retirement as the chance to move to the country.
+    - これを機に、生活を見直したいと思います。 | I would like to take this opportunity to rethink how I live.
+
+- id: nami
+  pattern: 〜並み
+  level: N1
+  covers: [並み]
+  meaning: on a par with
+  formation: Noun + 並み, then の, に or だ.
+  nuance: It measures something against a familiar standard and finds it equal. Weather forecasts use it constantly, as in 平年並み.
+  match:
+    - '!町 !街 !家 !山 !毛 !足 !歯 <noun> 並み|並 の|に|だ|です|で|だった'
+    - '人並み'
+  examples:
+    - 彼の料理の腕はプロ並みだ。 | His cooking is on a par with a professional's.
+    - 今日は真夏並みの暑さになるでしょう。 | Today will be as hot as midsummer.
+  counterexamples:
+    - 古い町並みが残っている。
+
+- id: temae
+  pattern: 〜手前
+  level: N1
+  covers: [手前]
+  meaning: since one must save face
+  formation: Plain form, or noun + の, + 手前.
+  nuance: Having said something, or being watched by someone, the speaker would be ashamed to back out. What follows is what they must or cannot do.
+  unlike: 〜以上は | speaks of duty and resolve, not of appearances.
+  match:
+    - '<past>|(いる)|(ある) 手前 !に !で !の !を !が !は !から !まで'
+    - '(子供)|(子ども)|(世間)|(部下)|(客)|(たち)|(近所)|(家族)|(後輩) の 手前 !に !で !の !を'
+  examples:
+    - 任せろと言った手前、今さらできないとは言えない。 | Having told them to leave it to me, I can hardly say now that I can't.
+    - 子供の手前、怖がるわけにはいかなかった。 | With the children watching, I couldn't let myself look scared.
+  counterexamples:
+    - 駅の手前で降ります。
+
+- id: ori-ni
+  pattern: 〜折に
+  level: N1
+  covers: [折に, 折には]
+  meaning: on the occasion of
+  formation: Plain form, or noun + の, + 折に or 折には.
+  nuance: It is a gracious word for a time, used of welcome occasions. It is common in letters and polite invitations.
+  unlike: 〜際に | is businesslike, and can be used of emergencies too.
+  match:
+    - '<plain>|(の) 折|おり に|には'
+    - '<plain>|(の) 折 (は)|<comma>'
+  examples:
+    - 京都を訪れた{折:おり}に、恩師に会った。 | When I visited Kyoto I saw my old teacher.
+    - お近くにお越しの{折:おり}には、ぜひお立ち寄りください。 | Do drop in when you are in the area.
+
+- id: sube-ga-nai
+  pattern: 〜術がない
+  level: N1
+  covers: [術がない]
+  meaning: have no means to
+  formation: Dictionary form + 術がない or 術もない. 術 is read すべ.
+  nuance: The speaker is helpless because no method exists. It is literary, and なす術もない (to be powerless) is a set phrase.
+  unlike: 〜ようがない | is the conversational equivalent.
+  match:
+    - '<verb.dictionary> 術|すべ が|も|は ない~|無い~|ありません'
+    - 'なすすべ|なす術 が|も|は? ない~|無い~|ありません'
+  examples:
+    - 住所が分からず、彼に連絡する{術:すべ}がない。 | I don't know his address, so I have no means of contacting him.
+    - 燃え広がる火を前に、なすすべもなかった。 | We were powerless in the face of the spreading fire.
+
+- id: akumade
+  pattern: あくまで(も)
+  level: N1
+  covers: [あくまでも]
+  meaning: strictly, to the very end
+  formation: あくまで or あくまでも + a noun phrase or a verb.
+  nuance: Before a description it warns the listener not to read more into it. Before a verb of will it means refusing to give way.
+  match:
+    - 'あくまで|飽くまで|あくまでも|飽くまでも'
+  examples:
+    - これはあくまでも私個人の意見です。 | This is strictly my personal opinion.
+    - 彼はあくまで無実を主張した。 | He maintained his innocence to the very end.
+
+- id: ikanaru
+  pattern: いかなる
+  level: N1
+  covers: [いかなる]
+  meaning: whatever, any kind of
+  formation: いかなる + noun, often followed by も, でも or であれ.
+  nuance: It is a formal どんな. It mostly appears in sweeping statements that allow no exception.
+  match:
+    - 'いかなる|如何なる'
+  examples:
+    - いかなる場合も、冷静さを失ってはならない。 | You must not lose your composure under any circumstances.
+    - いかなる理由があっても、差別は許されません。 | Discrimination is unacceptable, whatever the reason.
+
+- id: izure-ni-shite-mo
+  pattern: いずれにしても／いずれにせよ
+  level: N1
+  covers: [いずれにしても, いずれにしろ, いずれにせよ]
+  meaning: either way, in any case
+  formation: At the start of a sentence or clause.
+  nuance: It leaves the possibilities undecided and moves on to what holds for all of them. いずれにせよ is the most formal.
+  match:
+    - 'いずれ|何れ にしても|にせよ|にしろ|にしましても'
+  examples:
+    - いずれにしても、明日までにご連絡します。 | Either way, I will be in touch by tomorrow.
+    - 原因は不明だが、いずれにせよ修理が必要だ。 | The cause is unknown, but in any case it needs repairing.
+
+- id: uchi-ni-hairanai
+  pattern: 〜うちに入らない
+  level: N1
+  covers: [うちに入らない]
+  meaning: hardly counts as
+  formation: Plain form, or noun + の, + うちに(は)入らない.
+  nuance: The thing is too slight to deserve the name. It can be modest about one's own efforts or dismissive of another's.
+  match:
+    - '<plain>|(の) うち|内 に は? 入ら|はいら|入り <+negative>'
+  examples:
+    - 十分歩いただけでは、運動のうちに入らない。 | A mere ten-minute walk hardly counts as exercise.
+    - この程度の雪は、降ったうちに入りません。 | This little snow doesn't even count as a snowfall.
+
+- id: ni-kakatte-wa
+  pattern: 〜にかかっては／〜にかかると
+  level: N1
+  covers: [にかかっては, にかかると, にかかったら, かかれば]
+  meaning: in the hands of
+  formation: Person (+ の手) + にかかっては, にかかると, にかかったら or にかかれば.
+  nuance: That person's skill or manner is so overwhelming that nothing holds out against it. It may be admiring or wry.
+  unlike: 〜にかけては | names the field in which someone excels.
+  match:
+    - '<pronoun>|<name>|(手)|(さん)|(母)|(父)|(祖母)|(祖父)|(先生)|(プロ)|(名人)|(妻)|(孫)|(娘)|(姉)|(兄)|(人)|(部長)|(社長)|(シェフ)|(職人) に かかっては|かかると|かかったら|かかれば'
+  examples:
+    - 母の手にかかると、残り物もごちそうになる。 | In my mother's hands, even leftovers become a feast.
+    - 彼女にかかっては、社長も子供扱いだ。 | When she gets going, even the president is treated like a child.
+  counterexamples:
+    - 風邪にかかると、食欲がなくなる。
+
+- id: gamashii
+  pattern: 〜がましい
+  level: N1
+  covers: [がましい]
+  meaning: smacking of
+  formation: One of a few nouns or verb stems + がましい, making an い-adjective.
+  nuance: Words or behaviour come across as something unwelcome. Common ones are 言い訳がましい, 恩着せがましい and 押しつけがましい.
+  match:
+    - 'がましい~|押しつけがましい~|押し付けがましい~|恩着せがましい~|差し出がましい~|未練がましい~|恨みがましい~|言い訳がましい~'
+  examples:
+    - 言い訳がましいことは言いたくない。 | I don't want to say anything that sounds like an excuse.
+    - 彼の親切は、どこか恩着せがましい。 | There is something about his kindness that demands gratitude.
+
+- id: demo-nandemo-nai
+  pattern: 〜でも何でもない／〜くも何ともない
+  level: N1
+  covers: [でも何でもない, くも何ともない]
+  meaning: not in the least
+  formation: Noun or な-adjective + でも何でもない. い-adjective in く + も何ともない.
+  nuance: It flatly rejects a description, along with anything like it. It is spoken and can sound cross or defiant.
+  match:
+    - 'でも 何でも|なんでも ない~|無い~|ありません'
+    - '<i-adj>|(たく) も 何とも|なんとも ない~|無い~|ありません'
+    - '<i-adj>|(たく) も なんともない~'
+  examples:
+    - あんな人は友達でも何でもない。 | That person is no friend of mine.
+    - こんな傷、痛くも何ともないよ。 | This cut doesn't hurt in the least.
+
+- id: gurumi
+  pattern: 〜ぐるみ
+  level: N1
+  covers: [ぐるみ]
+  meaning: involving the whole
+  formation: Noun for a group + ぐるみ, then で or の.
+  nuance: Every member takes part. It is warm with 家族 and 町, and accusing with 会社 or 組織 in reports of wrongdoing.
+  match:
+    - '<noun> ぐるみ'
+    - '家族ぐるみ|町ぐるみ'
+  examples:
+    - 隣の家とは家族ぐるみの付き合いだ。 | Our whole family is friendly with the family next door.
+    - 町ぐるみで子供の安全を守っている。 | The whole town works to keep its children safe.
+  counterexamples:
+    - 熊のぬいぐるみを買った。
+
+- id: koso-are
+  pattern: 〜こそあれ
+  level: N1
+  covers: [こそあれ]
+  meaning: although there may be
+  formation: Noun + こそあれ. A な-adjective takes でこそあれ.
+  nuance: It grants that one thing exists, either as a minor reservation or in order to deny its opposite. It is literary, and 程度の差こそあれ is the phrase that you will meet most.
+  match:
+    - 'こそ あれ'
+  examples:
+    - 程度の差こそあれ、誰にでも欠点はある。 | Everyone has faults, though the degree may differ.
+    - この仕事には苦労こそあれ、後悔はない。 | This work has its hardships, but I have no regrets.
+
+- id: koso-sure
+  pattern: 〜こそすれ
+  level: N1
+  covers: [こそすれ]
+  meaning: may well do this, but never that
+  formation: Verb stem or action noun + こそすれ, then the opposite in the negative.
+  nuance: The first half is there only to strengthen the denial in the second. It is formal and emphatic.
+  match:
+    - 'こそ すれ'
+  examples:
+    - あなたには感謝こそすれ、恨んでなどいません。 | Far from resenting you, I feel only gratitude.
+    - 交通量は増えこそすれ、減ることはない。 | Traffic may well increase, but it will never fall.
+
+- id: kono-ue-nai
+  pattern: この上ない／〜ことこの上ない
+  level: N1
+  covers: [この上ない, この上なく, ことこの上ない]
+  meaning: the greatest possible, extremely
+  formation: この上ない + noun, この上なく + adjective, or adjective + ことこの上ない.
+  nuance: Literally, there is nothing above this. Before a noun it tends to describe joy or honour, while ことこの上ない tends to complain. Both are formal.
+  match:
+    - 'こと? この上|このうえ も? ない~|無い~|ありません'
+    - 'こと? この上ない~|このうえない~|この上なく|この上なし'
+  examples:
+    - 皆様に祝っていただき、この上ない幸せです。 | Nothing could make me happier than to have you all celebrate with me.
+    - バスが一日二本とは、不便なことこの上ない。 | Two buses a day is about as inconvenient as it gets.
+
+- id: koto-nashi-ni
+  pattern: 〜ことなしに
+  level: N1
+  covers: [ことなしに]
+  meaning: without doing
+  formation: Dictionary form + ことなしに(は).
+  nuance: It is formal, and usually says that a goal is impossible unless this step is taken.
+  unlike: 〜ことなく | simply reports that something was not done along the way.
+  match:
+    - '<verb.dictionary> こと|事 なしに|無しに は?'
+  examples:
+    - 失敗することなしに、上達はあり得ない。 | There is no improving without making mistakes.
+    - 相手の話を聞くことなしには、理解し合えません。 | You cannot understand each other without listening.
+
+- id: koto-mo-atte
+  pattern: 〜こともあって
+  level: N1
+  covers: [こともあって]
+  meaning: partly because
+  formation: Plain form + こともあって or こともあり. A noun takes ということもあって.
+  nuance: It names one reason and implies that there were others. This makes an explanation sound measured.
+  match:
+    - '<plain>|(な) こともあって'
+    - '<past>|(という)|(いる)|<i-adj.dictionary> こともあり <comma>'
+  examples:
+    - 雨が降っていたこともあって、客は少なかった。 | Partly because it was raining, there were few customers.
+    - 初日ということもあって、みんな緊張していた。 | It being the first day, among other things, everyone was nervous.
+
+- id: sazo
+  pattern: さぞ〜だろう
+  level: N1
+  covers: [さぞ]
+  meaning: must surely be
+  formation: さぞ or さぞかし + a guess ending in だろう, でしょう or に違いない.
+  nuance: The speaker imagines another person's feelings and shares in them. It is a graceful way to show sympathy.
+  unlike: きっと | expresses confidence about any guess, without the fellow feeling.
+  match:
+    - 'さぞ|さぞかし|さぞや'
+  examples:
+    - 長旅で、さぞお疲れでしょう。 | You must be so tired after your long journey.
+    - ご両親もさぞかし喜んだことだろう。 | How pleased her parents must have been.
+
+- id: sobireru
+  pattern: 〜そびれる
+  level: N1
+  covers: [そびれる]
+  meaning: miss the chance to
+  formation: Verb stem + そびれる.
+  nuance: One meant to do it, but the right moment slipped by. It is commonest with 言う, 聞く and 寝る.
+  unlike: 〜損なう | also covers trying and doing it badly.
+  match:
+    - 'そびれる~|言いそびれる~|寝そびれる~|聞きそびれる~'
+  examples:
+    - お礼を言いそびれてしまった。 | I missed my chance to say thank you.
+    - 話に夢中で、連絡先を聞きそびれた。 | I was so absorbed in our talk that I never asked for her number.
+
+- id: ta-tsumori-wa-nai
+  pattern: 〜たつもりはない
+  level: N1
+  covers: [たつもりはない]
+  meaning: did not mean to, am not aware of having
+  formation: た-form + つもりはない.
+  nuance: The speaker disputes how their action was taken. It can open an apology or be a firm denial.
+  unlike: 〜つもりはない | after a dictionary form refuses to do something in future.
+  match:
+    - '<+past> つもり は ない~|無い~|ありません'
+  examples:
+    - 君を責めたつもりはない。 | I didn't mean to blame you.
+    - そんな約束をしたつもりはありません。 | I am not aware of having made any such promise.
+
+- id: tara-tokoro-da
+  pattern: 〜たら〜ところだ
+  level: N1
+  covers: [たら〜ところだ]
+  meaning: if things were otherwise, one would
+  formation: A condition in たら, ば or なら + dictionary form or たい + ところだ.
+  nuance: It says what would normally happen, to point up that it is not happening this time. いつもなら and 本来なら are frequent openings.
+  unlike: 〜ところだった | tells of a narrow escape in the past.
+  match:
+    - 'たら|だら|なら|ば … <verb.dictionary>|(たい)|(いる) ところ だ|です (が)|(けど)|(けれど)'
+    - '(いつも)|(本来)|(普段)|(普通)|(本当) なら|だったら|であれば … <verb.dictionary>|(たい)|(いる)|(べき) ところ だ|です'
+  examples:
+    - いつもなら怒るところだが、今日は許そう。 | Normally I'd be angry, but today I'll let it go.
+    - 時間があったら手伝うところですが、今は無理です。 | I would help if I had time, but right now I can't.
+
+- id: darou-ni
+  pattern: 〜だろうに
+  level: N1
+  covers: [だろうに]
+  meaning: surely would have; must be, and yet
+  formation: Plain form + だろうに or でしょうに.
+  nuance: The speaker guesses how things are or might have been, and feels the gap with what happened. It carries sympathy, regret or mild reproach.
+  match:
+    - 'だろうに|でしょうに|であろうに|かろうに'
+    - '<+volitional> に $'
+  examples:
+    - もう少し早く出れば、間に合っただろうに。 | If you had left a little earlier, you would surely have made it.
+    - 疲れているでしょうに、手伝ってくれてありがとう。 | You must be tired, and still you helped. Thank you.
+
+- id: ttara
+  pattern: 〜ったら／〜ってば
+  level: N1
+  covers: [ったら, ってば]
+  meaning: honestly, that person; I'm telling you
+  formation: A person's name + ったら or ってば, or a whole sentence + ったら or ってば.
+  nuance: After a name it voices fond exasperation. At the end of a sentence it repeats something impatiently. Both are only for family and close friends.
+  match:
+    - 'ってば'
+    - '<noun>|<pronoun>|<name>|(さん)|(ちゃん) ったら'
+    - '<plain>|<te> ったら $'
+  examples:
+    - お母さんったら、また鍵を忘れたの。 | Honestly, Mum, have you forgotten your keys again?
+    - 大丈夫だってば。心配しないで。 | I'm fine, I tell you. Don't worry.
+  counterexamples:
+    - 駅に行ったら、友達がいた。
+
+- id: te-shikarubeki
+  pattern: 〜てしかるべきだ
+  level: N1
+  covers: [てしかるべきだ]
+  meaning: ought by rights to
+  formation: て-form + しかるべきだ.
+  nuance: It says what would be proper, and implies that it is not happening. It is formal criticism.
+  unlike: 〜べきだ | can be direct advice, while this is a judgement on a state of affairs.
+  match:
+    - '<+te> も? しかるべき|然るべき'
+  examples:
+    - 彼の仕事はもっと評価されてしかるべきだ。 | His work ought by rights to be better recognised.
+    - 会社から一言説明があってしかるべきでしょう。 | Surely we are owed a word of explanation from the company.
+
+- id: te-mo-dou-ni-mo-naranai
+  pattern: 〜てもどうにもならない
+  level: N1
+  covers: [てもどうにもならない]
+  meaning: doing it will change nothing
+  formation: て-form + も + どうにもならない.
+  nuance: The situation is past anyone's power to alter. It is used to urge someone, or oneself, to accept that.
+  match:
+    - '<+te> も <comma>? (もう)? どうにも なら|なり <+negative>'
+  examples:
+    - 今さら後悔してもどうにもならない。 | Regretting it now will change nothing.
+    - 一人で悩んでもどうにもなりませんよ。 | Worrying about it alone won't get you anywhere.
+
+- id: te-mo-shiranai
+  pattern: 〜ても知らない
+  level: N1
+  covers: [ても知らない]
+  meaning: don't blame me if
+  formation: て-form + も + 知らない, often with よ, ぞ or から.
+  nuance: It warns of a bad result and washes the speaker's hands of it. Parents and close friends say it.
+  match:
+    - '<+te> も 知らない|しらない|知りません|知らん (よ)|(ぞ)|(から)|(わ)|$'
+  examples:
+    - そんなに食べて、おなかを壊しても知らないよ。 | Don't blame me if you get a stomach ache from eating so much.
+    - 早く起きないと、遅刻しても知りませんからね。 | Get up now, or don't come crying to me when you're late.
+  counterexamples:
+    - 誰に聞いても知らないと言う。
+
+- id: demo-ari-demo-aru
+  pattern: 〜でもあり〜でもある
+  level: N1
+  covers: [でもあり〜でもある]
+  meaning: is both this and that
+  formation: Noun or な-adjective + でもあり, then another + でもある. An い-adjective takes くもあり.
+  nuance: Two descriptions are true together, often ones that pull in different directions. It suits mixed feelings and double roles.
+  match:
+    - 'でもあり|であり … でも ある~'
+    - '<i-adj> もあり … <i-adj> も ある~'
+  examples:
+    - 彼は私の親友でもあり、ライバルでもある。 | He is both my best friend and my rival.
+    - 娘の結婚は、うれしくもあり寂しくもあります。 | My daughter's marriage makes me both happy and sad.
+
+- id: to-kite-iru
+  pattern: 〜ときている
+  level: N1
+  covers: [ときている]
+  meaning: and on top of that it is
+  formation: Noun or plain form + ときている, often followed by から.
+  nuance: It presents a striking fact, frequently the last of several, that makes the result inevitable. It is conversational and a little theatrical.
+  match:
+    - '<plain>|<na-adj> と きて いる~|る'
+    - '<noun> と きて いる~ (から)|(ので)|(の)'
+  examples:
+    - 安いうえにおいしいときているから、店はいつも満員だ。 | It's cheap and delicious too, so the place is always full.
+    - 彼は頑固で、おまけに気が短いときている。 | He is stubborn, and short-tempered into the bargain.
+
+- id: to-shita-koto-ga
+  pattern: 〜としたことが
+  level: N1
+  covers: [としたことが]
+  meaning: of all people (to slip up)
+  formation: Person, usually 私, + としたことが.
+  nuance: A normally careful person has made an uncharacteristic slip. Said of oneself it is embarrassed, and slightly self-important.
+  unlike: 〜ともあろう | is a serious reproach based on someone's rank.
+  match:
+    - '<pronoun>|<name>|(さん)|(先生) としたことが !ある~ !ない~'
+  examples:
+    - 私としたことが、大事な書類を忘れるなんて。 | How could I, of all people, forget such an important document?
+    - 君としたことが、珍しいミスをしたね。 | That's a rare mistake, coming from you.
+  counterexamples:
+    - 逃げようとしたことがある。
+
+- id: to-wa-utte-kawatte
+  pattern: 〜とは打って変わって
+  level: N1
+  covers: [とは打って変わって, とは打って変わり]
+  meaning: in a complete change from
+  formation: Noun + とは打って変わって or と打って変わり.
+  nuance: The same person or place is suddenly the opposite of what it was. It is often used of weather and mood.
+  match:
+    - 'と|とは? 打って変わって|打って変わり|うって変わって|うってかわって|打って変わった|うって変わり'
+  examples:
+    - 昨日の嵐とは打って変わって、今日は快晴だ。 | In a complete change from yesterday's storm, today is cloudless.
+    - 昼間とは打って変わり、夜の町は静かだった。 | The town at night was quiet, utterly unlike the daytime.
+
+- id: to-bakari-ni
+  pattern: 〜とばかりに／〜と言わんばかりに
+  level: N1
+  covers: [とばかりに, と言わんばかりに]
+  meaning: as if to say
+  formation: The unspoken words + とばかりに or と言わんばかりに.
+  nuance: Nothing is said aloud, but someone's behaviour makes the message plain. It describes other people, and ここぞとばかりに means seizing the moment.
+  match:
+    - '!こ とばかりに'
+    - '<plain>|<verb.imperative>|(ぞ)|(」) とばかり <comma>|<noun>'
+    - 'と|とでも 言わんばかり|いわんばかり に|の?'
+  examples:
+    - 猫は早くしろとばかりに、皿の前で鳴いた。 | The cat mewed in front of its dish as if to say, "Hurry up."
+    - 彼は帰れと言わんばかりに、時計を見た。 | He looked at his watch as though telling me to leave.
+  counterexamples:
+    - 仕事のことばかりに気を取られる。
+
+- id: to-miru-to
+  pattern: 〜とみると
+  level: N1
+  covers: [とみると]
+  meaning: on seeing that
+  formation: Plain form + とみると, とみるや or とみれば.
+  nuance: Someone sizes up a situation and acts on it at once. It often suggests shrewdness or opportunism.
+  unlike: 〜とみえる | is the speaker's own guess from appearances.
+  match:
+    - '<plain>|<na-adj>|(チャンス)|(不利) と みると|見ると|みるや|見るや|みれば|見れば'
+  examples:
+    - 彼は相手が弱いとみると、急に態度が大きくなる。 | As soon as he sees that an opponent is weak, he starts to swagger.
+    - 勝ち目がないと見るや、敵は逃げ出した。 | Seeing that they could not win, the enemy fled.
+  counterexamples:
+    - 友達と見ると、映画はもっと楽しい。
+
+- id: tomo-tomo
+  pattern: 〜とも〜とも
+  level: N1
+  covers: [とも〜とも]
+  meaning: neither clearly this nor that
+  formation: Noun or plain form + とも, twice, then つかない, 言えない or 言わない.
+  nuance: Something cannot be placed on either side, or a person won't commit to either. It is useful for ambiguous sounds, looks and answers.
+  match:
+    - 'とも … とも (つか)|(言え)|(いえ)|(言わ)|(いわ)|(とれる)|(取れる)|(判断)|(分から)|(わから)|(答え)|(決め)'
+  examples:
+    - 彼は冗談とも本気ともつかない顔で言った。 | He said it with a look that could have been joking or serious.
+    - 娘は行くとも行かないとも言わない。 | My daughter won't say whether she is going or not.
+
+- id: to-ienaku-mo-nai
+  pattern: 〜と言えなくもない
+  level: N1
+  covers: [と言えなくもない]
+  meaning: one could just about say
+  formation: Plain form or noun + と言えなくもない.
+  nuance: The speaker allows that a view is possible without adopting it. It is a cautious phrase of essays and discussion.
+  match:
+    - 'と|とも 言えなく|いえなく も|は ない~|無い~|ありません'
+  examples:
+    - 見方によっては、これも成功と言えなくもない。 | Seen a certain way, you could just about call this a success.
+    - 彼にも責任があると言えなくもありません。 | It could be argued that he bears some responsibility too.
+
+- id: nara-de
+  pattern: 〜なら〜で
+  level: N1
+  covers: [なら〜で]
+  meaning: if that is the case, then at least
+  formation: The same word twice, joined by なら and followed by で.
+  nuance: The speaker accepts the situation but says that it calls for a proper response. It commonly leads into a complaint or advice.
+  unlike: 〜たら〜たで | says that an outcome brings its own troubles.
+  match:
+    - '<verb.dictionary> なら <verb.dictionary> で'
+    - '<i-adj.dictionary> なら <i-adj.dictionary> で'
+    - '(ない) なら <verb>? (ない) で'
+    - '<na-adj> なら <na-adj> で'
+    - '<noun> なら <noun> で <comma>'
+  examples:
+    - 遅れるなら遅れるで、連絡ぐらいしてほしい。 | If you're going to be late, fine, but at least let me know.
+    - 嫌なら嫌で、はっきり言いなさい。 | If you don't like it, then say so clearly.
+  counterexamples:
+    - 東京なら電車で行ける。
+
+- id: iza-shirazu
+  pattern: 〜ならいざしらず
+  level: N1
+  covers: [ならいざしらず, ならいざ知らず, はいざしらず]
+  meaning: it might be different for, but
+  formation: Noun or plain form + ならいざしらず, or noun + はいざしらず.
+  nuance: It sets aside a case in which the thing might be understandable, to stress that here it is not. It is formal and usually critical.
+  unlike: 〜ならまだしも | says that the first case would be bad but bearable.
+  match:
+    - 'なら|は|ならば いざしらず|いざ知らず'
+  examples:
+    - 新人ならいざしらず、ベテランがこんなミスをするとは。 | It might be understandable in a newcomer, but for a veteran to make such a mistake!
+    - 昔はいざ知らず、今は誰でも海外へ行ける。 | Whatever it was like in the past, anyone can go abroad now.
+
+- id: nanto
+  pattern: なんと／なんという
+  level: N1
+  covers: [なんと, なんという]
+  meaning: how, what a
+  formation: なんと + adjective, or なんという + noun, often closed by のだろう or ことか.
+  nuance: It exclaims at how extreme something is. なんと also comes just before a surprising fact, like believe it or not.
+  unlike: なんて | is the conversational form.
+  match:
+    - 'なんと|何と <i-adj>|<na-adj>|<number>'
+    - 'なんという|何という … (だろう)|(でしょう)|(こと) !か'
+    - 'なんと <comma>'
+  examples:
+    - なんと美しい景色だろう。 | What a beautiful view!
+    - なんということをしてくれたんだ。 | What a thing you have gone and done!
+  counterexamples:
+    - これは英語で何と言いますか。
+
+- id: ni-nai
+  pattern: 〜に〜ない
+  level: N1
+  covers: [に〜ない]
+  meaning: cannot, much as one wants to
+  formation: Dictionary form + に + the negative potential of the same verb.
+  nuance: Circumstances or feelings block an action that is physically possible. 言うに言えない and 泣くに泣けない are common.
+  unlike: 〜ようにも〜ない | more often names a practical obstacle.
+  match:
+    - '<verb.dictionary> に <verb> られ|れ? <+negative> !<verb.dictionary>'
+  examples:
+    - 雨がひどくて、帰るに帰れない。 | It's raining so hard that I can't go home even though I want to.
+    - 彼女には言うに言えない事情があった。 | She had reasons that she could not bring herself to tell.
+  counterexamples:
+    - 彼が来るに違いない。
+    - 恐れるに足りない。
+
+- id: ni-matsuwaru
+  pattern: 〜にまつわる
+  level: N1
+  covers: [にまつわる]
+  meaning: surrounding, associated with
+  formation: Noun + にまつわる + noun.
+  nuance: Stories, legends or memories cling to the thing named. The noun after it is typically 話, 伝説 or エピソード.
+  unlike: 〜に関する | is neutral, and suits data and documents.
+  match:
+    - 'に まつわる|纏わる'
+  examples:
+    - この湖にまつわる伝説を聞いた。 | I heard a legend associated with this lake.
+    - 食べ物にまつわることわざは多い。 | There are many proverbs to do with food.
+
+- id: ni-atai-suru
+  pattern: 〜に値する
+  level: N1
+  covers: [に値する]
+  meaning: deserve, be worth
+  formation: Noun or dictionary form + に値する.
+  nuance: It judges that something merits a response such as praise, attention or a reading. It is formal.
+  unlike: 〜に足る | says that something is sufficient to justify trust.
+  match:
+    - 'に|にも|には 値する~|あたいする~'
+    - 'に|にも|には 値 する~'
+  examples:
+    - 彼女の勇気は称賛に値する。 | Her courage deserves praise.
+    - そんなうわさは、信じるに値しない。 | A rumour like that is not worth believing.
+
+- id: no-nan-notte
+  pattern: 〜のなんのって
+  level: N1
+  covers: [のなんのって]
+  meaning: you wouldn't believe how
+  formation: Adjective or verb in plain form + のなんのって.
+  nuance: The speaker relives an experience too intense to describe. It is lively, casual storytelling.
+  match:
+    - 'のなんのって|の何のって|のなんの'
+  examples:
+    - 歯を抜いたら、痛いのなんのって。 | I had a tooth out, and you wouldn't believe how it hurt.
+    - 驚いたのなんのって、声も出なかったよ。 | Was I surprised! I couldn't even speak.
+
+- id: no-yara
+  pattern: 〜のやら
+  level: N1
+  covers: [のやら]
+  meaning: I wonder (and have no idea)
+  formation: A question word + plain form + のやら.
+  nuance: It is a musing のか, with no answer expected. The speaker sounds puzzled or worried.
+  match:
+    - 'のやら|んだか $'
+    - 'のやら'
+  examples:
+    - あの子は今ごろ、どこで何をしているのやら。 | I wonder where that child is now, and what she is doing.
+    - 何から始めればいいのやら、見当もつかない。 | I haven't a clue where to begin.
+
+- id: no-yara-no-yara
+  pattern: 〜のやら〜のやら
+  level: N1
+  covers: [のやら〜のやら]
+  meaning: whether this or that, who can tell
+  formation: Two opposite plain forms, each + のやら.
+  nuance: The speaker cannot make out which is true, usually of someone else's feelings. It sounds mildly exasperated.
+  unlike: 〜やら〜やら | lists a jumble of things that are all true.
+  match:
+    - 'のやら … のやら'
+  examples:
+    - 息子はやる気があるのやらないのやら、さっぱり分からない。 | I really can't tell whether my son is keen or not.
+    - 喜んでいるのやら怒っているのやら、父は黙ったままだ。 | Pleased or angry, who can tell? My father just stays silent.
+
+- id: sotchinoke
+  pattern: 〜をそっちのけで
+  level: N1
+  covers: [をそっちのけで, はそっちのけで]
+  meaning: neglecting, ignoring
+  formation: Noun (+ を or は) + そっちのけで or そっちのけにして.
+  nuance: What ought to come first is pushed aside for something more absorbing. It is conversational and disapproving.
+  match:
+    - 'を|は|も? そっちのけ で|に?'
+  examples:
+    - 弟は宿題をそっちのけで、漫画を読んでいる。 | My brother is reading comics and ignoring his homework.
+    - 主役はそっちのけで、大人たちが盛り上がった。 | The adults had a great time and forgot all about the guest of honour.
+
+- id: wa-dou-de-are
+  pattern: 〜はどうであれ
+  level: N1
+  covers: [はどうであれ]
+  meaning: whatever it may be
+  formation: Noun + はどうであれ or はどうあれ.
+  nuance: One factor is declared irrelevant to the speaker's judgement. It often follows 結果, 理由 or 事情.
+  match:
+    - 'は|が どうであれ|どうあれ|どうであろうと'
+  examples:
+    - 結果はどうであれ、全力を尽くしたことに意味がある。 | Whatever the result, what matters is that you did your best.
+    - 理由はどうあれ、うそはよくない。 | Whatever the reason, lying is wrong.
+
+- id: hodo-no-koto-dewa-nai
+  pattern: 〜ほどのことではない
+  level: N1
+  covers: [ほどのことではない]
+  meaning: is not serious enough to
+  formation: Dictionary form + ほどのことではない or ほどのこともない.
+  nuance: It plays a matter down as too small for that response. It can reassure someone or modestly deflect praise.
+  match:
+    - 'ほど|程 の こと|事 では|じゃ|でも|は|も ない~|無い~|ありません'
+  examples:
+    - ただの風邪で、心配するほどのことではない。 | It's just a cold, nothing to worry about.
+    - わざわざお話しするほどのことでもありません。 | It is hardly worth mentioning.
+
+- id: mo-shinaide
+  pattern: 〜もしないで
+  level: N1
+  covers: [もしないで]
+  meaning: without even
+  formation: Verb stem + もしないで or もせずに.
+  nuance: Someone skips the least that could be expected. It is a reproach.
+  match:
+    - '<verb.stem>|<サ変接続> も しないで|せずに|せず !ください !下さい'
+  examples:
+    - 食べもしないで、まずいと言うな。 | Don't say it's bad without even tasting it.
+    - 彼はよく調べもせずに、契約してしまった。 | He signed the contract without even checking it properly.
+  counterexamples:
+    - 今日は何もしないで過ごした。
+
+- id: mono-to-suru
+  pattern: 〜ものとする
+  level: N1
+  covers: [ものとする]
+  meaning: shall (by rule)
+  formation: Dictionary form or ない-form + ものとする.
+  nuance: It lays down what is to be done, or how a case is to be regarded. It is the language of contracts and regulations.
+  match:
+    - '<plain> ものとする|ものとします'
+  examples:
+    - 家賃は毎月末日までに支払うものとする。 | The rent shall be paid by the last day of each month.
+    - 期限を過ぎた申請は、受け付けないものとします。 | Applications made after the deadline shall not be accepted.
+
+- id: mono-to-omowareru
+  pattern: 〜ものと思われる／〜ものと見られる
+  level: N1
+  covers: [ものと思われる, ものと見られる]
+  meaning: it is believed that
+  formation: Plain form + ものと思われる or ものと見られる.
+  nuance: It offers an inference from evidence while keeping the writer out of sight. News reports use it constantly, above all ものと見られる.
+  match:
+    - 'ものと 思わ|おもわ|見|み|考え れる~|られる~'
+  examples:
+    - 火は台所から出たものと見られている。 | The fire is believed to have started in the kitchen.
+    - 景気は今後、回復に向かうものと思われます。 | The economy is expected to start recovering.
+
+- id: ya-shinai
+  pattern: 〜やしない
+  level: N1
+  covers: [やしない]
+  meaning: won't at all, never
+  formation: Verb stem + やしない. In speech りやしない shrinks to りゃしない.
+  nuance: It is a casual form of はしない that makes the negative emphatic. The speaker is annoyed, or is brushing a worry aside.
+  match:
+    - '<verb.stem>|<te> や し <+negative>'
+    - '<verb> やしない|ゃしない'
+    - '<verb.ba> しない'
+    - 'ありゃしない'
+  examples:
+    - いくら呼んでも、息子は起きやしない。 | However much I call him, my son just won't get up.
+    - そんな話、誰も信じやしないよ。 | Nobody is going to believe a story like that.
+
+- id: yare-yare
+  pattern: やれ〜やれ
+  level: N1
+  covers: [やれ〜やれ]
+  meaning: first this, then that
+  formation: やれ before each of two items, which often end in だ or だの.
+  nuance: It mimics a stream of demands or occasions that the speaker finds wearing. It is colloquial.
+  match:
+    - 'やれ !やれ <any> … やれ !ば !る !ない !と'
+  examples:
+    - やれ会議だ、やれ出張だと、夫は休む暇もない。 | With a meeting one minute and a business trip the next, my husband never gets a rest.
+    - 母はやれ勉強しろ、やれ片付けろとうるさい。 | My mother is always on at me to study or to tidy up.
+  counterexamples:
+    - やれやれ、やっと終わった。
+
+- id: you-ni-mo-nai
+  pattern: 〜ようにも〜ない
+  level: N1
+  covers: [ようにも〜ない]
+  meaning: cannot even if one tries
+  formation: Volitional form + にも, then a negative, often the potential of the same verb.
+  nuance: The will is there, but something needed is missing. The obstacle is usually stated in the same sentence.
+  unlike: 〜に〜ない | is more often about an emotional or social bind.
+  match:
+    - '<+volitional> にも … <+negative>'
+  examples:
+    - 電話番号を知らないので、連絡しようにもできない。 | I don't know her number, so I couldn't contact her if I tried.
+    - 足が痛くて、歩こうにも歩けなかった。 | My foot hurt so much that I couldn't walk, try as I might.
+
+- id: wa-wa
+  pattern: 〜わ〜わ(で)
+  level: N1
+  covers: [わ〜わ, わ〜わで]
+  meaning: what with this and that
+  formation: Plain form + わ, twice, often followed by で.
+  nuance: Troubles pile up one on another. With the same verb repeated, as in 出るわ出るわ, it marvels at the sheer amount. It is spoken.
+  match:
+    - '<plain> わ <comma>? … <plain> わ で|<comma>'
+    - '<verb.dictionary> わ <verb.dictionary> わ'
+  examples:
+    - 財布は落とすわ、雨には降られるわで、ひどい一日だった。 | What with losing my wallet and getting caught in the rain, it was an awful day.
+    - 押し入れを開けると、出るわ出るわ、古い雑誌の山だ。 | I opened the cupboard and out they came, piles and piles of old magazines.
+
+- id: o-ii-koto-ni
+  pattern: 〜をいいことに
+  level: N1
+  covers: [をいいことに]
+  meaning: taking advantage of
+  formation: Noun, or plain form + の, + をいいことに.
+  nuance: Someone exploits a situation to do what they shouldn't. It is always critical.
+  unlike: 〜を機に | takes an occasion to do something respectable.
+  match:
+    - 'を いいことに|良いことに|よいことに|いい事に'
+  examples:
+    - 親が留守なのをいいことに、夜中まで遊んだ。 | We took advantage of our parents being away and played until midnight.
+    - 誰も注意しないのをいいことに、彼は毎日遅刻する。 | Since nobody says anything, he gets away with being late every day.
+
+- id: o-zentei-to-shite
+  pattern: 〜を前提として
+  level: N1
+  covers: [を前提として]
+  meaning: on the premise of
+  formation: Noun, or plain form + こと, + を前提として or を前提に.
+  nuance: Something is agreed in advance, and the action makes sense only on that basis. It is formal.
+  match:
+    - 'を 前提 として|に|にして|とした|にした'
+  examples:
+    - 二人は結婚を前提として付き合っている。 | The two are dating with a view to marriage.
+    - 全員が参加することを前提に、計画を立てた。 | We made the plan on the assumption that everyone would take part.
+
+- id: o-hikaete
+  pattern: 〜を控えて
+  level: N1
+  covers: [を控えて]
+  meaning: with something just ahead
+  formation: Noun for an event + を(time + に)控えて or を控え.
+  nuance: An important event is close, and it colours the present. It is common in news writing.
+  match:
+    - '(試験)|(受験)|(入試)|(結婚)|(式)|(出産)|(選挙)|(卒業)|(開幕)|(大会)|(試合)|(本番)|(出発)|(手術)|(決勝)|(戦)|(定年)|(退職)|(開店)|(オープン)|(就職)|(会)|(正月)|(クリスマス)|(オリンピック)|(帰国) を 控えて|控え|控えた|ひかえて|ひかえ'
+    - 'を … (明日)|(来週)|(来月)|(目前)|(間近)|(後)|(翌日)|(来年) に 控えて|控え|控えた|ひかえて|ひかえ'
+  examples:
+    - 入試を控えて、教室は緊張に包まれている。 | With the entrance exams just ahead, the classroom is tense.
+    - 開店を明日に控え、準備に追われている。 | With the opening tomorrow, we are rushing to get ready.
+  counterexamples:
+    - 最近は酒を控えている。
+
+- id: izen
+  pattern: 〜以前の問題
+  level: N1
+  covers: [以前]
+  meaning: even before, more basic than
+  formation: Noun or dictionary form + 以前の問題, or + 以前に.
+  nuance: Something more basic is lacking, so it is too early even to discuss the thing named. It is a sharp criticism.
+  match:
+    - '以前の 問題|話|段階'
+    - '<verb.dictionary>|(か) 以前 に|の'
+  examples:
+    - あいさつができないのは、能力以前の問題だ。 | Not being able to say hello is a problem more basic than ability.
+    - 教師である以前に、一人の人間でありたい。 | Before being a teacher, I want to be a human being.
+  counterexamples:
+    - 以前、ここに住んでいた。
+
+- id: kiri-ga-nai
+  pattern: 〜ときりがない
+  level: N1
+  covers: [切りがない]
+  meaning: there is no end to it
+  formation: A condition in と, たら, ば or ても + きりがない.
+  nuance: Once started, the thing could go on for ever. It is usually a reason to stop here.
+  match:
+    - 'きり|切り|キリ が ない~|無い~|ありません'
+  examples:
+    - 上を見ればきりがない。 | There is no end to it if you keep looking at those who have more.
+    - 心配し始めたらきりがありません。 | Once you start worrying, there is no end to it.
+
+- id: tsukusu
+  pattern: 〜尽くす
+  level: N1
+  covers: [尽くす]
+  meaning: do until nothing is left
+  formation: Verb stem + 尽くす.
+  nuance: The action reaches every last part of its object. 知り尽くす is to know inside out, and 立ち尽くす is to stand rooted to the spot.
+  unlike: 〜切る | stresses getting to the end of a task.
+  match:
+    - '<verb.stem> 尽くす~|つくす~'
+    - '知り尽くす~|焼き尽くす~|言い尽くす~|食べ尽くす~|埋め尽くす~|使い尽くす~|燃やし尽くす~|出尽くす~|立ち尽くす~'
+  examples:
+    - 彼はこの山を知り尽くしている。 | He knows this mountain inside out.
+    - 虫が畑の野菜を食べ尽くしてしまった。 | Insects have eaten every last vegetable in the field.
+  counterexamples:
+    - 全力を尽くします。
+
+- id: sokonau
+  pattern: 〜損なう／〜損ねる
+  level: N1
+  covers: [損なう, 損ねる, 損じる]
+  meaning: fail to, do wrongly
+  formation: Verb stem + 損なう, 損ねる or 損じる.
+  nuance: Either the chance was missed or the attempt went wrong. 損じる is mostly confined to 書き損じる and 仕損じる.
+  unlike: 〜そびれる | is only about letting the right moment pass.
+  match:
+    - '<verb.stem> 損なう~|損ねる~|損じる~|そこなう~|そこねる~'
+    - '見損なう~|書き損じる~|仕損じる~|聞き損なう~|言い損なう~|やり損なう~|乗り損なう~'
+  examples:
+    - 寝坊して、始発の電車に乗り損ねた。 | I overslept and missed the first train.
+    - 年賀状を三枚も書き損じてしまった。 | I spoiled no fewer than three New Year cards.
+  counterexamples:
+    - 無理をして健康を損なった。
+
+- id: houdai
+  pattern: 〜放題
+  level: N1
+  covers: [放題]
+  meaning: as much as one likes; left unchecked
+  formation: Verb stem, or stem + たい, + 放題.
+  nuance: There is no limit. On a menu that is an attraction, but of behaviour or a neglected place it means that things have been let go.
+  match:
+    - '放題|ほうだい|食べ放題|飲み放題|言いたい放題|やりたい放題|し放題'
+  examples:
+    - この店は二千円で食べ放題です。 | At this restaurant it's all you can eat for two thousand yen.
+    - 空き家の庭は荒れ放題だった。 | The garden of the empty house had been left to run wild.
+
+- id: hame-ni-naru
+  pattern: 〜羽目になる
+  level: N1
+  covers: [羽目になる]
+  meaning: end up having to
+  formation: Dictionary form + 羽目になる or 羽目に陥る.
+  nuance: A turn of events, often one's own slip, lands one with something unpleasant. It is rueful and conversational.
+  unlike: 〜ことになる | reports an outcome without complaining.
+  match:
+    - '<plain> 羽目|はめ|ハメ|破目 に なる~|陥る~'
+  examples:
+    - 終電を逃して、歩いて帰る羽目になった。 | I missed the last train and ended up having to walk home.
+    - 安請け合いすると、あとで苦労するはめになるよ。 | Agree too readily and you'll end up paying for it later.
