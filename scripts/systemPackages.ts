@@ -1,4 +1,5 @@
 import which from 'which';
+import { findPostgres } from '../apps/server/src/testing/postgres';
 import { run } from './shell';
 
 const BROWSERS = [
@@ -24,6 +25,11 @@ export async function installDebianPackage(name: string): Promise<boolean> {
 export async function ensureChromium(): Promise<void> {
   if (findChromium() || (await installDebianPackage('chromium'))) return;
   await run('npx playwright install chromium', { toStderr: true });
+}
+
+export async function ensurePostgres(): Promise<void> {
+  if (findPostgres() || (await installDebianPackage('postgresql'))) return;
+  console.error('PostgreSQL is not installed, so the tests that start one will fail. Install it and run them again.');
 }
 
 export const chromiumOptions = (): { executablePath?: string; args: string[] } => ({

@@ -1,7 +1,7 @@
 import { build } from './build';
 import { install } from './install.mjs';
 import { mobileDirectory, run } from './shell';
-import { ensureChromium } from './systemPackages';
+import { ensureChromium, ensurePostgres } from './systemPackages';
 
 const EVERYTHING = [
   'npx prettier --check --log-level warn .',
@@ -22,6 +22,7 @@ const ACCEPTANCE = [
 
 install(mobileDirectory);
 await ensureChromium();
+if (!process.argv.includes('--acceptance')) await ensurePostgres();
 await build();
 for (const command of process.argv.includes('--acceptance') ? ACCEPTANCE : EVERYTHING) {
   console.error(`\n$ ${command}`);

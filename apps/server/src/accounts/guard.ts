@@ -6,9 +6,11 @@ import type { Sessions } from './sessions';
 
 export const SECURITY_SCHEMES = { session: { type: 'http', scheme: 'bearer' } } as const;
 
+type Security = Record<string, string[]>[];
+
 /** As a route's `schema.security`, this both documents the route and guards it. */
-export const NEEDS_SESSION = [{ session: [] }];
-export const TAKES_SESSION = [{ session: [] }, {}];
+export const NEEDS_SESSION: Security = [{ session: [] }];
+export const TAKES_SESSION: Security = [{ session: [] }, {}];
 
 const callers = new WeakMap<FastifyRequest, User>();
 
