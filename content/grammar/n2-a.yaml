@@ -131,21 +131,21 @@
     - 困っている人を見ると、助けないではいられません。 | When I see someone in trouble, I just have to help.
 
 - id: dake-atte
-  pattern: 〜だけあって／〜だけのことはある
+  pattern: 〜だけあって
   level: N2
-  covers: [だけあって, だけのことはある]
+  covers: [だけあって]
   meaning: as you would expect from
-  formation: Noun or plain form + だけあって. A な-adjective keeps な. だけのことはある ends a sentence.
+  formation: Noun or plain form + だけあって. A な-adjective keeps な.
   nuance: The result lives up to someone's effort, status or reputation. It is admiring, and さすが often comes with it.
   unlike: 〜だけに | also works for bad outcomes, and can mean "all the more".
   match:
     - '!<counter>|(一つ|少し|ひとつ) だけあって'
     - '<plain>|(な) だけあり <comma>'
-    - 'だけのことは|だけのことが ある~'
-    - '<plain> だけ は? ある|あります $'
   examples:
     - 十年も住んでいただけあって、彼女は京都に詳しい。 | She knows Kyoto well, as you'd expect after ten years there.
-    - このワインはおいしい。高いだけのことはある。 | This wine is delicious. No wonder it's expensive.
+    - さすが一流ホテルだけあって、サービスがすばらしい。 | The service is superb, as you'd expect of a first-class hotel.
+  counterexamples:
+    - 箱にりんごが一つだけあって、ほかは空だった。
 
 - id: dake-ni
   pattern: 〜だけに
@@ -424,7 +424,7 @@
     - 'に ほかならない|他ならない|ほかなりません|他なりません|ほかならぬ|ほかならなかった|他ならなかった|外ならない'
   examples:
     - 今回の成功は、皆さんの努力の結果にほかなりません。 | This success is due entirely to your efforts.
-    - 厳しく言うのは、君に期待しているからにほかならない。 | I'm strict with you only because I expect great things.
+    - 厳しく言うのは、{君:きみ}に期待しているからにほかならない。 | I'm strict with you only because I expect great things.
 
 - id: ni-sakidatte
   pattern: 〜に先立って／〜に先立ち
@@ -545,7 +545,7 @@
   match:
     - '<past>|<i-adj>|(ない|たい|な|である|いる|ある) ばかりに !なる~'
   examples:
-    - 一言余計なことを言ったばかりに、友達を失った。 | I lost a friend, all because of one careless remark.
+    - 一言余計なことを{言った:いった}ばかりに、友達を失った。 | I lost a friend, all because of one careless remark.
     - 彼女に会いたいばかりに、雪の中を三時間歩いた。 | He walked three hours through the snow just to see her.
   counterexamples:
     - 泣かんばかりに頼んだ。
@@ -560,6 +560,7 @@
   unlike: 〜ないだろう | is the everyday way to make the same guess.
   match:
     - 'まい:auxiliary'
+    - '(は|も) すまい'
   examples:
     - あんな店には二度と行くまい。 | I will never set foot in that place again.
     - この程度の雨なら、試合は中止にはなるまい。 | Rain this light is unlikely to stop the match.
@@ -581,7 +582,7 @@
     - '<verb.dictionary> ものか|もんか (と)'
   examples:
     - あんな失礼な人と、二度と話すものか。 | I'm never speaking to someone that rude again.
-    - 君に僕の気持ちが分かるもんか。 | As if you could know how I feel.
+    - '{君:きみ}に僕の気持ちが分かるもんか。 | As if you could know how I feel.'
   counterexamples:
     - これはだれのものか分からない。
     - これは何に使うものですか。
@@ -1328,11 +1329,11 @@
     - 彼とは卒業以来、会っていません。 | I haven't seen him since graduation.
 
 - id: uru
-  pattern: 〜得る
+  pattern: 〜{得る:うる}
   level: N2
   covers: [得る]
   meaning: can happen, is conceivable
-  formation: Verb stem + 得る, read うる or える. Other forms use え, as in 得ます and 得た.
+  formation: Verb stem + {得る:うる}, read うる or える. Other forms use え, as in 得ます and 得た.
   nuance: It says that something is possible in principle. It is formal and isn't used for skills such as swimming.
   unlike: 〜られる | covers personal ability as well.
   match:

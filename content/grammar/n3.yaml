@@ -40,7 +40,7 @@
   meaning: while there is still the chance
   formation: Adjective, noun + の, or a verb of state such as いる + うちに.
   nuance: The present state will not last, and afterwards the action will be hard or impossible. What follows is something done on purpose, so advice and requests are common.
-  unlike: 〜間に | just places the action within a period, with no feeling that time is running out.
+  unlike: 〜{間:あいだ}に | just places the action within a period, with no feeling that time is running out.
   match:
     - '<i-adj.dictionary>|(な) うちに|内に !入らない'
     - '<noun> -(私|僕|彼|彼女|友達|さん|先生|君|あなた|範囲|心|胸|手) (の) うちに|内に !入る~ !帰る~ !来る~ !行く~ !遊び'
@@ -96,7 +96,7 @@
     - 'おかげ|お陰|お蔭 で|か|だ|です|だった|でした|である'
   examples:
     - 先生のおかげで、試験に合格できました。 | Thanks to my teacher, I passed the exam.
-    - 間に合ったのは、君が起こしてくれたおかげだ。 | I only made it in time because you woke me.
+    - 間に合ったのは、{君:きみ}が起こしてくれたおかげだ。 | I only made it in time because you woke me.
 
 - id: sei-de
   pattern: 〜せいで
@@ -134,7 +134,7 @@
   meaning: tend to, apt to
   formation: Verb stem or noun + がち. The result works like a な-adjective.
   nuance: Something undesirable happens often or easily. With a few nouns it describes a prevailing state, as in 曇りがち and 遠慮がち.
-  unlike: 〜気味 | describes a slight condition now, where がち counts how often it comes.
+  unlike: 〜{気味:ぎみ} | describes a slight condition now, where がち counts how often it comes.
   match:
     - '<verb>|<noun> がち'
     - 'ありがち|遠慮がち|病気がち|曇りがち'
@@ -143,11 +143,11 @@
     - 子どものころは病気がちで、よく学校を休んだ。 | As a child I was often ill and missed a lot of school.
 
 - id: gimi
-  pattern: 〜気味
+  pattern: 〜{気味:ぎみ}
   level: N3
   covers: [気味]
   meaning: a little, a touch of
-  formation: Verb stem or noun + 気味, read ぎみ. Add だ, で or の.
+  formation: Verb stem or noun + {気味:ぎみ}, read ぎみ. Add だ, で or の.
   nuance: You notice slight signs of an unwelcome condition, such as tiredness, a cold or a delay. It is also a gentle way to understate a problem.
   unlike: 〜がち | says that something happens often, not that it is slightly so now.
   match:
@@ -453,7 +453,7 @@
     - 'たとえ|例え|たとい !ば !を !が !話 !て … ても|でも|とも|たって|だって|としても|ようと|うと|うが|にしても|にせよ'
   examples:
     - たとえ親に反対されても、留学するつもりだ。 | Even if my parents object, I intend to study abroad.
-    - たとえ冗談でも、そんなことを言ってはいけません。 | You mustn't say that, even as a joke.
+    - たとえ冗談でも、そんなことを{言って:いって}はいけません。 | You mustn't say that, even as a joke.
   counterexamples:
     - たとえば、雨が降っても試合はあります。
 
@@ -831,6 +831,7 @@
     - '<plain>|(な) ほど|程'
     - '<i-adj>|(な)|<verb.dictionary> <noun> ほど <i-adj>|<verb>|<adverb>|<comma>|<na-adj>'
     - '(山) ほど'
+    - '<i-adj.dictionary> (人|もの|物|者|子|店) ほど <noun> !は'
   examples:
     - 涙が出るほど笑った。 | I laughed until I cried.
     - 今日は、立っていられないほど風が強いです。 | The wind is so strong today that you can hardly stay on your feet.
@@ -1066,11 +1067,11 @@
     - 机の上に本がある。
 
 - id: jou
-  pattern: 〜上
+  pattern: 〜{上:じょう}
   level: N3
   covers: [上]
   meaning: from the standpoint of, in terms of
-  formation: A noun of Chinese origin + 上, read じょう. Before another noun, 上の.
+  formation: A noun of Chinese origin + {上:じょう}, read じょう. Before another noun, {上:じょう}の.
   nuance: It limits a statement to one field, such as law, health or history. It is compact and formal.
   unlike: 〜の上では | contrasts what a source shows with how things really are.
   match:
@@ -1152,7 +1153,7 @@
   level: N3
   covers: [から言うと]
   meaning: speaking in terms of
-  formation: Noun + から言うと, から言えば or から言って.
+  formation: Noun + から言うと, から言えば or から{言って:いって}.
   nuance: 'It chooses the angle from which a judgement is made, such as price, ability or experience. A person can''t come straight before it: say 私の立場から言うと.'
   unlike: 〜から見ると | can follow a person directly.
   match:
@@ -1266,7 +1267,7 @@
     - '!(が) つまり !ます !ました !ません'
   examples:
     - 母の兄、つまり私のおじは医者です。 | My mother's brother, that is, my uncle, is a doctor.
-    - つまり、君は行きたくないんだね。 | In other words, you don't want to go.
+    - つまり、{君:きみ}は行きたくないんだね。 | In other words, you don't want to go.
 
 - id: te-goran
   pattern: 〜てごらん
@@ -1330,7 +1331,7 @@
     - 'ても|でも|たって しょうがない~|仕方ない~|しかたない~'
   examples:
     - 終わったことを後悔してもしかたがない。 | It's no use regretting what's over.
-    - あんなことを言ったら、怒られてもしょうがないよ。 | After saying a thing like that, you can't complain if you get told off.
+    - あんなことを{言った:いった}ら、怒られてもしょうがないよ。 | After saying a thing like that, you can't complain if you get told off.
 
 - id: temo-hajimaranai
   pattern: 〜ても始まらない
@@ -1343,7 +1344,7 @@
   match:
     - 'ても|でも|たって 始まら|はじまら|始まり|はじまり <+negative>'
   examples:
-    - ここで文句を言っても始まらない。 | Complaining here will get us nowhere.
+    - ここで文句を{言って:いって}も始まらない。 | Complaining here will get us nowhere.
     - 一人で悩んでいても始まりませんよ。 | Brooding on it alone won't solve anything.
 
 - id: temo-kamawanai
@@ -1375,7 +1376,7 @@
     - '<+te> すんだ|すみました'
   examples:
     - 事故にあったが、軽いけがで済んだ。 | I was in an accident but got away with minor injuries.
-    - これは謝って済む問題ではない。 | This isn't something an apology can settle.
+    - 電話で済む用事なら、わざわざ行かなくてもいい。 | If a phone call will do, there's no need to go in person.
   counterexamples:
     - 遅れてすみません。
 
@@ -1629,7 +1630,7 @@
     - '!(なら) ば|たら|なら !ならない !いけない … のに $'
   examples:
     - もう少し安ければ、買うのに。 | If only it were a bit cheaper, I'd buy it.
-    - 言ってくれれば、手伝ったのに。 | If you'd told me, I would have helped.
+    - '{言って:いって}くれれば、手伝ったのに。 | If you''d told me, I would have helped.'
 
 - id: buri-interval
   pattern: 〜ぶり（に）
@@ -1932,7 +1933,7 @@
   meaning: right in the middle of
   formation: Verb in the ている form, or noun + の, + 最中に. 最中だ ends a sentence.
   nuance: An activity is at its height when something else, usually unwelcome, breaks in.
-  unlike: 〜間に | is neutral and can follow states as well as activities.
+  unlike: 〜{間:あいだ}に | is neutral and can follow states as well as activities.
   match:
     - '<plain>|(の) 最中|さいちゅう に|だ|です|だった|でした|である?'
   examples:
@@ -2204,7 +2205,7 @@
   match:
     - '<+volitional> と は|も? し|せ <+negative> <+past>?'
   examples:
-    - 息子は何度言っても、部屋を片付けようとしない。 | However often I tell him, my son won't tidy his room.
+    - 息子は何度{言って:いって}も、部屋を片付けようとしない。 | However often I tell him, my son won't tidy his room.
     - 彼女は理由を話そうとしませんでした。 | She wouldn't say why.
 
 - id: you-na-ki-ga-suru
@@ -2223,13 +2224,13 @@
     - 今日は何かいいことがある気がします。 | I feel as though something good will happen today.
 
 - id: chuu-during
-  pattern: 〜中（ちゅう）
+  pattern: 〜{中:ちゅう}
   level: N3
   covers: [中]
   meaning: in the middle of, during
-  formation: A noun for an activity or period + 中, read ちゅう.
+  formation: A noun for an activity or period + {中:ちゅう}, read ちゅう.
   nuance: The activity is under way, which makes it common on signs such as 営業中. With に it sets the time within which something happens.
-  unlike: 〜中（じゅう） | means all through a time or all over a place.
+  unlike: 〜{中:じゅう} | means all through a time or all over a place.
   match:
     - '<サ変接続>|(午前|休み|夏休み|期間|休暇|留守|今週|今月|来週|来月|話し|戦争) 中'
     - '午前中|話し中|話中'
@@ -2240,13 +2241,13 @@
     - かばんの中に本がある。
 
 - id: juu-throughout
-  pattern: 〜中（じゅう）
+  pattern: 〜{中:じゅう}
   level: N3
   covers: [中]
   meaning: all through, all over
-  formation: A noun for a period or place + 中, read じゅう.
-  nuance: 'It covers the whole of a time or area with no gaps. 今日中に and 今年中に are deadlines: before that period is out.'
-  unlike: 〜中（ちゅう） | says that an activity is in progress.
+  formation: A noun for a period or place + {中:じゅう}, read じゅう.
+  nuance: 'It covers the whole of a time or area with no gaps. {今日中:きょうじゅう}に and {今年中:ことしじゅう}に are deadlines: before that period is out.'
+  unlike: 〜{中:ちゅう} | says that an activity is in progress.
   match:
     - '(一日|日|一年|年|晩|一晩|世界|日本|町|家|体|国|部屋|村|学校|今日|今年|街|顔|夏|冬) 中|じゅう'
     - '世界中|日本中|一日中|一晩中|一年中|体中|家中|国中'
