@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme, View } from 'react-native';
 import { useSetting } from '../store/settings';
 import { colorVariable, palettes, type Palette, type Scheme } from './tokens';
 
@@ -38,6 +38,12 @@ export function ThemeScope({ children }: { children: ReactNode }): ReactElement 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const chosen = useSetting('theme');
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  useEffect(() => {
+    // Pickers, the keyboard and Android's navigation bar follow this. A browser has no such setting.
+    if (Platform.OS !== 'web') Appearance.setColorScheme(chosen === 'system' ? 'unspecified' : chosen);
+  }, [chosen]);
+
   return (
     <ThemeContext value={themes[chosen === 'system' ? system : chosen]}>
       <ThemeScope>{children}</ThemeScope>

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">JlptReading</string>
+    <string name="app_name">JLPT Reading</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#4DB882</color>
+</resources>
