@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="description" content="A free Japanese story each day, from N5 to N1." />
     <meta name="color-scheme" content="light dark" />
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/assets/brand/icon.svg" type="image/svg+xml" />
     <title>JLPT Reading</title>
     <style>
       html,
@@ -22,11 +22,18 @@
         display: flex;
         flex-direction: column;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        width: 72px;
+        margin: auto;
+      }
     </style>
   </head>
   <body>
     <noscript>JLPT Reading needs JavaScript.</noscript>
     <div id="root"></div>
+    <img id="splash" src="/assets/brand/icon.svg" alt="Loading JLPT Reading" />
     <script type="module" src="/index.web.tsx"></script>
   </body>
 </html>

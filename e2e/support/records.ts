@@ -1,0 +1,31 @@
+import type { VocabItem } from '@core/records';
+import { newCard } from '@core/review';
+import type { Page } from '@playwright/test';
+
+/** The records of one kind that the device holds, without tombstones. */
+export function storedRecords<Item>(page: Page, kind: string): Promise<Item[]> {
+  return page.evaluate(
+    prefix =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith(prefix))
+        .map(([, text]) => JSON.parse(text).record)
+        .filter(record => !record.deleted),
+    `records\\${kind}/`,
+  );
+}
+
+/** A word as the app would have saved it, with a new card that is due. */
+export function savedWord(lemma: string, reading: string, gloss: string, createdAt = 1): VocabItem {
+  return {
+    id: `${lemma}|${reading}`,
+    updatedAt: createdAt,
+    lemma,
+    reading,
+    gloss,
+    sourceStoryId: '00000000-0000-4000-8000-000000000001',
+    sentence: `次の朝、駅の窓口で${lemma}のことを聞いてみました。`,
+    sentenceTranslation: `The next morning, she tried asking about the ${gloss} at the station window.`,
+    createdAt,
+    card: newCard(createdAt),
+  };
+}
