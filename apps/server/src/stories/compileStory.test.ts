@@ -21,6 +21,7 @@ const catalogue = parseCatalogueFile(
   'test.yaml',
   JSON.stringify([
     entry('shika', 'しか … <+negative>'),
+    entry('wari', 'わりに', { pattern: '〜わりに', meaning: 'considering' }),
     entry('desu', 'です', { basic: true }),
     entry('kara-from', 'から', { useOf: 'kara' }),
     entry('kara-because', 'から', { useOf: 'kara' }),
@@ -76,6 +77,12 @@ describe('grammar', () => {
     expect(marksOf(compile(['駅{から#kara-from}歩く。']))).toEqual(['kara-from から']);
     expect(marksOf(compile(['駅から歩く。'], {}, 'custom')).sort()).toEqual(['kara-because? から', 'kara-from? から']);
     expect(marksOf(compile(['駅から歩く。'], teach('kara-from', '駅から'), 'custom'))).toEqual(['*kara-from から']);
+  });
+
+  it("glosses a set phrase's own words by the phrase, unless the author chose a sense", () => {
+    const glossOf = (text: string) => compile([text]).story.paragraphs[0]!.tokens[1]!.gloss;
+    expect(glossOf('古いわりに高い。')).toBe('considering (as part of わりに)');
+    expect(glossOf('古い{わり="proportion"}に高い。')).toBe('proportion');
   });
 
   it('drops the patterns of a word marked #none', () => {

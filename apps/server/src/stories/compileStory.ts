@@ -5,6 +5,7 @@ import type { Annotator } from '../japanese/types';
 import type { Problem, Report, StoryDraft } from './draft';
 import { chooseUnderlined, findLessons, findOccurrences, mainPattern, settle, toMark } from './grammarMarks';
 import { type KanjiLevels, type LevelFigures, measureLevel } from './levelFigures';
+import { withPatternGlosses } from './patternGlosses';
 import { createProseAider } from './prose';
 import { compileQuiz } from './quiz';
 import { readParagraphs, readSentence, type StorySentence } from './sentences';
@@ -66,7 +67,9 @@ export function compileStory(draft: StoryDraft, { annotator, entries, kanjiLevel
   const paragraphs = draft.paragraphs.map((_, index) =>
     assembleParagraph(
       index,
-      sentences.filter(sentence => sentence.paragraph === index),
+      sentences
+        .filter(sentence => sentence.paragraph === index)
+        .map(sentence => ({ ...sentence, tokens: withPatternGlosses(sentence, kept, entries) })),
       kept.filter(found => found.sentence.paragraph === index).map(found => toMark(found, underlined)),
     ),
   );

@@ -76,6 +76,7 @@ describe('parseSource', () => {
     ['heading: Having\n', '', 11, 'needs a "heading:"'],
     ['wrong: Snow', 'right: Snow', 18, 'given twice'],
     ['wrong: Fog', 'Fog', 19, 'starts with one of'],
+    ['right: Rain', 'right: Rain\0', 17, 'control character'],
     ['right: Rain', 'right:', 17, 'is empty'],
   ])('names the line where %j becomes %j', (right, wrong, line, message) => {
     expect(parseSource(SOURCE.replace(right, wrong)).problems).toEqual([

@@ -1,29 +1,40 @@
 import type { AidedText, AidedWord, Paragraph, Story, Token } from '@core/story';
 import { isWord } from '@core/storyText';
+import { FUNCTION_WORDS } from '../japanese/particles/table';
+import { hasPatternGloss } from './patternGlosses';
 
 /** Patterns so frequent and so plain from their form that they would bury the ones that can be wrong. */
 const ROUTINE_PATTERNS = new Set(
-  'wa-topic o-object no-possessive ga-subject masu masen desu deshita da ta-form nai-form i-adjective na-adjective'.split(
+  'wa-topic o-object no-possessive ga-subject masu masen desu deshita da ta-form nai-form i-adjective na-adjective noun-modifying-clause te-and yo ne ka-question e-direction'.split(
     ' ',
   ),
 );
-const ROUTINE_GLOSSES = /^(は=topic|を=object|が=subject|(です|だ|でした|だった)=is)/;
+const ROUTINE_GLOSSES = /^(は=topic|を=object|が=subject|の=of|(です|だ|でした|だった)=(is|was))$/;
+const ROLE_OF_GLOSS = new Map(
+  FUNCTION_WORDS.map(({ roles }) => Object.entries(roles))
+    .filter(roles => roles.length > 1)
+    .flatMap(roles => roles.map(([role, gloss]) => [gloss, role] as const)),
+);
 
 export const PROOF_KEY =
-  'line word(reading)>dictionary form=meaning#pattern (*underlined). Repeats and routine words are bare.';
+  'line word(reading)>dictionary form=meaning#pattern (*underlined; =~ has its pattern as its meaning). Repeats and routine words are bare.';
 
 function withReadings({ surface, ruby }: AidedWord): string {
   return ruby?.map(({ text, reading }) => (reading ? `${text}(${reading})` : text)).join('') ?? surface;
 }
 
-function lemmaIsEvident({ surface, reading, lemma, lemmaReading, steps }: Token): boolean {
-  if (surface === lemma || reading === lemmaReading) return true;
+function lemmaIsEvident({ surface, reading, lemma, lemmaReading, steps, pos }: Token): boolean {
+  if (surface === lemma || reading === lemmaReading || pos === 'copula') return true;
   const stem = /[すく]る$/.test(lemmaReading) ? lemmaReading.slice(0, -2) : lemmaReading.slice(0, -1);
   return steps !== undefined && reading !== undefined && reading.startsWith(stem);
 }
 
-function shortGloss(gloss: string): string {
-  const core = gloss.replace(/ ?\([^)]*\)/g, '').trim() || gloss;
+/** A function word's role under the name that a mark gives it, or else the first words of the gloss. */
+function shortGloss(token: Token): string {
+  if (hasPatternGloss(token)) return '~';
+  const role = ROLE_OF_GLOSS.get(token.gloss);
+  if (role) return role;
+  const core = token.gloss.replace(/ ?\([^)]*\)/g, '').trim() || token.gloss.replace(/[()]/g, '');
   return core.split(/[,;:]/)[0]!.replace(/^(marks |to (?=.))?(the (?=.))?/, '');
 }
 
@@ -33,7 +44,7 @@ function createTokenPrinter(full: boolean): (token: Token) => string {
   return token => {
     if (!isWord(token)) return token.surface;
     const lemma = token.lemma !== token.surface && (full || !lemmaIsEvident(token)) ? `>${token.lemma}` : '';
-    const printed = `${withReadings(token)}${lemma}=${(full ? token.gloss : shortGloss(token.gloss)) || '???'}`;
+    const printed = `${withReadings(token)}${lemma}=${(full ? token.gloss : shortGloss(token)) || '???'}`;
     const isRepeat = seen.has(printed) && !token.otherMeanings?.length && token.pos !== 'particle';
     seen.add(printed);
     return !full && (isRepeat || ROUTINE_GLOSSES.test(printed)) ? token.surface : printed;

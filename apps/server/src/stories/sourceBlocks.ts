@@ -28,6 +28,8 @@ export function splitBlocks(source: string, problems: SourceProblem[]): Block[] 
     const line = index + 1;
     const text = raw.replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
     if (text === '' || /^[#＃]/.test(text)) continue;
+    if (/\p{Cc}/u.test(text))
+      problems.push({ line, message: 'This line holds an invisible control character. Retype it.' });
     const heading = HEADING.exec(text);
     const open = blocks.at(-1);
     if (heading) blocks.push({ line, kind: heading[1]!.toLowerCase(), argument: heading[2]!, body: [] });

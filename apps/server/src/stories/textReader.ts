@@ -8,6 +8,7 @@ import { occurrences, overlaps, rangesOf, touched } from './ranges';
 export interface ReadText extends Annotation {
   text: string;
   ranges: Range[];
+  hints: Hint[];
   picks: GrammarPick[];
 }
 
@@ -72,7 +73,7 @@ export function createTextReader(annotator: Annotator, declared: Declarations, r
 
   function annotate({ text, hints, picks }: MarkedText, translation?: string): ReadText {
     const annotation = annotator.annotate(text, { translation, hints, names });
-    return { ...annotation, text, picks, ranges: rangesOf(annotation.tokens) };
+    return { ...annotation, text, hints, picks, ranges: rangesOf(annotation.tokens) };
   }
 
   const standing = words
