@@ -28,9 +28,10 @@ export function tokenOf(word: Word, context: Context, at: number): Token {
   const named: Sense | undefined = hint?.sense
     ? (senseNamed({ ...entry, senses }, hint.sense) ?? senseNamed(entry, hint.sense))
     : undefined;
-  const sense = named ?? (entry.source === 'function' ? roleOf(entry, context, at) : chooseSense(senses, context, at));
-  const romaji = romajiOf(word);
-  const gloss = hint?.gloss ?? sense?.gloss ?? (usage === 'name' ? `${capitalize(romaji)} (a name)` : '');
+  const sense =
+    named ?? (entry.source === 'function' ? roleOf(entry, context, at) : chooseSense(entry, senses, context, at));
+  const romaji = usage === 'name' ? capitalize(romajiOf(word)) : romajiOf(word);
+  const gloss = hint?.gloss ?? sense?.gloss ?? (usage === 'name' ? `${romaji} (a name)` : '');
   const otherMeanings = senses
     .filter(other => other.gloss !== gloss && !other.rare)
     .slice(0, MOST_OTHER_MEANINGS)
@@ -46,7 +47,7 @@ export function tokenOf(word: Word, context: Context, at: number): Token {
     romaji,
     lemma: entry.word + suru,
     lemmaReading: entry.reading + suru,
-    pos,
+    pos: (entry.source === 'function' && sense?.pos?.[0]) || pos,
     gloss,
     ...(otherMeanings.length > 0 && { otherMeanings }),
     ...(entry.level && { level: entry.level }),

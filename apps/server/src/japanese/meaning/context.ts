@@ -129,7 +129,7 @@ export class Context {
       if (!tags.has('@predicate') || tags.has('@adverbial')) continue;
       const describesNoun =
         tags.has('@attributive') || (tags.has('@plain') && this.tags(this.beside(other, 1)).has('@noun'));
-      const isAdjacent = other === this.beside(at, 1);
+      const isAdjacent = other === this.beside(at, 1) && this.tags(at).has('が');
       (describesNoun && (isSetOff || !(tags.has('@verb') || isAdjacent)) ? passedOver : found).push(other);
       if (!describesNoun && !(tags.has('@te') && found.length === 1)) break;
     }

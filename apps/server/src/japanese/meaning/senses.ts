@@ -1,5 +1,7 @@
 import type { Entry, PartOfSpeech, Sense } from '../dictionary/entry';
 import { isJapanese } from '../script/kana';
+import { senseNamed } from '../words/hints';
+import { SENSE_RULES } from './senseRules';
 import type { Context } from './context';
 import { EMPTY_WORDS, stemsOf } from './english';
 
@@ -68,8 +70,11 @@ export function sensesFor(entry: Entry, usage: PartOfSpeech | 'verb'): readonly 
   return suited.length ? suited : entry.senses;
 }
 
-export function chooseSense(senses: readonly Sense[], context: Context, at: number): Sense | undefined {
+export function chooseSense(entry: Entry, senses: readonly Sense[], context: Context, at: number): Sense | undefined {
   if (senses.length < 2) return senses[0];
+  const called = context.decide(at, SENSE_RULES[entry.word] ?? []);
+  const ruled = called && senseNamed({ ...entry, senses }, called);
+  if (ruled) return ruled;
   const scores = senses.map((sense, nth) => evidenceFor(sense, context, at) - (nth ? 0.32 + nth * 0.01 : 0));
   return senses[scores.indexOf(Math.max(...scores))];
 }

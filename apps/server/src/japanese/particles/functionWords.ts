@@ -22,10 +22,15 @@ const rowOfEntry = new Map<Entry, FunctionWord>();
 
 for (const row of FUNCTION_WORDS) {
   const pairs = row.spellings.split(' ').map(pair => pair.split('='));
-  const [headword = '', headReading = headword] = row.lemma ? [row.lemma] : (pairs[0] ?? []);
+  const [headword = '', headReading = headword] = row.lemma?.split('=') ?? pairs[0] ?? [];
   const entry: Entry = {
     ...{ source: 'function', word: headword, reading: headReading, pos: [row.pos ?? 'particle'], level: row.level },
-    senses: Object.entries(row.roles).map(([role, gloss]) => ({ role, gloss, cues: [] })),
+    senses: Object.entries(row.roles).map(([role, gloss]) => ({
+      role,
+      gloss,
+      cues: [],
+      ...(row.copulaRoles?.includes(role) && { pos: ['copula'] }),
+    })),
     spellings: pairs.map(([spelling = '']) => spelling),
   };
   rowOfEntry.set(entry, row);

@@ -1,10 +1,14 @@
+import { CASE_PARTICLES } from './caseParticles';
+import { COMPOUND_PARTICLES } from './compoundParticles';
+import { COPULA_AND_AUXILIARIES } from './copula';
+import { FORMAL_NOUNS } from './formalNouns';
 import type { FunctionWord } from './functionWord';
+import { OTHER_PARTICLES } from './otherParticles';
 
 export const FUNCTION_WORDS: readonly FunctionWord[] = [
-  ...'は が を に で と も の へ から まで より か ね よ や ん な ので のに けど し て だけ しか など'
-    .split(' ')
-    .map((spellings): FunctionWord => ({ spellings, level: 'N5', roles: { particle: '(particle)' } })),
-  ...'だ です でした だった でしょう だろう ではない じゃない ではありません じゃありません'
-    .split(' ')
-    .map((spellings): FunctionWord => ({ spellings, level: 'N5', pos: 'copula', roles: { is: 'is' } })),
+  ...CASE_PARTICLES,
+  ...OTHER_PARTICLES,
+  ...COMPOUND_PARTICLES,
+  ...COPULA_AND_AUXILIARIES,
+  ...FORMAL_NOUNS,
 ];

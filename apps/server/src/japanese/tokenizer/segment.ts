@@ -3,6 +3,7 @@ import type { LexiconIndex } from '../dictionary/lexiconIndex';
 import { hasKanji, isHiragana, isKana, toHiragana } from '../script/kana';
 import type { DeclaredName, Morpheme, Range } from '../types';
 import type { DictionaryForm, Features, Ipadic, Lattice, LatticeNode } from './ipadic';
+import { isMisreading } from './misreadings';
 import { createLexiconForms } from './lexiconForms';
 
 export interface Piece extends Morpheme {
@@ -102,7 +103,7 @@ export function createSegmenter(ipadic: Ipadic, lexicon: LexiconIndex): Segmente
           const twins = (lattice.nodes_end_at[start + form.surface.length] ?? []).filter(node => {
             if (node.start_pos !== start + 1 || added.has(node)) return false;
             const own = featuresOf(node);
-            return own.reading === form.reading && own.lemma === form.lemma && own.pos[1] !== '固有名詞';
+            return own.lemma === form.lemma && (own.pos[1] !== '固有名詞' || form.pos[1] === '固有名詞');
           });
           for (const twin of twins) vouchedFor.add(twin);
           const isMeant = meant?.includes(word.entry);
@@ -135,6 +136,7 @@ export function createSegmenter(ipadic: Ipadic, lexicon: LexiconIndex): Segmente
       for (const node of nodes ?? []) {
         const start = node.start_pos - 1;
         if (cuts.some(cut => start < cut && cut < start + node.length)) node.cost += 100 * LAST_RESORT;
+        if (isMisreading(text, start, node.surface_form)) node.cost += LAST_RESORT;
         const isUnlisted = !added.has(node) && !vouchedFor.has(node) && isHiragana(node.surface_form);
         if (isUnlisted && isOpenClass(featuresOf(node)) && !lexicon.entriesSpelt(featuresOf(node).lemma).length) {
           node.cost += UNLISTED_KANA_PENALTY;

@@ -1,9 +1,47 @@
 import type { Place } from './rank';
-import type { Match } from './word';
+import { isTagged, type Match } from './word';
+
+const followedBy =
+  (pattern: RegExp) =>
+  (place: Place): boolean =>
+    pattern.test(place.after?.lemma ?? '');
+const isModified = ({ before }: Place): boolean =>
+  isTagged(before, '連体化', '連体詞') ||
+  (isTagged(before, '動詞', '形容詞', '助動詞') && /基本形|体言接続/.test(before?.conjugationForm ?? ''));
+const isWhole = ({ after }: Place): boolean => !after || isTagged(after, '記号');
 
 /** Lexicon phrases whose spelling is also ordinary syntax, with the surroundings in which it is. */
-const ORDINARY_SYNTAX: Record<string, (place: Place) => boolean> = {};
+const ORDINARY_SYNTAX: [spellings: string, when: (place: Place) => boolean][] = [
+  [
+    'それで それでも そこで それでは',
+    followedBy(/^(いい|よい|良い|十分|大丈夫|終わり|働く|待つ|遊ぶ|会う|買う|食べる|は|も)$/),
+  ],
+  [
+    'それに それと',
+    followedBy(
+      /^(は|も|気づく|気|答える|対する|ついて|乗る|合わせる|同じ|似る|比べる|する|触れる|加える|応える|従う)$/,
+    ),
+  ],
+  ['それから', followedBy(/^(の)$/)],
+  ['後で あとで 先に 初めに 次に 今に 別に 共に 仮に 上に 前に 最後に 最初に 今では', isModified],
+  ['そのため そのうえ その上 そのほか', place => isTagged(place.after, '格助詞', '連体化', '助動詞')],
+  ['一緒に いっしょに', followedBy(/^(なる)$/)],
+  ['何と なんと', followedBy(/^(言う|いう|書く|読む|答える|呼ぶ)$/)],
+  ['何か どこか 誰か いつか', followedBy(/^(分かる|わかる|知る|教える|どう)$/)],
+  ['どうか', ({ before }) => before?.surface === 'か'],
+  ['どうも どうして', ({ after }) => isTagged(after, '非自立') && after?.pos[0] === '動詞'],
+  ['ところで ところが', isModified],
+  ['今日は 今晩は', place => !isWhole(place) || isTagged(place.after, '読点')],
+  ['気がする 気になる', ({ before }) => /^(その|やる)$/.test(before?.surface ?? '')],
+  ['できれば', ({ before }) => /^(が|さえ)$/.test(before?.surface ?? '')],
+  ['ことによると', isModified],
+  ['いけない', ({ before }) => /^(に|へ|まで)$/.test(before?.surface ?? '')],
+];
+
+const TESTS = new Map(
+  ORDINARY_SYNTAX.flatMap(([spellings, when]) => spellings.split(' ').map(spelling => [spelling, when])),
+);
 
 export function isLoosePhrase({ spelling }: Match, place: Place): boolean {
-  return ORDINARY_SYNTAX[spelling]?.(place) ?? false;
+  return TESTS.get(spelling)?.(place) ?? false;
 }

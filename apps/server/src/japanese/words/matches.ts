@@ -70,7 +70,7 @@ function isMixedSpelling(spelling: string, entry: Entry): boolean {
 /** Entries found by the dictionary forms of one or more morphemes, where the lexicon's own spellings may not reach. */
 function entriesByMorphemes({ lexicon, jmdict }: Sources, pieces: readonly Piece[], first: number): SpeltEntry[] {
   const found: SpeltEntry[] = [];
-  let [written, read] = ['', ''];
+  let [written, read, hasParticle] = ['', '', false];
   for (const piece of pieces.slice(first, first + MOST_PIECES_IN_A_WORD)) {
     if (isTagged(piece, '記号') && piece.surface !== '々') break;
     const lemmas = new Set([piece.surface, piece.lemma]);
@@ -81,7 +81,8 @@ function entriesByMorphemes({ lexicon, jmdict }: Sources, pieces: readonly Piece
       const spelling = written + lemma;
       for (const entry of jmdict?.entriesSpelt(spelling) ?? []) found.push({ entry, spelling });
       const isKatakanaSpelling = !hasKanji(spelling) && toHiragana(spelling) !== spelling;
-      if (!(hasKanji(spelling) || isKatakanaSpelling) || lexicon.entriesSpelt(spelling).length) continue;
+      hasParticle ||= isTagged(piece, '助詞', '助動詞') && piece.surface !== 'を';
+      if (hasParticle || !(hasKanji(spelling) || isKatakanaSpelling) || lexicon.entriesSpelt(spelling).length) continue;
       for (const entry of lexicon.entriesSpelt(read + readingOfLemma(piece, lemma))) {
         if (isMixedSpelling(spelling, entry)) found.push({ entry, spelling });
       }

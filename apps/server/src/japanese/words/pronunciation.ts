@@ -1,7 +1,7 @@
 import { hasKanji } from '../script/kana';
 import { markLongVowels, romanize } from '../script/romaji';
 import type { Piece } from '../tokenizer/segment';
-import { isTagged, type Word } from './word';
+import { isTagged, type Match, type Word } from './word';
 
 const SPOKEN: Record<string, string> = { は: 'わ', へ: 'え' };
 /** Set phrases that end in the particle は, which IPADIC keeps whole. */
@@ -45,19 +45,35 @@ function soundOf(piece: Piece): string {
   return [...marked].map((kana, at) => (kana === 'ー' && sound[at] !== 'ー' ? reading[at] : kana)).join('');
 }
 
+const isFreeParticle = (piece: Piece): boolean =>
+  isTagged(piece, '助詞') &&
+  !(
+    isTagged(piece, '接続助詞', '並立助詞') && /^(て|で|ば|たり|だり|ながら|つつ|ちゃ|じゃ|たって)$/.test(piece.surface)
+  );
+
+/** Hepburn writes particles, the copula, する and helper verbs as words of their own. */
+function startsWord(piece: Piece, previous: Piece, { entry }: Match): boolean {
+  if (entry.pos[0] === 'interjection' || entry.pos[0] === 'conjunction') return piece.lemma === 'ござる';
+  if (/^[かも]$/.test(piece.surface) && (entry.source === 'lexicon' || previous.surface === 'か')) return false;
+  if (isFreeParticle(piece) || isFreeParticle(previous)) return true;
+  if (isTagged(piece, '助動詞'))
+    return /^(だ|です|ある)$/.test(piece.lemma) && !/^特殊・タ/.test(piece.conjugationType);
+  if (!isTagged(piece, '動詞', '形容詞') || isTagged(piece, '接尾')) return false;
+  return (
+    isTagged(previous, '助詞', '助動詞') ||
+    previous.conjugationForm === '連用テ接続' ||
+    /^(する|できる|いたす|くださる|下さる)$/.test(piece.lemma)
+  );
+}
+
 export function romajiOf({ pieces, match }: Word): string {
-  const isPhrase = match.entry.source !== 'declared' && match.entry.source !== 'number';
-  if (!isPhrase) return romanize(markLongVowels(match.reading));
-  let sound = '';
-  for (const [at, piece] of pieces.entries()) {
+  const { entry, reading } = match;
+  if (entry.source === 'declared' || entry.source === 'number') return romanize(markLongVowels(reading));
+  const sounds = pieces.map((piece, at) => {
+    if (piece.surface === 'う' && isTagged(piece, '助動詞')) return 'ー';
     const previous = pieces[at - 1];
-    const standsApart = (other?: Piece): boolean =>
-      isTagged(other, '助詞') && /^[はをへが]$/.test(other?.surface ?? '');
-    const isHelper = isTagged(previous, '接続助詞') && isTagged(piece, '動詞', '形容詞');
-    if (previous && (standsApart(piece) || standsApart(previous) || isHelper) && match.entry.pos[0] !== 'interjection')
-      sound += ' ';
-    const lengthens = piece.surface === 'う' && isTagged(piece, '助動詞');
-    sound += lengthens ? 'ー' : soundOf(piece);
-  }
-  return romanize(sound);
+    const sound = isTagged(piece, '連語') ? soundOf(piece).replace(/^[にとを](?=..)/, '$& ') : soundOf(piece);
+    return previous && startsWord(piece, previous, match) ? ` ${sound}` : sound;
+  });
+  return romanize(sounds.join(''));
 }

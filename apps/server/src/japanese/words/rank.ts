@@ -2,7 +2,7 @@ import { levelsAbove } from '@core/level';
 import { isAnyOf, isListedSpelling, isVerb, type Entry } from '../dictionary/entry';
 import { conjugationOf, fixedPart } from '../inflection/conjugation';
 import { fitsMorphemes } from '../particles/functionWords';
-import { hasKanji, isHiragana } from '../script/kana';
+import { hasKanji, isHiragana, isKatakana } from '../script/kana';
 import { standsInLattice } from '../tokenizer/lexiconForms';
 import type { Piece } from '../tokenizer/segment';
 import { isLoosePhrase } from './loosePhrases';
@@ -84,6 +84,13 @@ function classPenalty(match: Match, head: Piece, place: Place): number {
   return isAnyOf(entry, 'number') && !isTagged(head, '数') ? 20 : 0;
 }
 
+/** 森さん and ミナ are people, although 森 and みな are also words. */
+function isPersonsName({ entry, spelling }: Match, head: Piece, { before, after }: Place): boolean {
+  if (!isTagged(head, '固有名詞')) return false;
+  if (isKatakana(spelling) && !isListedSpelling(entry, spelling)) return true;
+  return isTagged(head, '人名') && (isTagged(after, '人名') || (isTagged(before, '姓') && isTagged(head, '名')));
+}
+
 /** Whether several morphemes are this one entry, rather than ordinary syntax that happens to spell it. */
 function joins(match: Match, head: readonly Piece[], place: Place): boolean {
   const { entry, spelling } = match;
@@ -163,7 +170,15 @@ function rankOfWord(match: Match, place: Place): number {
   if (head.length > 1 && !joins(match, head, place)) return IMPLAUSIBLE;
 
   let rank = formPenalty(match, place) + (prefix ? 35 : 0);
-  if (head.length === 1) rank += classPenalty(match, first, place);
+  if (
+    head.length === 1 &&
+    entry.source !== 'tokenizer' &&
+    !isAnyOf(entry, 'name') &&
+    isPersonsName(match, first, place)
+  )
+    return IMPLAUSIBLE;
+  // A listed phrase beats the same words built from their parts: 持っていく, 気になる.
+  rank += head.length === 1 ? classPenalty(match, first, place) : conjugationOf(entry) ? -8 : 0;
   if (entry.source === 'tokenizer') return rank;
   // ゆく has no て-form of its own.
   if (entry.reading.endsWith('ゆく') && match.steps[0]?.ending.base === 'te') return IMPLAUSIBLE;
@@ -178,7 +193,7 @@ function rankOfWord(match: Match, place: Place): number {
     rank += OTHER_READING;
   if (head.length === 1 && first.lemma !== spelling) rank += OTHER_LEMMA;
   if (!isListedSpelling(entry, spelling)) rank += KANA_FOR_KANJI;
-  else if (entry.word !== spelling) rank += 2;
+  else if (entry.word !== spelling) rank += isHiragana(spelling) ? KANA_FOR_KANJI - 1 : 2;
   if (entry.source === 'jmdict') return rank + (entry.common ? 0 : 10);
   return rank + levelsAbove(entry.level, 'N5') * (hasKanji(spelling) ? 1 : 3);
 }

@@ -1,0 +1,76 @@
+import type { Condition } from './context';
+
+/** Words of a lexicon sense, as a mark would name it, and the grammar that calls for it. */
+export type SenseRule = readonly [sense: string, Condition];
+
+/** Senses of everyday words that the sentence's structure decides more surely than its translation does. */
+export const SENSE_RULES: Readonly<Record<string, readonly SenseRule[]>> = {
+  する: [
+    ['decide', { prev: 'に', prev2: 'こと どれ これ それ 何' }],
+    ['try', { prev: 'と', prev2: '@volitional' }],
+    ['sure', { prev: 'ように' }],
+    ['make', { prev: '@adverbial&!@auxiliary' }],
+    ['make', { prev: 'に', earlier: 'を' }],
+    ['decide', { prev: 'に', prev2: '!@time&!@person&!@place' }],
+    ['look', { prev: 'を', prev2: '顔 目 色 形 表情 姿 格好' }],
+    ['pass', { prev: 'しばらく 少し @number&@duration&!一度&!@person', self: '@te @conditional @dictionary' }],
+    ['sensed', { prev: 'が' }],
+    ['do', { prev: '@tari' }],
+    ['work', { prev: 'を', prev2: '@person&!@number', self: '@ongoing' }],
+    ['do', { prev2: '仕事 宿題 勉強 練習 掃除 準備 買い物 何 こと 話 料理 洗濯 散歩 アルバイト 手伝い' }],
+  ],
+  なる: [
+    ['decided', { prev: 'に', prev2: 'こと' }],
+    ['come', { prev: 'ように' }],
+  ],
+  ある: [
+    ['have', { prev2: 'こと' }],
+    ['have', { prev: 'こと' }],
+  ],
+  いい: [
+    ['better', { prev: 'が', prev2: '方' }],
+    ['fine', { prev: 'で でも @temo' }],
+  ],
+  聞く: [
+    ['ask', { prev: 'と', prev2: 'か ？' }],
+    ['listen', { prev: 'を', prev2: '音楽 ラジオ 歌 曲' }],
+  ],
+  方: [
+    ['way', { prev: '@verb&@linking' }],
+    ['comparison', { next: 'が' }],
+    ['direction', { next: 'へ を に から で', prev: 'の' }],
+  ],
+  前: [
+    ['before', { prev: '@verb&@plain' }],
+    ['before', { prev: 'の', prev2: '@event @time @サ変接続&!@place&!@person', next: 'に は から まで' }],
+    ['ago', { prev: '@number&@duration ずっと 少し ほど くらい', english: 'ago' }],
+    ['before', { prev: '@number' }],
+    ['before', { next: 'から より', prev: '!の' }],
+    ['front', { prev: 'の', prev2: '@place @person' }],
+  ],
+  もう: [
+    ['another', { next: '@number&!@time 少し ちょっと 一度 一つ 一人 一回 一杯' }],
+    ['any', { verb: '@negative ない' }],
+    ['already', { verb: '@past @ongoing' }],
+  ],
+  全く: [['completely', { verb: '!@negative&!ない' }]],
+  後: [
+    ['behind', { next: 'を', next2: '追う つける 追いかける' }],
+    ['more', { next: '@number 少し もう' }],
+    ['after', { prev: '@past の その' }],
+  ],
+  まだ: [['yet', { verb: '@negative' }]],
+  あまり: [['not', { verb: '@negative ない' }]],
+  なかなか: [['not', { verb: '@negative' }]],
+  いくら: [['matter', { verb: '@temo' }]],
+  どんなに: [['matter', { verb: '@temo' }]],
+  間: [
+    ['while', { prev: '@verb @auxiliary' }],
+    ['between', { prev: 'の', prev2: '@place @person' }],
+  ],
+  一人: [['alone', { next: 'で' }]],
+  一番: [['most', { next: '@i-adj @na-adj @adverb @verb' }]],
+  目: [['th', { prev: '@number' }]],
+  ください: [['give', { prev: 'を @number' }]],
+  そう: [['right', { next: 'です だ', prev: '@edge ああ はい ええ' }]],
+};

@@ -1,0 +1,192 @@
+import type { Level } from '@core/level';
+import { ANY, MODIFIER, NOT_FIRST, PLAIN_VERB, PREDICATE, simple, type FunctionWord } from './functionWord';
+
+const copula = (
+  spellings: string,
+  lemma: string,
+  level: Level,
+  gloss: string,
+  more: Partial<FunctionWord> = {},
+): FunctionWord => simple(spellings, level, gloss, { pos: 'copula', lemma, ...more });
+
+const auxiliary = (spellings: string, level: Level, gloss: string, more: Partial<FunctionWord> = {}): FunctionWord =>
+  simple(spellings, level, gloss, { pos: 'auxiliary', ...more });
+
+/** Each ending after の and ん, with and without the な that a noun needs. */
+const explaining = (endings: string): string =>
+  endings
+    .split(' ')
+    .flatMap(ending => ['の', 'ん', 'なの', 'なん'].map(start => start + ending))
+    .join(' ');
+
+const EXPLAINS = { head: /^[のん]\/|^な\/助/, after: /\/(動詞|形容詞|助動詞)|^(?!.*\/記号).*\/(名詞|助詞|副詞)/ };
+const AFTER_CLAUSE = { head: ANY, after: PREDICATE };
+const LIKE = { head: /^(よう|様)\/名詞/, after: MODIFIER };
+
+/** The forms of だ and です, and the words that end a predicate. */
+export const COPULA_AND_AUXILIARIES: readonly FunctionWord[] = [
+  copula('だ', 'だ', 'N5', 'is, am, are (plain)'),
+  {
+    ...copula('です', 'です', 'N5', ''),
+    roles: { is: 'is, am, are (polite)', polite: '(makes the sentence polite)' },
+    rules: [['polite', { prev: '@finite' }]],
+  },
+  copula('だった', 'だ', 'N5', 'was, were'),
+  copula('でした', 'です', 'N5', 'was, were (polite)'),
+  copula('でして', 'です', 'N3', 'is, and (polite)'),
+  copula('だったら でしたら', 'だ', 'N4', 'if it is, if it were'),
+  copula('だったり', 'だ', 'N4', 'is sometimes, is (among other things)'),
+  copula('である', 'である', 'N3', 'is, am, are (written)', { inflects: 'aru', after: NOT_FIRST, head: /助動詞/ }),
+  copula('であろう', 'である', 'N2', 'probably is (written)'),
+  copula('であれ であろうと であろうが', 'である', 'N1', 'even if it is, whether it is', { before: /^(?!ば\/)/ }),
+  copula('でございます', 'です', 'N4', 'is, am, are (very polite)'),
+  {
+    ...copula('ではない じゃない でない', 'だ', 'N5', '', { inflects: 'i-adj', head: ANY, after: NOT_FIRST }),
+    roles: { not: 'is not', right: "isn't it? (expects agreement)" },
+    rules: [
+      ['right', { self: '@dictionary', next: 'か かな だろう でしょう ？' }],
+      ['right', { prev: '@finite' }],
+    ],
+  },
+  copula('ではなく じゃなく ではなくて じゃなくて でなく', 'だ', 'N4', 'not ... but', {
+    after: NOT_FIRST,
+    head: ANY,
+    before: /^(?!(な[るっりら]|も)\/)/,
+  }),
+  {
+    ...copula('ではありません じゃありません', 'です', 'N5', '', { head: ANY, after: NOT_FIRST }),
+    roles: { not: 'is not (polite)', right: "isn't it? (expects agreement)" },
+    rules: [['right', { next: 'か' }]],
+  },
+  copula('ではありませんでした じゃありませんでした', 'です', 'N5', 'was not (polite)', {
+    head: ANY,
+    after: NOT_FIRST,
+  }),
+  ...(['でしょう でしょ', 'だろう だろ'] as const).map((spellings): FunctionWord => ({
+    spellings,
+    level: spellings.startsWith('で') ? 'N5' : 'N4',
+    pos: 'auxiliary',
+    roles: { probably: 'probably, I suppose', wonder: 'I wonder, could it be', right: "right? isn't it?" },
+    rules: [
+      ['wonder', { next: 'か' }],
+      ['wonder', { earlier: '@question', next: '@end と' }],
+      ['right', { next: '？ ?' }],
+      ['right', { self: 'でしょ だろ', english: 'right' }],
+    ],
+  })),
+  auxiliary(explaining('だ である'), 'N4', 'it is that, you see (explains)', EXPLAINS),
+  {
+    ...auxiliary(explaining('です'), 'N5', '', EXPLAINS),
+    roles: { explain: 'it is that, you see (explains politely)', ask: 'is it that (asks for an explanation)' },
+    rules: [['ask', { next: 'か' }]],
+  },
+  auxiliary(explaining('だった でした であった'), 'N3', 'it was that (explains or recalls)', EXPLAINS),
+  auxiliary(explaining('だろう でしょう であろう'), 'N4', 'it must be that, I wonder', EXPLAINS),
+  auxiliary(explaining('だって'), 'N3', 'I hear that', EXPLAINS),
+  {
+    ...auxiliary(explaining('ではない じゃない'), 'N3', '', { ...EXPLAINS, inflects: 'i-adj' }),
+    roles: { not: 'it is not that', perhaps: 'might it not be that' },
+    rules: [['perhaps', { next: 'か かな だろう でしょう ？ の かしら' }]],
+  },
+  simple('ん', 'N4', '(adds a tone of explaining; casual の)', { head: /非自立|助詞/ }),
+  auxiliary('かもしれない かも知れない=かもしれない', 'N4', 'might, maybe', { inflects: 'i-adj' }),
+  auxiliary('かもしれません かも知れません=かもしれません', 'N4', 'might, maybe (polite)', { lemma: 'かもしれない' }),
+  {
+    ...auxiliary('らしい', 'N4', '', { inflects: 'i-adj', head: /助動詞|接尾/ }),
+    roles: { seems: 'apparently, it seems', typical: 'typical of, just like' },
+    rules: [['typical', { prev: '@noun', next: '@noun @verb' }]],
+  },
+  {
+    ...auxiliary('そうだ そうです', 'N4', '', { head: /^そう\/(名詞|副詞)/, after: /\/(動詞|形容詞|助動詞|名詞)/ }),
+    roles: { hear: 'I hear that, they say', looks: 'looks, seems about to' },
+    rules: [['looks', { prev: '!@finite @dictionary&@na-adj' }]],
+  },
+  {
+    ...auxiliary('そう', 'N4', '', { inflects: 'na-adj', head: /助動詞語幹/ }),
+    roles: { looks: 'looks, seems about to', hear: 'I hear that, they say' },
+    rules: [['hear', { prev: '@finite&!@na-adj' }]],
+  },
+  {
+    ...auxiliary('よう 様=よう', 'N4', '', { ...LIKE, inflects: 'na-adj' }),
+    roles: { seems: 'it seems, it is as if', like: 'is like' },
+    rules: [
+      ['like', { prev: 'の', earlier: 'まるで' }],
+      ['like', { prev: 'の', english: 'like' }],
+    ],
+  },
+  auxiliary('ような 様な=ような', 'N4', 'like, such as, the kind that', LIKE),
+  {
+    ...auxiliary('ように 様に=ように', 'N4', '', LIKE),
+    roles: {
+      like: 'like, as, as if',
+      so: 'so that',
+      change: '(marks a new habit or ability) come to',
+      effort: '(marks what one makes sure of) try to',
+      request: '(marks what is asked or advised) to',
+      wish: 'may it be that (a wish)',
+    },
+    rules: [
+      ['wish', { prev: '@polite' }],
+      ['like', { prev: '!@verb @past' }],
+      ['change', { next: 'なる' }],
+      ['effort', { next: 'する 気をつける 心がける 努める' }],
+      ['like', { next: '見える 思う 感じる 思える 聞こえる' }],
+      ['request', { next: '言う 頼む 伝える 注意 勧める 祈る 願う お願い お願いします 命じる と @end' }],
+      ['so', { prev: '@negative @potential 見える 聞こえる 分かる できる 間に合う なる 届く' }],
+      ['so', { english: 'so' }],
+    ],
+  },
+  auxiliary('みたい', 'N4', 'like, seems like', { inflects: 'na-adj', head: /^みたい\/名詞/ }),
+  auxiliary('べき べし', 'N3', 'should, ought to', { inflects: 'na-adj' }),
+  auxiliary('べく', 'N1', 'in order to (written)'),
+  auxiliary('べからず べからざる', 'N1', 'must not (literary)'),
+  auxiliary('まい', 'N2', 'will not, surely not', { head: /助動詞/ }),
+  auxiliary('ごとく ごとき ごとし 如く=ごとく 如き=ごとき', 'N1', 'like, as if (literary)'),
+  auxiliary('たる', 'N1', 'that is, worthy of the name (literary)', { head: /助動詞/ }),
+  auxiliary('なる', 'N1', 'that is (literary)', { head: /助動詞/ }),
+  auxiliary('に違いない=にちがいない にちがいない に相違ない=にそういない', 'N3', 'must be, no doubt', {
+    inflects: 'i-adj',
+  }),
+  auxiliary('に違いありません=にちがいありません', 'N3', 'must be, no doubt (polite)'),
+  auxiliary('にすぎない に過ぎない=にすぎない', 'N2', 'is no more than', { inflects: 'i-adj' }),
+  auxiliary('にほかならない に他ならない=にほかならない', 'N2', 'is nothing other than', { inflects: 'i-adj' }),
+  auxiliary('に決まっている=にきまっている に決まってる=にきまってる', 'N3', 'is bound to be', { after: PREDICATE }),
+  auxiliary('とは限らない=とはかぎらない とはかぎらない とも限らない=ともかぎらない', 'N3', 'not necessarily', {
+    inflects: 'i-adj',
+  }),
+  auxiliary('しかない ほかない よりほかない ほかはない', 'N3', 'have no choice but to', {
+    inflects: 'i-adj',
+    head: ANY,
+    after: PLAIN_VERB,
+  }),
+  auxiliary('わけにはいかない わけにもいかない', 'N3', 'cannot very well, must not', {
+    inflects: 'i-adj',
+    ...AFTER_CLAUSE,
+  }),
+  auxiliary('わけにはいきません', 'N3', 'cannot very well (polite)', AFTER_CLAUSE),
+  auxiliary('わけではない わけじゃない わけでもない', 'N3', 'it is not that', {
+    inflects: 'i-adj',
+    head: ANY,
+    after: MODIFIER,
+  }),
+  auxiliary('わけがない わけはない はずがない はずはない はずもない', 'N3', 'there is no way that', {
+    inflects: 'i-adj',
+    head: ANY,
+    after: MODIFIER,
+  }),
+  auxiliary('どころではない どころじゃない', 'N2', 'this is no time for', { inflects: 'i-adj', head: ANY }),
+  auxiliary('までもない', 'N1', 'there is no need to', { inflects: 'i-adj', after: PLAIN_VERB }),
+  auxiliary('にはいられない', 'N2', 'cannot help (doing)', { inflects: 'i-adj', after: /^ず\// }),
+  // Endings that stand alone only where a mark or an unknown word has parted them from their verb.
+  auxiliary('た', 'N5', '(past ending)', { head: /助動詞/ }),
+  auxiliary('たら', 'N4', 'if, when', { head: /助動詞/ }),
+  auxiliary('ます', 'N5', '(polite ending)', { head: /助動詞/ }),
+  auxiliary('ました', 'N5', '(polite past ending)', { head: /助動詞/, lemma: 'ます' }),
+  auxiliary('ません ませんでした', 'N5', 'not (polite ending)', { head: /助動詞/, lemma: 'ます' }),
+  auxiliary('ましょう', 'N5', "let's (polite ending)", { head: /助動詞/, lemma: 'ます' }),
+  auxiliary('たい', 'N5', 'want to', { head: /助動詞/, inflects: 'i-adj' }),
+  auxiliary('う', 'N4', "let's, will (volitional ending)", { head: /助動詞/ }),
+  auxiliary('ず ぬ ざる', 'N3', 'not (written)', { head: /助動詞/ }),
+  auxiliary('れる られる', 'N4', '(passive or potential ending)', { head: /動詞,接尾/, inflects: 'ichidan' }),
+  auxiliary('せる させる', 'N4', 'make or let (causative ending)', { head: /動詞,接尾/, inflects: 'ichidan' }),
+];
