@@ -1,22 +1,15 @@
 import { z } from 'zod';
-import { deepDiveSchema } from './premiumGeneration';
+import { customStorySchema, deepDiveSchema } from './premiumGeneration';
 import {
   instantSchema,
   progressSchema,
   quizAttemptSchema,
   settingRecordSchema,
-  stampSchema,
   storyEntrySchema,
   tombstoneSchema,
   vocabItemSchema,
   type Stamp,
 } from './records';
-import { storySchema } from './story';
-
-/** A custom story's text. Its entry in the Library is a record of its own. */
-const customStorySchema = stampSchema
-  .extend({ story: storySchema })
-  .refine(({ id, story }) => id === story.id && story.kind === 'custom', 'is not a custom story with this id');
 
 const SMALL = 16_000;
 

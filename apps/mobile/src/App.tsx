@@ -10,7 +10,10 @@ import { useReminderService } from './device/reminders/useReminderService';
 import { hideSplash } from './device/splash';
 import { openStory } from './navigation/openStory';
 import { RootNavigator } from './navigation/RootNavigator';
+import { DemoBar } from './screens/premium/DemoBar';
+import { usePremiumUpkeep } from './screens/premium/usePremiumUpkeep';
 import { onStorageProblem, type StorageProblem } from './store/storage';
+import { useSyncService } from './sync/service';
 import { ThemeProvider, useTheme } from './theme';
 
 const FILL = { flex: 1 };
@@ -25,6 +28,8 @@ onStorageProblem(problem => showToast(PROBLEM_MESSAGES[problem]));
 /** What runs for as long as the app is open. It is mounted once navigation is ready. */
 function Services(): null {
   useEffect(hideSplash, []);
+  usePremiumUpkeep();
+  useSyncService();
   useReminderService(openStory);
   return null;
 }
@@ -36,6 +41,7 @@ function Shell(): ReactElement {
       <StatusBar barStyle={useTheme().scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <Column>
         <RootNavigator onReady={() => setReady(true)} />
+        <DemoBar />
         <ToastHost />
       </Column>
       {ready && <Services />}

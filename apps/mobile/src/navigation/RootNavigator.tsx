@@ -2,9 +2,16 @@ import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from '../components';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
 import { EarlierScreen } from '../screens/home/EarlierScreen';
 import { NoteScreen } from '../screens/notes/NoteScreen';
 import { NotesScreen } from '../screens/notes/NotesScreen';
+import { CreateStoryScreen } from '../screens/premium/CreateStoryScreen';
+import { DeepDiveScreen } from '../screens/premium/DeepDiveScreen';
+import { PrivacyScreen, TermsScreen } from '../screens/premium/LegalScreens';
+import { NextChapterScreen } from '../screens/premium/NextChapterScreen';
+import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { AboutScreen } from '../screens/profile/AboutScreen';
 import { QuizScreen } from '../screens/quiz/QuizScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
@@ -45,6 +52,14 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         <Stack.Screen name="Note" component={NoteScreen} />
         <Stack.Screen name="Quiz" component={QuizScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="CreateStory" component={CreateStoryScreen} />
+        <Stack.Screen name="NextChapter" component={NextChapterScreen} />
+        <Stack.Screen name="DeepDive" component={DeepDiveScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -16,6 +16,8 @@ export type RootRoutes = {
   Note: { storyId: string; noteId: string };
   Quiz: { storyId: string };
   About: undefined;
+  SignIn: undefined;
+  DeleteAccount: undefined;
   Paywall: undefined;
   CreateStory: undefined;
   NextChapter: { storyId: string };
@@ -47,6 +49,8 @@ export const linking: LinkingOptions<RootRoutes> = {
       Note: 'story/:storyId/notes/:noteId',
       Quiz: 'story/:storyId/quiz',
       About: 'about',
+      SignIn: 'sign-in',
+      DeleteAccount: 'delete-account',
       Paywall: 'premium',
       CreateStory: 'create',
       NextChapter: 'story/:storyId/next',

@@ -76,16 +76,16 @@ export class Collection<Item extends Stamp> {
 
   put(item: Omit<Item, 'updatedAt'>): boolean {
     const { id } = item as Item;
-    return this.write(this.schema.parse({ ...item, updatedAt: this.nextStamp(id) }), 'local');
+    return this.write([this.schema.parse({ ...item, updatedAt: this.nextStamp(id) })], 'local');
   }
 
   remove(id: string): boolean {
-    return !this.get(id) || this.write({ id, updatedAt: this.nextStamp(id), deleted: true }, 'local');
+    return !this.get(id) || this.write([{ id, updatedAt: this.nextStamp(id), deleted: true }], 'local');
   }
 
-  /** Stores a record as another device wrote it, `updatedAt` included. */
-  applyRemote(stored: Item | Tombstone): boolean {
-    return this.write(stored, 'remote');
+  /** Stores records as other devices wrote them, `updatedAt` included. Lists are rebuilt once, not for each. */
+  applyRemote(records: (Item | Tombstone)[]): boolean {
+    return this.write(records, 'remote');
   }
 
   readonly subscribe = (listener: () => void): Unsubscribe => this.anyChanged.subscribe(listener);
@@ -101,12 +101,16 @@ export class Collection<Item extends Stamp> {
     return Math.max(Date.now(), (this.getStored(id)?.updatedAt ?? 0) + 1);
   }
 
-  private write(stored: Item | Tombstone, source: RecordChange['source']): boolean {
-    if (!writeRecord(this.kind, stored.id, stored)) return false;
-    this.known.set(stored.id, stored);
-    this.notify([stored.id]);
-    changes.emit({ kind: this.kind, id: stored.id, source });
-    return true;
+  private write(records: (Item | Tombstone)[], source: RecordChange['source']): boolean {
+    const written: string[] = [];
+    for (const stored of records) {
+      if (!writeRecord(this.kind, stored.id, stored)) break;
+      this.known.set(stored.id, stored);
+      written.push(stored.id);
+    }
+    if (written.length > 0) this.notify(written);
+    for (const id of written) changes.emit({ kind: this.kind, id, source });
+    return written.length === records.length;
   }
 
   private notify(ids: string[]): void {

@@ -8,24 +8,24 @@ import { progress } from './progress';
 
 export const storyEntries = new Collection('story', storyEntrySchema);
 
-function putEntry(story: Story, saved: boolean): boolean {
+function putEntry(story: Story, saved: boolean, saveChosen?: boolean): boolean {
   // The entry's schema keeps only the fields that list a story.
-  return storyEntries.put({ ...story, saved, removed: false, openedAt: Date.now() });
+  return storyEntries.put({ ...story, saved, saveChosen, removed: false, openedAt: Date.now() });
 }
 
 /** Lists the story, also after it was swiped away. It leaves a listed story alone, so it never undoes a save elsewhere. */
 export function markOpened(story: Story): boolean {
   const entry = storyEntries.get(story.id);
-  return (entry && !entry.removed) || putEntry(story, false);
+  return (entry && !entry.removed) || putEntry(story, false, entry?.saveChosen);
 }
 
 export function setStorySaved(story: Story, saved: boolean): boolean {
-  return putEntry(story, saved);
+  return putEntry(story, saved, true);
 }
 
 /** Its words, progress and attempts stay. To undo, put the entry back. */
 export function removeStory(entry: StoryEntry): boolean {
-  return storyEntries.put({ ...entry, saved: false, removed: true });
+  return storyEntries.put({ ...entry, saved: false, saveChosen: true, removed: true });
 }
 
 export function useIsStorySaved(storyId: string): boolean {

@@ -60,6 +60,10 @@ export function writeRecord(kind: string, id: string, record: unknown): boolean 
   return written;
 }
 
+export function removeRecord(kind: string, id: string): void {
+  mmkv.remove(keyOf(kind, id));
+}
+
 export function damagedRecordCount(): number {
   return storedIds(DAMAGED).length;
 }

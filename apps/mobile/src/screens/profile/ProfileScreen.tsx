@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { LevelSheet, Row, Screen, Section } from '../../components';
 import { useLevel } from '../../store/settings';
+import { AccountSection } from '../account/AccountSection';
+import { SubscriptionSection } from '../premium/SubscriptionSection';
 import { RemindersSection } from './RemindersSection';
 
 export function ProfileScreen(): ReactElement {
@@ -12,6 +14,8 @@ export function ProfileScreen(): ReactElement {
       <Row title="Level" value={useLevel()} onPress={() => setChoosingLevel(true)} />
       <LevelSheet visible={choosingLevel} onClose={() => setChoosingLevel(false)} />
       <RemindersSection />
+      <SubscriptionSection />
+      <AccountSection />
       <Section title="App">
         <Row title="About" detail="Version, credits and licences" onPress={() => navigation.navigate('About')} />
       </Section>

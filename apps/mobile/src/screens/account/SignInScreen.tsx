@@ -1,0 +1,135 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { codeSchema, CODE_LENGTH, CODE_MINUTES, emailSchema, type CodeSent } from '@core/accounts';
+import { requestCode, signInByEmail, signInWithApple } from '../../api/accounts';
+import { Button, Screen, showToast, Text, TextField } from '../../components';
+import { AppleSignInButton, askApple } from '../../device/appleSignIn';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSessionHolder } from '../../store/session';
+import { problemOf } from './wording';
+
+type SentCode = CodeSent & { email: string };
+
+interface EmailStepProps {
+  typed: string;
+  onType: (typed: string) => void;
+  onSent: (sent: SentCode) => void;
+}
+
+function EmailStep({ typed, onType, onSent }: EmailStepProps): ReactElement {
+  const send = useMutation({
+    async mutationFn() {
+      const email = emailSchema.parse(typed);
+      onSent({ ...(await requestCode(email)), email });
+    },
+  });
+  const apple = useMutation({
+    async mutationFn() {
+      const proof = await askApple();
+      if (proof) await signInWithApple(proof);
+    },
+    onError: error => showToast(problemOf(error)),
+  });
+  const busy = send.isPending || apple.isPending;
+  const submit = (): void => void (busy || send.mutate());
+
+  return (
+    <Screen title="Sign in">
+      <Text role="heading" aria-level={2} variant="headline" className="mt-4">
+        Keep your reading on every device
+      </Text>
+      <Text tone="muted" className="mb-6 mt-2">
+        The stories, words and progress on this device join your account. If you have none yet, signing in makes one.
+      </Text>
+      <TextField
+        label="Email address"
+        hint="We'll send you a code. There is no password."
+        error={send.error ? problemOf(send.error) : undefined}
+        value={typed}
+        onChangeText={text => {
+          if (send.isError) send.reset();
+          onType(text);
+        }}
+        onSubmitEditing={submit}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      <Button label="Send code" className="mt-5" busy={busy} onPress={submit} />
+      <AppleSignInButton onPress={() => void (busy || apple.mutate())} />
+    </Screen>
+  );
+}
+
+function CodeStep({ email, delivery, onBack }: SentCode & { onBack: () => void }): ReactElement {
+  const [typed, setTyped] = useState('');
+  const verify = useMutation({ mutationFn: async (code: string) => signInByEmail(email, codeSchema.parse(code)) });
+  const resend = useMutation({
+    mutationFn: () => requestCode(email),
+    onSuccess() {
+      setTyped('');
+      verify.reset();
+      showToast('A new code is on its way');
+    },
+    onError: error => showToast(problemOf(error)),
+  });
+  const submit = (code: string): void => void (verify.isPending || verify.mutate(code));
+
+  return (
+    <Screen title="Sign in" onBack={onBack}>
+      <Text role="heading" aria-level={2} variant="headline" className="mt-4">
+        Enter your code
+      </Text>
+      <Text tone="muted" className="mb-6 mt-2">
+        {delivery === 'email'
+          ? `We sent it to ${email}. If it isn't there, look in your spam folder.`
+          : 'This server sends no email, so it printed the code in its terminal.'}
+      </Text>
+      <TextField
+        label={`${CODE_LENGTH}-digit code`}
+        hint={`It works for ${CODE_MINUTES} minutes.`}
+        error={verify.error ? problemOf(verify.error) : undefined}
+        value={typed}
+        onChangeText={text => {
+          if (verify.isError) verify.reset();
+          setTyped(text);
+          if (codeSchema.safeParse(text).success) submit(text);
+        }}
+        onSubmitEditing={() => submit(typed)}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="done"
+      />
+      <Button label="Sign in" className="mt-5" busy={verify.isPending} onPress={() => submit(typed)} />
+      <Button
+        label="Send a new code"
+        variant="plain"
+        className="mt-2"
+        busy={resend.isPending}
+        onPress={() => resend.mutate()}
+      />
+    </Screen>
+  );
+}
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const holder = useSessionHolder();
+  const [typed, setTyped] = useState(holder?.user.email ?? '');
+  const [sent, setSent] = useState<SentCode>();
+  const signedIn = holder !== undefined && !holder.user.guest && !holder.expired;
+
+  useEffect(() => {
+    if (!signedIn) return;
+    showToast('Signed in');
+    navigation.goBack();
+  }, [signedIn, navigation]);
+
+  return sent ? (
+    <CodeStep {...sent} onBack={() => setSent(undefined)} />
+  ) : (
+    <EmailStep typed={typed} onType={setTyped} onSent={setSent} />
+  );
+}

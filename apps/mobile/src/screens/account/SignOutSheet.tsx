@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Button, Sheet, showToast, Text } from '../../components';
+import { signOut } from '../../sync/leave';
+import { syncNow } from '../../sync/service';
+
+function leave(): void {
+  void signOut().then(() => showToast('Signed out'));
+}
+
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const sync = useMutation({ mutationFn: syncNow });
+  const unsynced = sync.data === false;
+  // This callback is dropped if the sheet closes first, so closing it cancels the sign-out.
+  const syncAndLeave = (): void => sync.mutate(undefined, { onSuccess: synced => synced && leave() });
+
+  const footer = unsynced ? (
+    <>
+      <Button label="Stay signed in" onPress={onClose} />
+      <Button label="Sign out anyway" variant="destructive" onPress={leave} />
+    </>
+  ) : (
+    <Button label="Sync and sign out" busy={!sync.isIdle} onPress={syncAndLeave} />
+  );
+  return (
+    <Sheet visible title={unsynced ? "Couldn't sync" : 'Sign out?'} onClose={onClose} footer={footer}>
+      <Text tone="muted" role={unsynced ? 'alert' : undefined}>
+        {unsynced
+          ? 'Signing out clears this device, so anything that has not reached your account will be lost.'
+          : 'Your stories, words and progress stay in your account, and are removed from this device.'}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { deleteAccount, revokeSession } from '../api/accounts';
+import { queryClient } from '../api/queryClient';
+import { tokenVault } from '../device/keychain';
+import { clearAllRecords } from '../store/collection';
+import { customStories } from '../store/customStories';
+import { currentUser } from '../store/session';
+import { clearStoryCache } from '../store/storyCache';
+
+/** The records go first: that ends the session and stops sync, so nothing can be written back. */
+async function clearDevice(): Promise<void> {
+  clearAllRecords();
+  queryClient.clear();
+  await Promise.allSettled([tokenVault.clear(), customStories.clear(), clearStoryCache()]);
+}
+
+/** Whatever was not synced is lost. Offline, the token is only forgotten. */
+export async function signOut(): Promise<void> {
+  if (currentUser()) await revokeSession().catch(() => undefined);
+  await clearDevice();
+}
+
+/** The device is cleared only once the server has confirmed. */
+export async function deleteEverything(): Promise<void> {
+  if (currentUser()) await deleteAccount();
+  await clearDevice();
+}
