@@ -301,7 +301,8 @@
     - '(忙しい)|(お忙しい)|(いそがしい)|(遠い)|(暑い)|(寒い) ところを|所を'
     - '(休み)|(お休み)|(疲れ)|(お疲れ)|(急ぎ)|(多忙)|(多用)|(くつろぎ)|(楽しみ)|(お楽しみ)|(中) の ところを|所を'
     - '(べき) ところを'
-    - 'ところを … (すみません)|(申し訳)|(ありがとう)|(恐縮)|(恐れ入り)'
+    - '(の) ところを <comma>? (すみません|申し訳|ありがとう|恐縮|恐れ入り|失礼)'
+    - '(多忙|多用|お忙しい|忙しい|お休み|お疲れ) (の)? ところ <comma>'
   examples:
     - お忙しいところをお集まりいただき、ありがとうございます。 | Thank you for coming when you are all so busy.
     - お休みのところを申し訳ありません。 | I am sorry to disturb you on your day off.
@@ -335,6 +336,7 @@
     - '<noun> なり <comma>? <noun> なり'
     - '<noun> (に)|(で)|(へ) なり:particle … なり:particle'
     - '<noun> なり:particle … <noun> なり:particle'
+    - '(に) なり <noun> (に) なり (相談|聞く~|連絡|頼む~)'
   examples:
     - 分からなければ、辞書を引くなり人に聞くなりしなさい。 | If you don't know, look it up or ask somebody.
     - 電話なりメールなりで知らせてください。 | Let me know by phone or email or something.
@@ -414,7 +416,7 @@
   nuance: An action is fitted closely to how things really are, so the noun is typically 事実, 現実, 実情 or 経験. It is formal.
   unlike: 〜に則って | follows a rule or tradition, not the facts on the ground.
   match:
-    - 'に 即して|即した|即し|そくして|そくした|則して|則した'
+    - 'に即して|に即した|に即し|にそくして|にそくした|に則して|に則した'
   examples:
     - 事実に即して説明してください。 | Please explain it in keeping with the facts.
     - 地域の実情に即した対策が必要だ。 | We need measures that fit local conditions.
@@ -441,7 +443,7 @@
   formation: Noun + に限ったことではない.
   nuance: Something, usually a problem, is more widespread than the case at hand suggests. 何も often comes before it to correct the listener's impression.
   match:
-    - 'に 限った|かぎった こと|事|話 では|じゃ|でも ない~|無い~|ありません'
+    - 'に限った|にかぎった こと|事|話 では|じゃ|でも ない~|無い~|ありません'
   examples:
     - 彼が遅刻するのは、今日に限ったことではない。 | Today is hardly the only time that he has been late.
     - 人手不足は地方に限ったことではありません。 | Labour shortages are not confined to the regions.
@@ -496,8 +498,8 @@
   formation: Noun + をもって.
   nuance: It is a formal で for abstract means and attitudes, such as 書面, 誠意 or 実力, never for everyday tools. 身をもって means through one's own experience.
   match:
-    - '(書面)|(文書)|(誠意)|(実力)|(身)|(努力)|(拍手)|(発送)|(成績)|(力)|(能力)|(技術)|(死)|(態度)|(毒)|(投票)|(経験)|(覚悟)|(メール)|(何) を もって|以て|以って !いる~ !い !ない !くる~'
-    - 'を もってすれば|もってしても|以てすれば|以てしても'
+    - '(書面)|(文書)|(誠意)|(実力)|(身)|(努力)|(拍手)|(発送)|(成績)|(力)|(能力)|(技術)|(死)|(態度)|(毒)|(投票)|(経験)|(覚悟)|(メール)|(何) をもって|を以て|を以って !いる~ !い !ない !くる~'
+    - 'をもってすれば|をもってしても|を以てすれば|を以てしても'
   examples:
     - 結果は書面をもってお知らせします。 | You will be informed of the result in writing.
     - 自然の恐ろしさを身をもって知った。 | I learned at first hand how frightening nature can be.
@@ -512,9 +514,9 @@
   formation: A time, or これ or 以上, + をもって. をもちまして is politer.
   nuance: It formally declares the moment at which something ends or begins. You hear it in announcements and at the close of ceremonies.
   match:
-    - 'を もちまして'
-    - '(本日)|(今日)|(日)|(月)|(今月)|(末)|(時)|(以上)|(今回)|(年度)|(末日)|(付)|(付け)|(今年)|(分) を もって|以て|以って'
-    - '(これ) を もって … (終了)|(閉会)|(終わり)|(終わら)|(お開き)'
+    - 'をもちまして'
+    - '(本日)|(今日)|(日)|(月)|(今月)|(末)|(時)|(以上)|(今回)|(年度)|(末日)|(付)|(付け)|(今年)|(分) をもって|を以て|を以って'
+    - '(これ) をもって … (終了)|(閉会)|(終わり)|(終わら)|(お開き)'
   examples:
     - 当店は三月末をもって閉店いたします。 | This shop will close for good at the end of March.
     - 以上をもちまして、本日の式を終了いたします。 | That concludes today's ceremony.
@@ -544,7 +546,7 @@
   nuance: Circumstances such as a disaster or illness leave the subject no other course. It is the language of news reports.
   unlike: 〜を余儀なくさせる | makes the cause the subject.
   match:
-    - 'を 余儀なく|よぎなく|余儀無く さ れる~'
+    - 'を余儀なく|をよぎなく|を余儀無く さ れる~'
   examples:
     - 大雨のため、住民は避難を余儀なくされた。 | The heavy rain forced residents to evacuate.
     - 彼はけがで引退を余儀なくされました。 | He was forced into retirement by injury.
@@ -558,8 +560,8 @@
   nuance: An event is presented as the thing that forces an unwelcome step. It is stiff written language.
   unlike: 〜を余儀なくされる | makes the one who suffers the subject, and is far more common.
   match:
-    - 'を 余儀なく|よぎなく さ せる~'
-    - 'を 余儀なく|よぎなく させる~'
+    - 'を余儀なく|をよぎなく さ せる~'
+    - 'を余儀なく|をよぎなく させる~'
   examples:
     - 台風の接近は、計画の変更を余儀なくさせた。 | The approaching typhoon forced a change of plan.
     - 不況が多くの工場に閉鎖を余儀なくさせている。 | The recession is forcing many factories to close.
@@ -572,7 +574,7 @@
   formation: Noun of emotion (怒り, 驚き, 同情, 涙) + を禁じ得ない.
   nuance: The feeling rises however one tries to hold it down. It is formal, and normally speaks of the writer's own reaction.
   match:
-    - 'を 禁じ得|禁じえ|きんじえ <+negative>'
+    - 'を禁じ得|を禁じえ|をきんじえ <+negative>'
   examples:
     - 被害者の話を聞き、怒りを禁じ得なかった。 | Hearing the victims' story, I could not contain my anger.
     - 突然の発表に驚きを禁じ得ません。 | I cannot help being astonished at the sudden announcement.
@@ -599,7 +601,7 @@
   nuance: Results, opinions or experience become the footing for the next decision. It is very common in meetings and reports.
   unlike: 〜に基づいて | makes something the direct basis, not just a thing to bear in mind.
   match:
-    - 'を 踏まえる~|ふまえる~ て?'
+    - 'を踏まえる~|をふまえる~ て?'
   examples:
     - 調査の結果を踏まえて、計画を見直します。 | We will review the plan in light of the survey results.
     - 前回の反省を踏まえた提案をしたい。 | I want to make a proposal that reflects what we learned last time.
@@ -612,7 +614,7 @@
   formation: A time word such as 今日 or 今回 + を限りに or 限りで.
   nuance: Something that has gone on until now stops at that point, often by a firm decision. 声を限りに is a separate idiom for at the top of one's voice.
   match:
-    - '!声 を 限りに|かぎりに'
+    - '!声 を限りに|をかぎりに'
     - '(今日)|(本日)|(今回)|(今月)|(今年)|(年度)|(今季)|(シーズン)|(月)|(今週)|(日)|(今期) 限りで|かぎりで !す'
   examples:
     - 今日を限りに、たばこをやめます。 | As of today, I am giving up smoking.
@@ -662,7 +664,7 @@
   formation: Plain form or noun + かと思いきや or と思いきや.
   nuance: It sets up a natural expectation and overturns it. Though classical in origin, it now has a light, storytelling ring.
   match:
-    - 'か? と 思いきや|おもいきや'
+    - 'か? と思いきや|とおもいきや'
   examples:
     - 断られるかと思いきや、あっさり許可が出た。 | I expected to be turned down, but permission came just like that.
     - やっと晴れたと思いきや、また降り出した。 | Just when I thought it had cleared up, it started raining again.
@@ -772,6 +774,8 @@
     - 'たら|だら|ば <verb>|<i-adj> <verb>|<auxiliary>? <+past> で'
     - 'なければ ない で'
     - 'たら|だら <noun> <verb> <+past> で'
+    - 'たら したで'
+    - 'ば <i-adj.dictionary> で'
   examples:
     - '車はあったらあったで、お金がかかる。 | Having a car brings its own problem: it costs money.'
     - 失敗したら失敗したで、またやり直せばいい。 | If it fails, it fails, and we can just start again.
@@ -789,6 +793,7 @@
   match:
     - '<noun> たる もの|者'
     - '<noun> たる:auxiliary <noun>'
+    - '(親) たる 者|もの'
   examples:
     - 教師たる者、生徒の手本でなければならない。 | Anyone who is a teacher must set an example to pupils.
     - 彼には指導者たる資格がない。 | He is not fit to be a leader.
@@ -869,6 +874,7 @@
   nuance: 'The question is rhetorical: the speaker insists that no other word will do. It is impassioned writing, with nouns such as 愛, 運命 and 奇跡.'
   match:
     - 'でなくて|でなくして なんだろう|何だろう|なんであろう|何であろう|なんでしょう|何でしょう|なんなのだろう|何なのだろう|なんだ|何だ か?'
+    - '愛でなくて なんだろう|何だろう|なんであろう|何であろう|なんでしょう|何でしょう か?'
   examples:
     - 全員が助かった。これが奇跡でなくてなんだろう。 | Everyone survived. What is that if not a miracle?
     - 二十年後の再会が、運命でなくて何であろうか。 | What could meeting again after twenty years be but fate?
@@ -941,6 +947,7 @@
   nuance: The degree is beyond words. といったらない can praise or complain, while the ありはしない and ありゃしない forms only complain.
   match:
     - 'といったら|と言ったら|ったら ない|なかった|ありません|ありはしない|ありゃしない|ありゃしなかった $'
+    - '<i-adj>|(おかし) いったら ない|なかった|ありません|ありはしない|ありゃしない|ありゃしなかった $'
   examples:
     - 山頂から見た朝日の美しさといったらなかった。 | The beauty of the sunrise from the summit was beyond words.
     - 隣の工事がうるさいったらありゃしない。 | The building work next door is unbelievably noisy.
@@ -955,9 +962,10 @@
   unlike: 〜なんて | does the same in casual speech.
   match:
     - '<plain> とは $'
-    - '<plain> とは <comma>? (驚き)|(驚い)|(意外)|(思わなかっ)|(思いません)|(思っても)|(思いも)|(夢にも)|(信じ)|(知らなかっ)|(知りません)|(想像)|(予想)|(びっくり)|(情けない)|(なんと)|(何事)|(大した)|(たいした)|(さすが)|(残念)|(けしからん)'
-    - '(まさか) … とは !いえ !言え !限ら'
-    - '<past>|<verb.dictionary> とは <comma>'
+    - '<plain> とは <comma>? (驚き|驚い|意外|思わなかった|思いませんでした|思っても|思いも|夢にも|信じられ|知らなかった|知りませんでした|想像|予想|びっくり|情けない|なんと|何事|大した|たいした|さすが|残念|けしからん|勇気|あきれ|珍しい|いい度胸)'
+    - '(まさか) … <plain>|<noun> とは !いえ|言え|限ら'
+    - '<past>|<verb.dictionary> とは <comma> !<noun.サ変接続>|つまり|どういう|すなわち'
+    - '<noun> とは <comma>? (驚いた|驚きだ|驚きました|意外だ|知らなかった|夢にも|思わなかった)'
   examples:
     - あの二人が結婚するとは、夢にも思わなかった。 | I never dreamed that those two would marry.
     - まさかこんな所で先生に会うとは。 | To think that I'd run into my teacher in a place like this!
@@ -991,6 +999,7 @@
   nuance: After a verb it describes doing something absently, and the same verb often follows. After a question word it leaves the source, time or target unclear.
   match:
     - '<verb.dictionary>|(から)|(に)|(へ)|<question> ともなく|ともなしに|とも無く'
+    - '(いつ) ともなく|ともなしに'
   examples:
     - 見るともなく窓の外を見ていると、雪が降り出した。 | I was gazing absently out of the window when it began to snow.
     - どこからともなく、いい匂いがしてきた。 | A lovely smell drifted in from somewhere or other.
@@ -1051,6 +1060,7 @@
     - 'ながらにして'
     - '涙ながら|生まれながら|昔ながら|いつもながら|居ながら に|の'
     - '<verb>|<noun> ながらに'
+    - 'いながらにして|居ながらにして|生まれながらにして'
   examples:
     - 彼女は事故の様子を涙ながらに語った。 | She told of the accident in tears.
     - この店は昔ながらの製法を守っている。 | This shop keeps to its time-honoured methods.
@@ -1096,6 +1106,7 @@
   match:
     - 'なりとも'
     - '何なりと|なんなりと'
+    - '多少なりとも'
   examples:
     - 多少なりともお役に立てれば幸いです。 | I would be glad to be of even a little help.
     - 一目なりとも母に会いたい。 | I want to see my mother, if only for a moment.
@@ -1124,7 +1135,7 @@
   formation: Noun + に + the same noun + を重ねる.
   nuance: Saying the noun twice piles one effort on another. It goes with 努力, 研究, 改良 and 検討, and usually leads to a hard-won result.
   match:
-    - '<サ変接続>|(苦労)|(無理)|(嘘) に <noun> を 重ねる~|かさねる~ て?'
+    - '<サ変接続>|(苦労)|(無理)|(嘘) に <noun> を重ねる~|をかさねる~ て?'
   examples:
     - 改良に改良を重ねて、ようやく製品が完成した。 | After improvement upon improvement, the product was finally ready.
     - 検討に検討を重ねた結果、中止を決めました。 | After long and repeated deliberation, we decided to cancel.
@@ -1140,7 +1151,7 @@
   nuance: It is a weighty で that presents the setting as special. What follows is either natural in that setting or admirable in spite of it.
   unlike: 〜において | names a setting neutrally.
   match:
-    - '(状況)|(時代)|(下)|(立場)|(逆境)|(社会)|(不況)|(環境)|(時)|(地位)|(現代)|(状態)|(時期)|(事態)|(苦境)|(職)|(世)|(身) にあって は|も? !いる~'
+    - '(状況)|(非常時)|(病床)|(渦中)|(困難)|(混乱)|(危機)|(今日)|(世界)|(戦時)|(戦時中)|(時代)|(下)|(立場)|(逆境)|(社会)|(不況)|(環境)|(時)|(地位)|(現代)|(状態)|(時期)|(事態)|(苦境)|(職)|(世)|(身) にあって は|も? !いる~'
     - '(中) にあって は|も'
   examples:
     - 困難な状況にあっても、彼女は希望を捨てなかった。 | Even in hard circumstances she did not give up hope.
@@ -1157,7 +1168,7 @@
   nuance: A respectable reason is used as cover for what one really wants to do. The speaker sees through it, or confesses to it.
   unlike: 〜をいいことに | exploits a situation without offering it as an excuse.
   match:
-    - 'に かこつけて|かこつけ|託けて'
+    - 'にかこつけて|にかこつけ|に託けて'
   examples:
     - 出張にかこつけて、京都を観光してきた。 | I used a business trip as an excuse to see Kyoto.
     - 父は何かにかこつけて酒を飲みたがる。 | My father will seize any pretext for a drink.
@@ -1171,7 +1182,7 @@
   nuance: Something spreads past a narrow range to a wider one. It is formal, and is typical of influence, damage and activity.
   unlike: 〜に限らず | says that a statement is true of other cases too, with no sense of spreading.
   match:
-    - 'に とどまらず|留まらず|止まらず|とどまらない|とどまることなく'
+    - 'にとどまらず|に留まらず|に止まらず|にとどまらない|にとどまることなく'
   examples:
     - 被害は国内にとどまらず、海外にも広がった。 | The damage spread beyond the country to other lands.
     - 彼女は歌うだけにとどまらず、作曲も手がける。 | She does not stop at singing; she composes too.
@@ -1212,7 +1223,7 @@
   nuance: Someone is first in the field, or something comes ahead of the main event. It has a proud ring and is common in press releases.
   unlike: 〜に先立って | is about what must be done beforehand, not about being first.
   match:
-    - 'に 先駆けて|先駆け|さきがけて|先がけて|先駆けた|さきがけ'
+    - 'に先駆けて|に先駆け|にさきがけて|に先がけて|に先駆けた|にさきがけ'
   examples:
     - その会社は世界に先駆けて新技術を実用化した。 | The company put the new technology to use ahead of the rest of the world.
     - 全国公開に先駆け、試写会が開かれた。 | A preview was held ahead of the nationwide release.
@@ -1226,7 +1237,7 @@
   nuance: An established standard is followed faithfully. It is formal, heard in oaths, contracts and ceremonies.
   unlike: 〜に即して | fits an action to the facts, not to a rule.
   match:
-    - 'に 則って|則り|則った|のっとって|のっとり|のっとった'
+    - 'に則って|に則り|に則った|にのっとって|にのっとり|にのっとった'
   examples:
     - 式は古い伝統に則って行われた。 | The ceremony was held in accordance with ancient tradition.
     - 法律に則り、適切に処理いたします。 | We will deal with it properly, as the law requires.
@@ -1239,7 +1250,7 @@
   formation: Noun + に至るまで, often after a starting point with から.
   nuance: It stresses how wide a range is by naming a far or surprisingly small end of it. It is a formal まで.
   match:
-    - 'に 至るまで|いたるまで'
+    - 'に至るまで|にいたるまで'
   examples:
     - 服装から髪型に至るまで、細かい規則がある。 | There are detailed rules on everything from clothes right down to hairstyles.
     - 原因は今日に至るまで分かっていない。 | To this very day the cause is unknown.
@@ -1253,7 +1264,7 @@
   nuance: Someone or something meets the standard needed for trust or respect. It is formal.
   unlike: 〜に値する | says that something deserves a response, while に足る says that it is enough to justify one.
   match:
-    - '<verb.dictionary>|<サ変接続> に 足る|足りる|たる'
+    - '<verb.dictionary>|<サ変接続> に足る|に足りる|にたる'
   examples:
     - 彼は信頼に足る人物だ。 | He is a man worthy of trust.
     - 犯人だと断定するに足りる証拠はない。 | There is not enough evidence to conclude that he did it.
@@ -1304,6 +1315,7 @@
     - '<noun>|<i-adj>|<na-adj> ぶる~'
     - '偉ぶる~|もったいぶる~|悪ぶる~|大人ぶる~|上品ぶる~|えらぶる~|学者ぶる~'
     - '(先輩)|(子)|(いい子)|(上品)|(大人)|(金持ち)|(優等生)|(善人)|(学者)|(利口) ぶって|ぶった|ぶる'
+    - '悪ぶって|悪ぶった|知ったかぶる~|いい子ぶる~'
   examples:
     - 彼は一年早く入っただけで、すぐ先輩ぶる。 | He joined only a year earlier, but he is quick to play the senior.
     - 上品ぶった話し方はやめてください。 | Please drop that affected, genteel way of talking.
@@ -1475,6 +1487,7 @@
   match:
     - 'も 同然'
     - '<noun> 同然'
+    - '(ただ|タダ) 同然'
   examples:
     - ここまで来れば、勝ったも同然だ。 | Now that we've come this far, we have as good as won.
     - 新品同然の自転車を安く譲ってもらった。 | I got a practically new bicycle for very little.
@@ -1531,7 +1544,7 @@
   nuance: One event opens a run of similar ones that gathers pace. It is typical of news about tours, launches and campaigns.
   unlike: 〜をきっかけに | names the trigger of a change, not the first of a series.
   match:
-    - 'を 皮切り|かわきり に|にして|として'
+    - 'を皮切り|をかわきり に|にして|として'
   examples:
     - 東京公演を皮切りに、全国十都市を回る。 | Starting in Tokyo, the show will tour ten cities nationwide.
     - 彼の発言を皮切りとして、次々に反対意見が出た。 | His remark set off one objection after another.
@@ -1575,7 +1588,7 @@
   formation: Adjective of feeling + 限りだ. A な-adjective keeps its な.
   nuance: It says that the speaker's own feeling is at its limit. It is formal, and goes with うれしい, うらやましい, 寂しい and 残念な.
   match:
-    - '<i-adj.dictionary>|(な)|(ない) 限り|かぎり だ|だった|です|でした|である|であった|だろう|でしょう'
+    - '<i-adj.dictionary>|(な)|(ない) 限り|かぎり だ|だった|です|でした|である|であった|だろう|でしょう|でございます'
   examples:
     - 皆さんにまたお会いできて、うれしい限りです。 | I could not be happier to see you all again.
     - 一か月も休めるとは、うらやましい限りだ。 | A whole month off! I am green with envy.
@@ -1695,6 +1708,7 @@
   match:
     - 'ずには|ないでは 済ま|すま|済み|すみ <+negative>'
     - 'ずには|ないでは すまない|すみません|済まされない|すまされない'
+    - 'ずには|ないでは 済まない~|すまない~'
   examples:
     - 人の物を壊したのだから、弁償せずには済まない。 | You broke someone's property, so you will have to pay for it.
     - ここまで迷惑をかけたら、謝らないでは済まないだろう。 | After causing this much trouble, you can hardly avoid apologising.
@@ -1709,6 +1723,7 @@
   match:
     - '!ない では|じゃ 済ま|済み|すま さ? れ? <+negative>'
     - '!ない では|じゃ すまされない|済まされない|すまない'
+    - '!ない|ず では|じゃ 済まない~|すまない~'
   examples:
     - 「知らなかった」では済まない問題だ。 | This is not a matter where "I didn't know" will do.
     - 一歩間違えば、けがだけでは済まなかった。 | One false step and it would have been worse than an injury.
@@ -1794,6 +1809,7 @@
   unlike: 〜とか〜とか | lists examples with no irritation.
   match:
     - 'だの !に !で !だ !です !か … だの'
+    - 'だの … だので'
   examples:
     - 息子は暑いだの疲れただの、文句ばかり言う。 | My son does nothing but complain that he's hot, he's tired and so on.
     - 家賃だの電気代だので、給料はすぐなくなる。 | What with rent, electricity and the rest, my pay is soon gone.
@@ -1809,6 +1825,8 @@
   match:
     - '<+te>|で も? 差し支え|さしつかえ|差支え は? ない~|無い~|ありません|ございません'
     - '<+te>|で も? 差し支えない~'
+    - 'でも 差し支え|さしつかえ ない~|無い~|ありません'
+    - 'でも 差し支えない~'
   examples:
     - 軽い運動なら、しても差し支えありません。 | There is no harm in your doing light exercise.
     - お支払いは来週でも差し支えない。 | Payment next week would be no problem.
@@ -1881,6 +1899,7 @@
     - '^ となると|となれば'
     - '(いざ) … となると|となれば|となったら'
     - '<noun> となると <comma>'
+    - '<noun> となると|となれば (話|大変|別|難しい|そう|やはり|さすが)'
   examples:
     - 読むのは得意だが、話すとなると自信がない。 | I'm good at reading, but when it comes to speaking I have no confidence.
     - 留学するとなれば、かなりのお金が必要だ。 | If I am to study abroad, I'll need a fair amount of money.
@@ -1893,7 +1912,7 @@
   formation: Noun + とは比べものにならない, often followed by ほど or くらい.
   nuance: The gap is so great that comparing makes no sense. Context tells you which side is better.
   match:
-    - 'とは|と? 比べもの|比べ物|くらべもの|比較 に なら|なり <+negative>'
+    - 'とは|と? 比べもの|比べ物|くらべもの|比較 になら|になり <+negative>'
   examples:
     - 今のパソコンは、昔とは比べものにならないほど速い。 | Today's computers are incomparably faster than the old ones.
     - 私の腕など、プロとは比べ物になりません。 | My skill is nothing compared with a professional's.
@@ -1908,6 +1927,7 @@
   unlike: 〜たるもの | states the standard in general, before anyone has failed it.
   match:
     - 'ともあろう'
+    - 'ともあろう者'
   examples:
     - 警察官ともあろう者が、盗みを働くとは。 | To think that a police officer, of all people, would steal!
     - 先生ともあろう方が、そんな間違いをなさるんですか。 | Would a scholar like you really make such a mistake?
@@ -1964,7 +1984,8 @@
   formation: Noun + なしに or なしで.
   nuance: Something normally present or expected is missing. なしに is a little formal and often concerns permission or warning, while なしで is everyday.
   match:
-    - '<noun>|(も) なしに|なしで|無しに|無しで !は'
+    - '<noun>|(も) なしに|なしで|無しに|無しで !は|なる~|する~'
+    - '許可なしに|許可なしで'
   examples:
     - 許可なしに写真を撮ってはいけません。 | You must not take photographs without permission.
     - 辞書なしで新聞が読めるようになった。 | I can now read the newspaper without a dictionary.
@@ -1991,8 +2012,9 @@
   formation: Noun, or a question ending in か, + にかかっている.
   nuance: An important outcome rests on this one factor. It often puts responsibility on the listener.
   match:
-    - '(か)|(努力)|(次第)|(肩)|(腕)|(君)|(あなた)|(判断)|(結果)|(決断)|(力)|(出来)|(やる気)|(活躍)|(いかん)|(双肩)|(行動)|(頑張り)|(教育)|(選択) に かかって|懸かって|掛かって いる~'
-    - '(かどうか)|(未来)|(将来)|(成功)|(運命)|(勝敗)|(成否) (は) … に かかって|懸かって いる~'
+    - '(か)|(努力)|(次第)|(肩)|(腕)|(君)|(あなた)|(判断)|(結果)|(決断)|(力)|(出来)|(やる気)|(活躍)|(いかん)|(双肩)|(行動)|(頑張り)|(教育)|(選択) にかかって|に懸かって|に掛かって いる~'
+    - '(かどうか)|(未来)|(将来)|(成功)|(運命)|(勝敗)|(成否) (は) … にかかって|に懸かって いる~'
+    - '(か|すべて|全て) (は) … にかかって|に懸かって いる~'
   examples:
     - 合格できるかどうかは、この夏の努力にかかっている。 | Whether you pass hinges on how hard you work this summer.
     - 会社の将来は君たちにかかっています。 | The company's future rests on you.
@@ -2008,7 +2030,7 @@
   nuance: One thing absorbs all the attention and something more important is neglected. It is often a rueful confession, as in 忙しさにかまけて.
   unlike: 〜にかこつけて | is using something as a deliberate excuse.
   match:
-    - 'に かまけて|かまけ'
+    - 'にかまけて|にかまけ'
   examples:
     - 忙しさにかまけて、実家に電話もしていない。 | I've been so caught up in being busy that I haven't even phoned home.
     - 遊びにかまけて、勉強がおろそかになった。 | I was too busy having fun and let my studies slide.
@@ -2051,7 +2073,7 @@
   nuance: It sets two opposites side by side, approving of one and not the other. The speaker's feelings are part of the comparison.
   unlike: 〜に対して | contrasts without taking sides.
   match:
-    - 'に ひきかえ|引きかえ|引き換え|引き替え|ひき換え !て !る !た !ます !られ !券'
+    - 'にひきかえ|に引きかえ|に引き換え|に引き替え|にひき換え !て !る !た !ます !られ !券'
   examples:
     - 働き者の姉にひきかえ、弟は寝てばかりいる。 | In contrast to his hard-working sister, he does nothing but sleep.
     - 去年の大雪にひきかえ、今年は暖かくて助かる。 | After last year's heavy snow, this year's warmth is a relief.
@@ -2078,7 +2100,7 @@
   nuance: The thing is so bad or so painful that one cannot go on looking or listening. It is formal and harsh.
   unlike: 〜に忍びない | holds back out of pity or attachment, not disgust.
   match:
-    - '<verb.dictionary>|(鑑賞)|(正視)|(使用) に 堪え|たえ|耐え <+negative>'
+    - '<verb.dictionary>|(鑑賞)|(正視)|(使用) に堪え|にたえ|に耐え <+negative>'
   examples:
     - 聞くに堪えない悪口が続いた。 | There followed a stream of abuse too vile to listen to.
     - 事故の現場は見るに堪えなかった。 | The scene of the accident was too awful to look at.
@@ -2093,7 +2115,7 @@
   formation: Noun of feeling (感謝, 喜び, 遺憾, 同情) + に堪えない.
   nuance: The feeling is more than the speaker can contain. It is a formula of speeches and official statements.
   match:
-    - '(感謝)|(喜び)|(遺憾)|(同情)|(念)|(感激)|(悲しみ)|(後悔)|(慚愧)|(憂慮) に 堪え|たえ <+negative>'
+    - '(感謝)|(喜び)|(遺憾)|(同情)|(念)|(感激)|(悲しみ)|(後悔)|(慚愧)|(憂慮) に堪え|にたえ <+negative>'
   examples:
     - 皆様のご支援、感謝に堪えません。 | I cannot thank you all enough for your support.
     - このような事故が起きたことは、遺憾に堪えない。 | It is a matter of the deepest regret that such an accident occurred.
@@ -2108,7 +2130,7 @@
   formation: Dictionary form or action noun (鑑賞, 批判, 使用) + に堪える.
   nuance: The quality is high enough to bear serious attention or use. It is the language of reviews.
   match:
-    - '(読む)|(見る)|(聞く)|(鑑賞)|(観賞)|(批判)|(使用)|(実用)|(評価)|(批評) に 堪える|耐える|たえる|堪えうる|耐えうる|堪え得る|耐え得る|たえうる'
+    - '(読む)|(見る)|(聞く)|(鑑賞)|(観賞)|(批判)|(使用)|(実用)|(評価)|(批評) に堪える|に耐える|にたえる|に堪えうる|に耐えうる|に堪え得る|に耐え得る|にたえうる'
   examples:
     - これは大人の鑑賞に堪えるアニメだ。 | This is an animated film that stands up to adult viewing.
     - 読むに堪える文章を書くのは難しい。 | It is hard to write prose that is worth reading.
@@ -2138,7 +2160,7 @@
   formation: Noun for a standard (法律, 経験, 常識) + に照らして.
   nuance: A case is held up against a standard to see whether it passes. It is typical of legal and official reasoning.
   match:
-    - 'に 照らして|照らし|照らせば|照らすと|てらして|照らし合わせて !いる~ !出す~'
+    - 'に照らして|に照らし|に照らせば|に照らすと|にてらして|に照らし合わせて !いる~ !出す~'
   examples:
     - 法律に照らして、厳しく処分する。 | We will take strict action in accordance with the law.
     - 自分の経験に照らして考えてみてください。 | Think about it in the light of your own experience.
@@ -2164,7 +2186,9 @@
   formation: Noun or dictionary form + に至って, often with 初めて or ようやく.
   nuance: Nothing was done or noticed until matters had become extreme. It implies that this was too late.
   match:
-    - 'に 至って|いたって !は !も !いる~ !い !おる~'
+    - 'に至って|にいたって !は !も !いる~ !い !おる~'
+    - '今に至って !は|も'
+    - 'ここに至って !は|も'
   examples:
     - 死者が出るに至って、国はようやく調査を始めた。 | Only when there were deaths did the government finally investigate.
     - ことここに至って、彼も誤りを認めた。 | With things having come to this, even he admitted his mistake.
@@ -2177,7 +2201,7 @@
   formation: Noun + に至っては, after other examples.
   nuance: It caps a list with the most striking example, usually the worst. The speaker sounds appalled or amazed.
   match:
-    - 'に 至っては|いたっては'
+    - 'に至っては|にいたっては'
   examples:
     - 家族はみな朝に弱く、兄に至っては昼まで起きない。 | None of my family are morning people, and as for my brother, he sleeps till noon.
     - どの科目も悪かったが、数学に至っては零点だった。 | I did badly in every subject, and in maths I actually got zero.
@@ -2190,7 +2214,7 @@
   formation: Noun or dictionary form + に至っても, often with まだ or なお.
   nuance: Things have gone far enough that a change would be expected, yet none comes. It is formal and critical.
   match:
-    - 'に 至っても|いたっても'
+    - 'に至っても|にいたっても'
   examples:
     - 証拠が出るに至っても、彼は罪を認めなかった。 | Even when the evidence came out, he would not admit his guilt.
     - 現在に至っても、問題は解決していない。 | Even now the problem has not been solved.
@@ -2203,7 +2227,7 @@
   formation: Dictionary form or action noun + に足りない or に足らない.
   nuance: The thing is too slight to merit that response. 取るに足りない (trivial) and 恐れるに足りない (nothing to fear) are the usual phrases.
   match:
-    - '<verb.dictionary>|(信頼)|(信用)|(尊敬) に 足り|足ら|たり|たら <+negative>'
+    - '<verb.dictionary>|(信頼)|(信用)|(尊敬) に足り|に足ら|にたり|にたら <+negative>'
     - '取るに足りない|取るに足らない|とるにたらない|取るに足らぬ'
   examples:
     - そんな取るに足りないことで悩むな。 | Don't fret over something so trivial.
@@ -2235,10 +2259,10 @@
   formation: 想像, 理解 or 察する + に難くない.
   nuance: The circumstances make it easy to guess, usually at how someone feels. It is a set phrase of formal writing.
   match:
-    - 'に 難くない~|かたくない~'
-    - 'に 難く|かたく ない~|無い~|ありません'
+    - 'に難くない~|にかたくない~'
+    - 'に難く|にかたく ない~|無い~|ありません'
   examples:
-    - 子を失った親の悲しみは、想像に{難くない:かたくない}。 | It is not hard to imagine the grief of a parent who has lost a child.
+    - 子を失った親の悲しみは、想像にかたくない。 | It is not hard to imagine the grief of a parent who has lost a child.
     - 彼が反対した理由は、察するにかたくない。 | It is easy to guess why he objected.
 
 - id: ba-koso
@@ -2264,6 +2288,7 @@
   nuance: Looking back, the speaker sees that the result was no accident. It is used of both disasters and deserved victories.
   match:
     - 'べくして'
+    - 'なるべくして'
   examples:
     - この事故は起こるべくして起こった。 | This was an accident waiting to happen.
     - あのチームは勝つべくして勝ったのです。 | That team won because it was always going to.
@@ -2291,6 +2316,8 @@
   nuance: The action is repeated with great energy and no restraint. It is colloquial.
   match:
     - '<verb.stem> まくる~'
+    - '(遊び) まくる~'
+    - '歌いまくる~|言いまくる~|書きまくる~|売りまくる~|逃げまくる~|しゃべりまくる~|吹きまくる~|走りまくる~|飲みまくる~|使いまくる~|打ちまくる~|買いまくる~'
   examples:
     - 旅行中は写真を撮りまくった。 | I took photos like mad all through the trip.
     - 昨日はカラオケで歌いまくって、声が出ない。 | I sang my head off at karaoke yesterday and have lost my voice.
@@ -2319,7 +2346,7 @@
   formation: Plain form + ものとして.
   nuance: Something is treated as true so that matters can go ahead, whether or not it is. It is common in business and in instructions.
   match:
-    - '<past>|(ない)|(いる)|(ある)|(来る) ものとして <comma>? … (扱う)|(扱い)|(扱わ)|(進め)|(進める)|(考え)|(考える)|(処理)|(計算)|(あきらめ)|(諦め)|(始め)|(準備)|(話)|(みなし)|(見なし)|(貯金)|(計画)'
+    - '<past>|(ない|いる|ある|来る|する|できる) ものとして … (扱う~|進める~|考える~|処理|計算|あきらめる~|諦める~|始める~|準備|話す~|話|みなす~|見なす~|貯金|計画|忘れる~|行う~|対応)'
   examples:
     - 返事がない場合は、参加しないものとして扱います。 | If we receive no reply, we will assume that you are not attending.
     - この話は聞かなかったものとして、準備を進めてください。 | Please go ahead with the preparations as though you had never heard this.
@@ -2365,13 +2392,18 @@
   nuance: Whatever happens, the second half stays the same. It sounds more determined or more indifferent than ても.
   unlike: 〜ようとする | means to try to do something.
   match:
-    - '<+volitional> が !<verb.nai> … <any>'
-    - '(何)|(なん)|(誰)|(だれ)|(どんなに)|(どんな)|(いくら)|(たとえ)|(どう)|(どこ)|(どれだけ)|(どれほど)|(いかに) … <+volitional> と も? !する~ !思う~ !おもう~ !考える~ !言う~ !いう~ !決める~ !は !し !努力 !努める~ !試みる~ !決心 !必死'
+    - '!だろ|でしょ|あろ|ましょ <+volitional> が !ない~|ありません|なく … <any>'
+    - 'かろうが|かろうと|かろうとも !思う~|する~'
+    - '(何|なん|何と|なんと|誰|だれ|どんなに|どんな|いくら|たとえ|どう|どこ|どれだけ|どれほど|いかに) … <+volitional> と も? !する~|思う~|おもう~|考える~|言う~|いう~|決める~|は|努力|努める~|試みる~|決心|必死|誘う~|提案|頑張る~|がんばる~'
+    - '(何|なん|誰|だれ|どんなに|どんな|いくら|たとえ|どれだけ|どれほど) … <verb.stem> ようが|ようと|ようとも <comma>'
+    - '<+volitional> と (構わ|かまわ|関係|勝手|自由|平気)'
   examples:
     - 誰が何と言おうと、私の決心は変わらない。 | Whatever anyone says, my mind is made up.
     - どんなに反対されようが、彼女は留学するつもりだ。 | No matter how much they object, she intends to study abroad.
   counterexamples:
     - 何か食べようと思う。
+    - 彼は来るだろうが、私は行かない。
+    - 連絡のしようがない。
 
 - id: you-ga-mai-ga
   pattern: 〜ようが〜まいが／〜ようと〜まいと
@@ -2382,7 +2414,7 @@
   nuance: Doing and not doing come to the same thing. It often sounds detached or defiant.
   unlike: 〜ようか〜まいか | is wavering between the two.
   match:
-    - '<+volitional> が|と … まい が|と'
+    - '<+volitional>|よう が|と … まいが|まいと|しまいが|しまいと'
   examples:
     - 君が行こうが行くまいが、私は行く。 | Whether you go or not, I'm going.
     - 客が来ようと来るまいと、店は毎日開ける。 | Customers or no customers, I open the shop every day.
@@ -2395,8 +2427,10 @@
   formation: Two volitional forms, each followed by が or by と.
   nuance: Two contrasting or extreme cases are named to show that none would matter. It conveys stubbornness or indifference.
   match:
-    - '<+volitional> が … <+volitional> が'
-    - '<+volitional> と !する~ !思う~ !言う~ … <+volitional> と !する~ !思う~ !言う~'
+    - '!だろ|でしょ|ましょ <+volitional> が … <+volitional> が'
+    - '<verb.stem> ようが !ない~ … <+volitional> が'
+    - '<+volitional> が … ようが !ない~'
+    - '<+volitional> と !する~|思う~|言う~|考える~ … <+volitional> と !する~|思う~|言う~|考える~'
   examples:
     - 雨が降ろうが風が吹こうが、祖父は畑に出る。 | Come rain or wind, my grandfather goes out to his fields.
     - 笑われようと叱られようと、気にしない。 | Whether they laugh at me or scold me, I don't care.
@@ -2424,7 +2458,7 @@
   nuance: 境 is a boundary, and things are clearly different on its two sides. It reports the change without necessarily naming a cause.
   unlike: 〜を機に | is taking an occasion as the chance to act.
   match:
-    - 'を 境|さかい に|にして|として'
+    - 'を境|をさかい に|にして|として'
   examples:
     - あの日を境に、彼は別人のようになった。 | From that day on he was like a different person.
     - 十月を境にして、急に寒くなる。 | Once October comes, it suddenly turns cold.
@@ -2437,7 +2471,7 @@
   formation: Noun such as 病気, けが or 反対 + を押して.
   nuance: Someone forces themselves on, knowing that it is unwise or unwelcome. It suggests strain as well as resolve.
   match:
-    - '(病気)|(病)|(けが)|(怪我)|(ケガ)|(反対)|(熱)|(高熱)|(無理)|(痛み)|(不調)|(不良)|(風邪)|(危険)|(悪天候)|(負傷) を 押して|おして'
+    - '(病気)|(病)|(けが)|(怪我)|(ケガ)|(反対)|(熱)|(高熱)|(無理)|(痛み)|(不調)|(不良)|(風邪)|(危険)|(悪天候)|(負傷) を押して|をおして'
   examples:
     - 彼はけがを押して、決勝に出場した。 | He played in the final in spite of his injury.
     - 母は高熱を押して仕事に出かけた。 | My mother went to work despite a high fever.
@@ -2453,7 +2487,7 @@
   nuance: Someone hears the objections and goes ahead by force of will. There is an open clash.
   unlike: 〜をよそに | simply pays no attention.
   match:
-    - 'を 押し切って|押しきって|おしきって|押し切り'
+    - 'を押し切って|を押しきって|をおしきって|を押し切り'
   examples:
     - 姉は両親の反対を押し切って結婚した。 | My sister married in defiance of our parents.
     - 政府は野党の抵抗を押し切り、法案を通した。 | The government overrode the opposition and passed the bill.
@@ -2467,7 +2501,7 @@
   nuance: A milestone is used as the moment to begin or change something. It is formal, and typical of marriage, moving and retirement.
   unlike: 〜をきっかけに | is less formal, and also covers chance triggers.
   match:
-    - 'を 機 に|として|にして'
+    - 'を機 に|として|にして'
   examples:
     - 退職を機に、田舎へ引っ越した。 | I took my retirement as the chance to move to the country.
     - これを機に、生活を見直したいと思います。 | I would like to take this opportunity to rethink how I live.
@@ -2498,7 +2532,7 @@
   unlike: 〜以上は | speaks of duty and resolve, not of appearances.
   match:
     - '<past>|(いる)|(ある) 手前 !に !で !の !を !が !は !から !まで'
-    - '(子供)|(子ども)|(世間)|(部下)|(客)|(たち)|(近所)|(家族)|(後輩) の 手前 !に !で !の !を'
+    - '(子供)|(皆)|(みんな)|(親)|(生徒)|(彼女)|(子ども)|(世間)|(部下)|(客)|(たち)|(近所)|(家族)|(後輩) の 手前 !に !で !の !を'
   examples:
     - 任せろと言った手前、今さらできないとは言えない。 | Having told them to leave it to me, I can hardly say now that I can't.
     - 子供の手前、怖がるわけにはいかなかった。 | With the children watching, I couldn't let myself look scared.
@@ -2596,7 +2630,7 @@
   nuance: That person's skill or manner is so overwhelming that nothing holds out against it. It may be admiring or wry.
   unlike: 〜にかけては | names the field in which someone excels.
   match:
-    - '<pronoun>|<name>|(手)|(さん)|(母)|(父)|(祖母)|(祖父)|(先生)|(プロ)|(名人)|(妻)|(孫)|(娘)|(姉)|(兄)|(人)|(部長)|(社長)|(シェフ)|(職人) に かかっては|かかると|かかったら|かかれば'
+    - '<pronoun>|<name>|(手)|(さん)|(母)|(父)|(祖母)|(祖父)|(先生)|(プロ)|(名人)|(妻)|(孫)|(娘)|(姉)|(兄)|(人)|(部長)|(社長)|(シェフ)|(職人) にかかっては|にかかると|にかかったら|にかかれば'
   examples:
     - 母の手にかかると、残り物もごちそうになる。 | In my mother's hands, even leftovers become a feast.
     - 彼女にかかっては、社長も子供扱いだ。 | When she gets going, even the president is treated like a child.
@@ -2709,7 +2743,7 @@
   formation: Plain form + こともあって or こともあり. A noun takes ということもあって.
   nuance: It names one reason and implies that there were others. This makes an explanation sound measured.
   match:
-    - '<plain>|(な) こともあって'
+    - '<plain>|(な)|(という) こともあって'
     - '<past>|(という)|(いる)|<i-adj.dictionary> こともあり <comma>'
   examples:
     - 雨が降っていたこともあって、客は少なかった。 | Partly because it was raining, there were few customers.
@@ -2797,6 +2831,7 @@
     - 'ってば'
     - '<noun>|<pronoun>|<name>|(さん)|(ちゃん) ったら'
     - '<plain>|<te> ったら $'
+    - 'あなたったら|だってば|早くってば'
   examples:
     - お母さんったら、また鍵を忘れたの。 | Honestly, Mum, have you forgotten your keys again?
     - 大丈夫だってば。心配しないで。 | I'm fine, I tell you. Don't worry.
@@ -2867,8 +2902,9 @@
   formation: Noun or plain form + ときている, often followed by から.
   nuance: It presents a striking fact, frequently the last of several, that makes the result inevitable. It is conversational and a little theatrical.
   match:
-    - '<plain>|<na-adj> と きて いる~|る'
-    - '<noun> と きて いる~ (から)|(ので)|(の)'
+    - '<plain>|<na-adj> ときて いる~|る'
+    - '<noun> ときて いる~ (から)|(ので)|(の)'
+    - '<plain>|<na-adj> ときて いる~|る'
   examples:
     - 安いうえにおいしいときているから、店はいつも満員だ。 | It's cheap and delicious too, so the place is always full.
     - 彼は頑固で、おまけに気が短いときている。 | He is stubborn, and short-tempered into the bargain.
@@ -2911,7 +2947,7 @@
   nuance: Nothing is said aloud, but someone's behaviour makes the message plain. It describes other people, and ここぞとばかりに means seizing the moment.
   match:
     - '!こ とばかりに'
-    - '<plain>|<verb.imperative>|(ぞ)|(」) とばかり <comma>|<noun>'
+    - '<plain>|<verb.imperative>|(ぞ)|(チャンス)|(好機)|(」) とばかり <comma>|<noun>'
     - 'と|とでも 言わんばかり|いわんばかり に|の?'
   examples:
     - 猫は早くしろとばかりに、皿の前で鳴いた。 | The cat mewed in front of its dish as if to say, "Hurry up."
@@ -2928,7 +2964,7 @@
   nuance: Someone sizes up a situation and acts on it at once. It often suggests shrewdness or opportunism.
   unlike: 〜とみえる | is the speaker's own guess from appearances.
   match:
-    - '<plain>|<na-adj>|(チャンス)|(不利) と みると|見ると|みるや|見るや|みれば|見れば'
+    - '<plain>|<na-adj>|(チャンス)|(不利) とみると|と見ると|とみるや|と見るや|とみれば|と見れば'
   examples:
     - 彼は相手が弱いとみると、急に態度が大きくなる。 | As soon as he sees that an opponent is weak, he starts to swagger.
     - 勝ち目がないと見るや、敵は逃げ出した。 | Seeing that they could not win, the enemy fled.
@@ -3007,6 +3043,7 @@
     - 'なんと|何と <i-adj>|<na-adj>|<number>'
     - 'なんという|何という … (だろう)|(でしょう)|(こと) !か'
     - 'なんと <comma>'
+    - 'なんという|何という <noun>|<i-adj> <noun>? (だ) $'
   examples:
     - なんと美しい景色だろう。 | What a beautiful view!
     - なんということをしてくれたんだ。 | What a thing you have gone and done!
@@ -3022,7 +3059,7 @@
   nuance: Circumstances or feelings block an action that is physically possible. 言うに言えない and 泣くに泣けない are common.
   unlike: 〜ようにも〜ない | more often names a practical obstacle.
   match:
-    - '<verb.dictionary> に <verb> られ|れ? <+negative> !<verb.dictionary>'
+    - '<verb.dictionary> に !耐え|堪え|たえ|足り|たり|忍び|すぎ|過ぎ|しのび|い|でき <verb.一段> られ|れ? <+negative>'
   examples:
     - 雨がひどくて、帰るに帰れない。 | It's raining so hard that I can't go home even though I want to.
     - 彼女には言うに言えない事情があった。 | She had reasons that she could not bring herself to tell.
@@ -3039,7 +3076,7 @@
   nuance: Stories, legends or memories cling to the thing named. The noun after it is typically 話, 伝説 or エピソード.
   unlike: 〜に関する | is neutral, and suits data and documents.
   match:
-    - 'に まつわる|纏わる'
+    - 'にまつわる|に纏わる'
   examples:
     - この湖にまつわる伝説を聞いた。 | I heard a legend associated with this lake.
     - 食べ物にまつわることわざは多い。 | There are many proverbs to do with food.
@@ -3147,7 +3184,7 @@
   formation: Verb stem + もしないで or もせずに.
   nuance: Someone skips the least that could be expected. It is a reproach.
   match:
-    - '<verb.stem>|<サ変接続> も しないで|せずに|せず !ください !下さい'
+    - '<verb.stem>|<サ変接続>|(調べ|考え|読み|見|知り|試し|確かめ|働き) も しないで|せずに|せず !ください !下さい'
   examples:
     - 食べもしないで、まずいと言うな。 | Don't say it's bad without even tasting it.
     - 彼はよく調べもせずに、契約してしまった。 | He signed the contract without even checking it properly.
@@ -3190,8 +3227,10 @@
   match:
     - '<verb.stem>|<te> や し <+negative>'
     - '<verb> やしない|ゃしない'
-    - '<verb.ba> しない'
+    - 'できやしない'
     - 'ありゃしない'
+    - '<verb.stem> やしません'
+    - '<verb.仮定縮約１> しない'
   examples:
     - いくら呼んでも、息子は起きやしない。 | However much I call him, my son just won't get up.
     - そんな話、誰も信じやしないよ。 | Nobody is going to believe a story like that.
@@ -3221,6 +3260,7 @@
   unlike: 〜に〜ない | is more often about an emotional or social bind.
   match:
     - '<+volitional> にも … <+negative>'
+    - '<verb.stem>|<verb.nai> ようにも !見える~|みえる~|思える~|なる~ … <+negative>'
   examples:
     - 電話番号を知らないので、連絡しようにもできない。 | I don't know her number, so I couldn't contact her if I tried.
     - 足が痛くて、歩こうにも歩けなかった。 | My foot hurt so much that I couldn't walk, try as I might.
@@ -3248,7 +3288,7 @@
   nuance: Someone exploits a situation to do what they shouldn't. It is always critical.
   unlike: 〜を機に | takes an occasion to do something respectable.
   match:
-    - 'を いいことに|良いことに|よいことに|いい事に'
+    - 'をいいことに|を良いことに|をよいことに|をいい事に'
   examples:
     - 親が留守なのをいいことに、夜中まで遊んだ。 | We took advantage of our parents being away and played until midnight.
     - 誰も注意しないのをいいことに、彼は毎日遅刻する。 | Since nobody says anything, he gets away with being late every day.
@@ -3261,7 +3301,7 @@
   formation: Noun, or plain form + こと, + を前提として or を前提に.
   nuance: Something is agreed in advance, and the action makes sense only on that basis. It is formal.
   match:
-    - 'を 前提 として|に|にして|とした|にした'
+    - 'を前提 として|に|にして|とした|にした'
   examples:
     - 二人は結婚を前提として付き合っている。 | The two are dating with a view to marriage.
     - 全員が参加することを前提に、計画を立てた。 | We made the plan on the assumption that everyone would take part.
@@ -3274,8 +3314,8 @@
   formation: Noun for an event + を(time + に)控えて or を控え.
   nuance: An important event is close, and it colours the present. It is common in news writing.
   match:
-    - '(試験)|(受験)|(入試)|(結婚)|(式)|(出産)|(選挙)|(卒業)|(開幕)|(大会)|(試合)|(本番)|(出発)|(手術)|(決勝)|(戦)|(定年)|(退職)|(開店)|(オープン)|(就職)|(会)|(正月)|(クリスマス)|(オリンピック)|(帰国) を 控えて|控え|控えた|ひかえて|ひかえ'
-    - 'を … (明日)|(来週)|(来月)|(目前)|(間近)|(後)|(翌日)|(来年) に 控えて|控え|控えた|ひかえて|ひかえ'
+    - '(試験)|(公演)|(面接)|(引退)|(転勤)|(留学)|(受験)|(入試)|(結婚)|(式)|(出産)|(選挙)|(卒業)|(開幕)|(大会)|(試合)|(本番)|(出発)|(手術)|(決勝)|(戦)|(定年)|(退職)|(開店)|(オープン)|(就職)|(会)|(正月)|(クリスマス)|(オリンピック)|(帰国) を控えて|を控え|を控えた|をひかえて|をひかえ'
+    - 'を … (明日)|(来週)|(来月)|(目前)|(間近)|(後)|(翌日)|(来年) に控えて|に控え|に控えた|にひかえて|にひかえ'
   examples:
     - 入試を控えて、教室は緊張に包まれている。 | With the entrance exams just ahead, the classroom is tense.
     - 開店を明日に控え、準備に追われている。 | With the opening tomorrow, we are rushing to get ready.
@@ -3291,7 +3331,7 @@
   nuance: Something more basic is lacking, so it is too early even to discuss the thing named. It is a sharp criticism.
   match:
     - '以前の 問題|話|段階'
-    - '<verb.dictionary>|(か) 以前 に|の'
+    - '<plain>|(か) 以前 に|の'
   examples:
     - あいさつができないのは、能力以前の問題だ。 | Not being able to say hello is a problem more basic than ability.
     - 教師である以前に、一人の人間でありたい。 | Before being a teacher, I want to be a human being.
@@ -3322,6 +3362,7 @@
   match:
     - '<verb.stem> 尽くす~|つくす~'
     - '知り尽くす~|焼き尽くす~|言い尽くす~|食べ尽くす~|埋め尽くす~|使い尽くす~|燃やし尽くす~|出尽くす~|立ち尽くす~'
+    - '<verb.stem> 尽くせる~|つくせる~'
   examples:
     - 彼はこの山を知り尽くしている。 | He knows this mountain inside out.
     - 虫が畑の野菜を食べ尽くしてしまった。 | Insects have eaten every last vegetable in the field.
@@ -3339,6 +3380,7 @@
   match:
     - '<verb.stem> 損なう~|損ねる~|損じる~|そこなう~|そこねる~'
     - '見損なう~|書き損じる~|仕損じる~|聞き損なう~|言い損なう~|やり損なう~|乗り損なう~'
+    - '聞きそこなう~|見そこなう~|言いそこなう~|やりそこなう~|乗りそこなう~|しそこなう~'
   examples:
     - 寝坊して、始発の電車に乗り損ねた。 | I overslept and missed the first train.
     - 年賀状を三枚も書き損じてしまった。 | I spoiled no fewer than three New Year cards.
@@ -3367,7 +3409,7 @@
   nuance: A turn of events, often one's own slip, lands one with something unpleasant. It is rueful and conversational.
   unlike: 〜ことになる | reports an outcome without complaining.
   match:
-    - '<plain> 羽目|はめ|ハメ|破目 に なる~|陥る~'
+    - '<plain> 羽目|はめ|ハメ|破目 になる~|に陥る~'
   examples:
     - 終電を逃して、歩いて帰る羽目になった。 | I missed the last train and ended up having to walk home.
     - 安請け合いすると、あとで苦労するはめになるよ。 | Agree too readily and you'll end up paying for it later.

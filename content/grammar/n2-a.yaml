@@ -89,7 +89,7 @@
 - id: koto-ni-emotion
   pattern: 〜ことに（は）
   level: N2
-  covers: [ことに]
+  covers: [ことに, 幸いなことに]
   meaning: to my surprise, delight or regret
   formation: An adjective of feeling, or a verb such as 驚いた or 困った, + ことに.
   nuance: It announces your reaction before the news itself, which makes the reader wait for it. A fact follows, never a plan.

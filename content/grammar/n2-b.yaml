@@ -49,7 +49,7 @@
   nuance: An event, often small or accidental, sets off a change that lasts. It is the trigger, not the whole cause.
   unlike: 〜を契機に | is formal and suits large turning points.
   match:
-    - 'を きっかけ|切っ掛け に|として|にして'
+    - 'をきっかけ|を切っ掛け に|として|にして'
     - 'が きっかけ|切っ掛け で|となって|になって|となり'
   examples:
     - 入院をきっかけに、お酒をやめた。 | A stay in hospital prompted me to give up drinking.
@@ -64,7 +64,7 @@
   nuance: It denies that doing one thing counts as having achieved another. It often follows だけでは or からといって.
   match:
     - '<plain> こと|事 には なら|なり <+negative>'
-    - '<past> こと|事 に なら|なり <+negative>'
+    - '<past> こと|事 になら|になり <+negative>'
   examples:
     - 本を買っただけでは、勉強したことにはならない。 | Just buying the book doesn't count as studying.
     - 黙っていたからといって、賛成したことにはなりません。 | My keeping quiet doesn't mean that I agreed.
@@ -141,20 +141,6 @@
     - 遠慮せずに、そこに座りたまえ。 | Don't stand on ceremony; take a seat.
     - 君の意見を聞かせてくれたまえ。 | Let me hear your opinion.
 
-- id: dake-no-koto-wa-aru
-  pattern: 〜だけのことはある
-  level: N2
-  covers: [だけのことはある]
-  meaning: no wonder, it lives up to
-  formation: Plain form or noun + だけのことはある, often with さすが.
-  nuance: The result is as good as the effort, price or reputation promised. It is an admiring verdict at the end of a sentence.
-  unlike: 〜だけあって | gives the same reason in mid-sentence.
-  match:
-    - 'だけ の こと|事 は|が ある~'
-  examples:
-    - いい音だ。さすが高かっただけのことはある。 | What a sound. No wonder it was expensive.
-    - 発音がきれいですね。留学しただけのことはあります。 | Your pronunciation is lovely. It shows that you studied abroad.
-
 - id: datte-because
   pattern: だって
   level: N2
@@ -214,6 +200,7 @@
     - '<+te> いては|ばかりいては !いけ !なら !なり !だめ !ダメ !駄目 !どう !いかが'
     - '!つい !とっ !対し !関し !よっ !し !かけ !おい !至っ !あっ !なく !かかっ !比べ <verb>|<i-adj> <+te> は <comma> … <negative>|(しまう)|(困る)|(困り)'
     - '<verb> <+te> は (困る)|(困り)|(大変)|(迷惑)|(申し訳)|(かなわ)|(たまら)'
+    - '(こう|そう|こんなに|そんなに|あんなに) <i-adj>|<verb> <+te> は !いけ|なら|なり|だめ … <negative>'
   examples:
     - そんなに遊んでいては、試験に受からないよ。 | If you keep playing around like that, you won't pass the exam.
     - 今になって断られては困ります。 | It puts us in difficulty if you pull out now.
@@ -233,6 +220,8 @@
     - '<verb> <+te> は <verb> <comma>? <verb> <+te> は'
     - '<verb> <+te> は !いる~ !いける~ !なる~ !おる~ !くれる~ !みる~ <verb.stem> <comma>'
     - '<verb> <+te> は <verb> (を) (繰り返し)|(繰り返す)'
+    - '<verb> <+te> は <verb>|<noun> (を)? (繰り返す~|くり返す~)'
+    - '<verb> <+te> は !いる~|いける~ <verb.dictionary> (生活|毎日|日々)'
   examples:
     - 手紙を書いては消し、書いては消しして、朝になった。 | I wrote and erased, wrote and erased the letter until it was morning.
     - 休みの間は、食べては寝、食べては寝の毎日だった。 | Over the holidays I did nothing but eat and sleep, eat and sleep.
@@ -275,7 +264,7 @@
   unlike: 〜というのは | defines a word or introduces a reason.
   match:
     - '^ ということは|ってことは|と言うことは'
-    - '<plain> ということは|ってことは|と言うことは … (ということ)|(ってこと)|(だろう)|(でしょう)|(はず)|(わけ)|(かも)|(違い)|(証拠)|(のか)|(ですね)|(つまり)'
+    - '<plain> ということは|ってことは|と言うことは … (ということ)|(ってこと)|(だろう)|(でしょう)|(はず)|(わけ)|(かも)|(違い)|(証拠)|(のか)|(ですね)|(つまり)|(ですか)|(んだ)|(のだ)'
   examples:
     - 電気が消えているということは、もう寝たのだろう。 | The lights are off, which means that they must have gone to bed.
     - ということは、明日は休みなんですね。 | So that means tomorrow is a day off?
@@ -303,8 +292,9 @@
   nuance: Something arrives from outside and changes the scene. The timing may be lucky or awkward.
   unlike: 〜ところを | is for being seen, caught or helped in the act.
   match:
-    - '(いる)|<past> ところ に|へ <comma>? … (来)|(き)|(かかっ)|(やってき)|(やって来)|(届い)|(現れ)|(入っ)|(通りかかっ)|(鳴っ)|(訪ね)|(帰っ)|(電話)'
+    - '(いる)|<past> ところ に|へ <comma>? … (来)|(き)|(かかっ)|(やってき)|(やって来)|(届い)|(現れ)|(入っ)|(通りかかっ)|(鳴っ)|(訪ね)|(帰っ)|(電話)|(呼ば)|(かけ)|(降っ)|(降り)|(飛び込ん)|(戻っ)'
     - '(ちょうど) … ところ に|へ (来)|(き)'
+    - '(いい) ところ に|へ (来た|きた|来て)'
   examples:
     - 出かけようとしているところに、電話がかかってきた。 | Just as I was about to go out, the phone rang.
     - 道に迷って困っていたところへ、警官が通りかかった。 | Right when I was lost and at my wits' end, a police officer came by.
@@ -320,7 +310,7 @@
   nuance: The speaker reasons from something directly observed. The sentence ends in らしい, ようだ, だろう or the like.
   unlike: 〜ことから | can state a firm conclusion or the origin of a name.
   match:
-    - '<plain> ところ|所 を 見ると|みると|見れば|みれば'
+    - '<plain> ところ|所 を見ると|をみると|を見れば|をみれば'
   examples:
     - 笑っているところを見ると、試験はうまくいったらしい。 | Judging from her smile, the exam must have gone well.
     - 返事がないところをみると、まだ寝ているのだろう。 | There's no reply, so I suppose he is still asleep.
@@ -336,6 +326,7 @@
   match:
     - '(一人)|(ひとり)|(一つ)|(ひとつ)|(一日)|(一度)|(一瞬)|(一時)|(誰一人)|(何一つ)|(一晩)|(片時) として … <+negative>'
     - '(一) <counter> として … <+negative>'
+    - '(１|1) <counter> として … <+negative>'
   examples:
     - 誰一人として、その質問に答えられなかった。 | Not a single person could answer the question.
     - あの日のことは、一日として忘れたことがない。 | Not a day has passed without my remembering that day.
@@ -354,7 +345,7 @@
     - '遅くとも|多くとも|早くとも|少なくとも'
   examples:
     - 遅くとも九時までには戻ります。 | I will be back by nine at the latest.
-    - どんなに苦しくとも、最後まで続けるつもりだ。 | However hard it gets, I intend to carry on to the end.
+    - 苦しくとも、最後まで続けるつもりだ。 | Even if it gets hard, I intend to carry on to the end.
   counterexamples:
     - 二人とも元気です。
 
@@ -367,7 +358,7 @@
   nuance: It adds a supplementary detail or condition. It is standard in notices and business email.
   unlike: ただし | adds an exception that limits what was said.
   match:
-    - '^ なお|尚 <comma>'
+    - '^ なお|尚 <comma>|<noun>'
   examples:
     - 会議は三時からです。なお、資料は当日配ります。 | The meeting starts at three. Please note that the papers will be handed out on the day.
     - なお、雨の場合は中止となります。 | Please note that the event will be cancelled if it rains.
@@ -380,7 +371,7 @@
   formation: Before a verb or adjective, often in 今なお or 〜てもなお.
   nuance: It says that a state continues against expectation, or that something goes one degree further. It is more literary than まだ and もっと.
   match:
-    - '(今)|(も)|(ば)|(たら)|(なら)|(は)|(と) なお|尚'
+    - '(今)|(も)|(ば)|(たら)|(なら)|(は)|(と) <comma>? なお|尚'
     - '今なお'
   examples:
     - その祭りは、今もなお続いている。 | The festival continues to this day.
@@ -409,7 +400,7 @@
   nuance: Whichever way that factor goes, the result is the same. It is common in rules and notices.
   unlike: 〜にもかかわらず | has も, and means in spite of a fact.
   match:
-    - 'に かかわらず|関わらず|拘わらず|係わらず|かかわりなく|関わりなく'
+    - 'にかかわらず|に関わらず|に拘わらず|に係わらず|にかかわりなく|に関わりなく'
   examples:
     - 天候にかかわらず、大会は行われます。 | The tournament will be held regardless of the weather.
     - 参加するしないに関わらず、返事をください。 | Please reply whether or not you are coming.
@@ -455,7 +446,7 @@
   nuance: One change or event brings another with it. It is formal and tends to describe large changes, not personal ones.
   unlike: 〜につれて | is only for gradual change, while this can follow a single event.
   match:
-    - 'に 伴って|伴い|伴う|伴った|ともなって|ともない|ともなう'
+    - 'に伴って|に伴い|に伴う|に伴った|にともなって|にともない|にともなう'
   examples:
     - 人口の増加に伴って、住宅が足りなくなった。 | As the population grew, housing ran short.
     - 工事に伴い、この道は通行止めになります。 | This road will be closed because of the construction work.
@@ -469,7 +460,7 @@
   nuance: The speaker judges something to be smaller or less important than it might seem. It is formal, and can be modest or dismissive.
   unlike: 〜にほかならない | insists that something is exactly that, without belittling it.
   match:
-    - 'に すぎ|過ぎ <+negative>'
+    - 'にすぎ|に過ぎ <+negative>'
   examples:
     - それは単なるうわさにすぎない。 | That is nothing more than a rumour.
     - 私は自分の仕事をしたに過ぎません。 | I was merely doing my job.
@@ -483,7 +474,7 @@
   nuance: What is true of the obvious case is true more widely. It corrects an assumption that is too narrow.
   unlike: 〜に限って | singles out the one case.
   match:
-    - 'に 限らず|かぎらず'
+    - 'に限らず|にかぎらず'
   examples:
     - この漫画は子供に限らず、大人にも人気がある。 | This comic is popular not only with children but with adults too.
     - 週末に限らず、この店はいつも混んでいる。 | This place is always busy, and not just at weekends.
@@ -497,7 +488,8 @@
   nuance: The speaker predicts from a character that both sides know well. A description often comes first, as in まじめな彼のことだから.
   unlike: 〜ことだし | gives a casual reason for a suggestion.
   match:
-    - '<pronoun>|<name>|(さん)|(君)|(ちゃん)|(母)|(父)|(兄)|(姉)|(弟)|(妹)|(人)|(子)|(先生)|(息子)|(娘)|(夫)|(妻)|(部長)|(社長)|(子供)|(あいつ)|(祖父)|(祖母) の こと|事 だから|ですから'
+    - '<pronoun>|<name>|(さん)|(学生)|(奴)|(やつ)|(たち)|(友人)|(くん)|(君)|(ちゃん)|(母)|(父)|(兄)|(姉)|(弟)|(妹)|(人)|(子)|(先生)|(息子)|(娘)|(夫)|(妻)|(部長)|(社長)|(子供)|(あいつ)|(祖父)|(祖母) の こと|事 だから|ですから'
+    - '<name>|(彼|彼女|あいつ|さん) の こと だ <comma>'
   examples:
     - 時間に正確な彼のことだから、もう着いているだろう。 | Knowing how punctual he is, he's probably there already.
     - 母のことだから、また心配しているに違いない。 | Knowing my mother, she is bound to be worrying again.
@@ -514,10 +506,10 @@
   unlike: 〜をもとに | names the material from which something is made.
   match:
     - 'の もとで'
-    - '(指導)|(監督)|(先生)|(教授)|(管理)|(協力)|(条件)|(合意)|(同意)|(名)|(理解)|(支配)|(保護)|(制度)|(法)|(親)|(両親)|(師匠)|(コーチ)|(指示)|(方針)|(状況)|(指揮)|(前提)|(計画) の 下で|下に|もとに|元で|下 '
+    - '(指導)|(太陽)|(青空)|(許可)|(了解)|(責任)|(監視)|(法律)|(監督)|(先生)|(教授)|(管理)|(協力)|(条件)|(合意)|(同意)|(名)|(理解)|(支配)|(保護)|(制度)|(法)|(親)|(両親)|(師匠)|(コーチ)|(指示)|(方針)|(状況)|(指揮)|(前提)|(計画) の 下で|下に|もとに|元で|下|もと'
   examples:
     - 有名な先生のもとで、ピアノを学んだ。 | I studied the piano under a famous teacher.
-    - 医師の指導の{下:もと}で、薬を減らしている。 | I am cutting down my medicine under a doctor's guidance.
+    - 医師の指導のもとに、薬を減らしている。 | I am cutting down my medicine under a doctor's guidance.
   counterexamples:
     - 木の下で休んだ。
 
@@ -661,6 +653,7 @@
     - '<verb.dictionary> より? ほか|他|外 は|に|には? ない~|無い~|ありません'
     - '<verb.dictionary> より|ほか|よりほか|よりほかに|より他に しかた|仕方|しよう|方法|手|道 が|は? ない~|無い~|ありません'
     - '<verb.dictionary> より|ほか|よりほか しかたない~|仕方ない~|しょうがない~'
+    - '<verb.dictionary> よりない|よりありません'
   examples:
     - 終電が出てしまったので、歩くよりほかない。 | The last train has gone, so there is nothing for it but to walk.
     - こうなったら、待つよりしかたがありません。 | Now that it has come to this, all we can do is wait.
@@ -690,7 +683,7 @@
   nuance: Something that is normally included is deliberately left out. With a negative potential, it says that the thing is indispensable.
   unlike: 〜なしで | only says that something is absent.
   match:
-    - '<noun> 抜き|ぬき で|に|の'
+    - '<noun> -<counter> 抜き|ぬき で|に|の'
     - 'は|を 抜き|ぬき に|で して? は?'
   examples:
     - わさび抜きでお願いします。 | Without wasabi, please.
@@ -778,6 +771,8 @@
   match:
     - 'お|ご|御 <+verb>|<+noun> 願う~|願える~|ねがう~'
     - 'お待ち|ご遠慮|ご注意|ご協力|ご了承|お知らせ|お答え|お帰り|ご覧|お越し|お許し|お伝え 願う~|願える~'
+    - 'お|ご <+noun> に願う~'
+    - 'ご <+noun> 願いたい'
   examples:
     - こちらで少々お待ち願います。 | We ask that you wait here a moment.
     - もう一度ご確認願えますか。 | Could I ask you to check once more?
@@ -807,7 +802,7 @@
   nuance: The speaker has given up on the ideal and pleads for a little. It always involves a wish.
   unlike: 少なくとも | estimates a minimum objectively.
   match:
-    - 'せめて|せめても'
+    - '!を せめて|せめても'
   examples:
     - せめて名前だけでも教えてください。 | Please tell me your name, at least.
     - せめて日曜日くらいは、ゆっくり寝たい。 | I'd like to sleep in on Sundays, at least.
@@ -851,9 +846,10 @@
   match:
     - '<verb.dictionary> だけ は <verb>'
     - '<verb.dictionary> だけ <verb> (て) (み)|(みる)|(みよ)'
+    - 'やるだけはやった|やるだけはやって|やるだけやった'
   examples:
     - 無理だと思うが、頼むだけは頼んでみよう。 | I doubt it will work, but I'll at least ask.
-    - やるだけはやったので、後悔はない。 | I did all that I could, so I have no regrets.
+    - 言うだけは言ったが、聞いてもらえなかった。 | I had my say, at least, but they wouldn't listen.
   counterexamples:
     - これだけは忘れないで。
 
@@ -908,10 +904,10 @@
   nuance: と考えられる presents the writer's conclusion as one that the evidence supports. With ている, it reports a view that is widely held.
   unlike: 〜と思う | gives a personal opinion.
   match:
-    - 'と 考え|かんがえ られる~'
+    - 'と考えられる~'
   examples:
     - 事故の原因は、整備不足だと考えられる。 | The accident is thought to have been caused by poor maintenance.
-    - この寺は八世紀に建てられたと考えられています。 | This temple is believed to have been built in the eighth century.
+    - 今後も利用者は増えると考えられます。 | The number of users can be expected to keep growing.
 
 - id: douse
   pattern: どうせ
@@ -949,7 +945,7 @@
   nuance: It says that the thing is indispensable. なしには is the more formal.
   unlike: 〜なくしては | is loftier, and prefers abstract nouns.
   match:
-    - 'なしでは|なしには|無しでは|無しには … <+negative>'
+    - '!こと なしでは|なしには|無しでは|無しには … <+negative>'
   examples:
     - 祖父は眼鏡なしでは新聞が読めない。 | My grandfather can't read the paper without his glasses.
     - この映画は涙なしには見られません。 | You can't watch this film without crying.
@@ -981,7 +977,7 @@
   nuance: It gives the direction of a movement, a goal being worked toward, or the person at whom words are aimed. With a person it often implies rudeness.
   unlike: 〜に向けて | is commoner for preparing for an event or addressing an audience.
   match:
-    - 'に 向かって|むかって !いる~ !い !おる~ !ください'
+    - 'に向かって|にむかって !いる~ !い !おる~ !ください'
   examples:
     - 船は南に向かって進んだ。 | The ship sailed toward the south.
     - 親に向かって、その言い方は何だ。 | Is that any way to talk to your parent?
@@ -1027,6 +1023,7 @@
   unlike: 〜ましょう | is the ordinary polite suggestion.
   match:
     - '<+volitional> では|じゃ ないか|ありませんか|ないですか'
+    - '<verb.stem>|<verb.nai>|(考え) よう では|じゃ ないか|ありませんか'
   examples:
     - みんなで力を合わせようではないか。 | Let us all join forces!
     - 彼の話を最後まで聞こうじゃありませんか。 | Let us hear him out, shall we?
@@ -1040,7 +1037,7 @@
   nuance: Several parties argue or compete around one issue. It is typical of news reports.
   unlike: 〜について | needs no dispute, and suits one person thinking or speaking.
   match:
-    - 'を めぐって|めぐり|めぐる|巡って|巡り|巡る !旅 !ツアー !いる~ !ます !コース !歩く~'
+    - 'をめぐって|をめぐり|をめぐる|を巡って|を巡り|を巡る !旅 !ツアー !いる~ !ます !コース !歩く~'
   examples:
     - 遺産をめぐって、兄弟が争っている。 | The brothers are fighting over the inheritance.
     - 空港の建設をめぐる議論が続いている。 | The debate over building the airport goes on.
@@ -1055,8 +1052,8 @@
   formation: Noun + を頼りに(して).
   nuance: The thing named is all that one has to go on. It is often slight, like a map, a memory or a faint light.
   match:
-    - 'を 頼り|たより に|として !する~'
-    - 'を 頼り|たより にして !いる~ !い !おる~'
+    - 'を頼り|をたより に|として !する~'
+    - 'を頼り|をたより にして !いる~ !い !おる~'
   examples:
     - 古い地図を頼りに、祖父の家を探した。 | Guided by an old map, I looked for my grandfather's house.
     - 月の光を頼りに、山道を下りた。 | We came down the mountain path by the light of the moon.
@@ -1136,3 +1133,131 @@
   examples:
     - レポートは一応書き終わりました。 | I have finished the report, after a fashion.
     - 晴れているが、一応傘を持っていこう。 | It's sunny, but I'll take an umbrella just in case.
+
+- id: ni-shiro
+  pattern: 〜にしろ／〜にせよ
+  level: N2
+  covers: [にしろ, にせよ]
+  meaning: even granting that; whatever
+  formation: Noun or plain form + にしろ or にせよ, often after たとえ or a question word.
+  nuance: The speaker concedes a point and says that it does not change the conclusion. にせよ is the more written of the two.
+  unlike: 〜にしても | is the usual form in conversation.
+  match:
+    - 'にせよ !$'
+    - '<plain>|<question>|<pronoun> にしろ'
+    - '<noun> にしろ <comma>'
+  examples:
+    - 冗談だったにせよ、あの言い方はひどい。 | Even granting that it was a joke, that was a cruel way to put it.
+    - 何をするにしろ、まず計画を立てなさい。 | Whatever you do, make a plan first.
+  counterexamples:
+    - 少し静かにしろ。
+
+- id: ni-shite-mireba
+  pattern: 〜にしてみれば
+  level: N2
+  covers: [にしてみれば, にしてみたら]
+  meaning: seen from that person's side
+  formation: Person + にしてみれば or にしてみたら.
+  nuance: The speaker imagines how something must feel to someone else. It usually shows sympathy with a view that differs from the obvious one.
+  unlike: 〜にとって | says how something stands for a person, and can be used of oneself.
+  match:
+    - '<noun>|<pronoun>|<name> にしてみれば|にしてみたら|にしてみると|にしてみりゃ|からしてみれば|からしてみたら !どう|いかが|いい|よい'
+  examples:
+    - 親にしてみれば、子供はいくつになっても子供だ。 | To a parent, a child is a child at any age.
+    - 軽い冗談でも、彼女にしてみたらつらかっただろう。 | It was only a light joke, but from her side it must have hurt.
+  counterexamples:
+    - 髪を茶色にしてみたらどうですか。
+
+- id: koto-darou
+  pattern: 〜ことだろう
+  level: N2
+  covers: [ことだろう]
+  meaning: how very; must surely
+  formation: Plain form + ことだろう or ことでしょう, often after どんなに, どれほど or さぞ.
+  nuance: It is a guess made with feeling, usually about another person's joy or pain. With a question word it becomes an exclamation. It is common in letters and speeches.
+  unlike: 〜だろう | is a plain guess, without the emotion.
+  match:
+    - '(どんなに|どれほど|どれだけ|なんと|何と|何度|何回|いかに|さぞ|さぞかし|きっと|なんて) … <plain>|(な) こと|事 だろう|でしょう|であろう'
+    - '<past>|(いる) ことだろう|ことでしょう $'
+  examples:
+    - この知らせを聞いたら、母はどんなに喜ぶことだろう。 | How happy my mother will be when she hears this news!
+    - 慣れない土地で、さぞ苦労なさったことでしょう。 | You must have had such a hard time in an unfamiliar place.
+  counterexamples:
+    - それはどういうことでしょうか。
+
+- id: shidai-da-account
+  pattern: 〜次第だ／〜次第です
+  level: N2
+  covers: [次第だ, 次第です]
+  meaning: that is how it came about
+  formation: Plain form of a verb, or という or こういう, + 次第だ or 次第です.
+  nuance: It closes an account of the circumstances that led the speaker to act. It is humble and formal, a staple of business letters and apologies.
+  unlike: 〜次第で | follows a noun and means depending on.
+  match:
+    - '<plain>|(という|こういう|そういう|このような|そんな|こんな) 次第|しだい だ|だった|です|でした|である|であった|だろう|でしょう|で|でございます|であります'
+  examples:
+    - 直接おわびしたく、本日伺った次第です。 | I wished to apologise in person, and that is why I have come today.
+    - 電車が止まり、やむを得ず引き返した次第だ。 | The trains had stopped, and so it was that I had to turn back.
+  counterexamples:
+    - 行くかどうかは天気次第だ。
+
+- id: te-bakari-wa-irarenai
+  pattern: 〜てばかりはいられない
+  level: N2
+  covers: [てばかりはいられない]
+  meaning: can't just go on doing
+  formation: て-form + ばかりはいられない or ばかりもいられない.
+  nuance: The speaker would like to stay as they are, but the situation calls for action. It often follows verbs of feeling or resting, such as 喜ぶ, 泣く and 休む.
+  unlike: 〜てばかりいる | complains that someone does nothing else.
+  match:
+    - '<+te> ばかり は|も? いられ <+negative>'
+    - '<+te> ばかり はいられ|はいられない|はいられません'
+  examples:
+    - 来週は試験だから、遊んでばかりはいられない。 | The exam is next week, so I can't just keep having fun.
+    - 注文が増えたが、喜んでばかりもいられません。 | Orders are up, but we can't afford simply to celebrate.
+
+- id: ta-tokoro-result
+  pattern: 〜たところ
+  level: N2
+  covers: [ところ]
+  meaning: when I did, it turned out that
+  formation: た-form + ところ, then what was found.
+  nuance: Someone asks, checks or tries, and learns something as a result. It is a formal たら for reports, and the second half is never the speaker's own intention.
+  unlike: 〜たところで | says that trying would be useless.
+  match:
+    - '<+past> ところ <comma>'
+  examples:
+    - 店に問い合わせたところ、売り切れだと言われた。 | When I asked the shop, I was told that it was sold out.
+    - 検査をしたところ、異常はありませんでした。 | We ran tests and found nothing wrong.
+  counterexamples:
+    - 今、駅に着いたところです。
+
+- id: tokoro-o-caught
+  pattern: 〜ところを
+  level: N2
+  covers: [ところ]
+  meaning: in the act of, just when
+  formation: ている, た-form or an adjective + ところを + a verb such as 見る, 見つかる, 捕まる or 助ける.
+  nuance: ところ is the scene at that moment, which someone witnesses or breaks into. The verb is very often passive.
+  unlike: 〜ところに | is for something that arrives on the scene.
+  match:
+    - '(いる|いた|てる|とした|とする|危ない|あぶない) ところを !見ると|みると|見れば … (見る~|見|見つかる~|見つける~|捕まる~|つかまる~|捕まえる~|助ける~|助け|救う~|救わ|目撃|逮捕|呼び止め|起こさ|撮ら|撮る~|発見|保護|注意)'
+  examples:
+    - つまみ食いをしているところを母に見られた。 | My mother caught me sneaking a bite.
+    - 危ないところを助けていただき、ありがとうございました。 | Thank you for rescuing me when I was in danger.
+  counterexamples:
+    - 分からないところを教えてください。
+
+- id: dake-no-koto-wa-aru
+  pattern: 〜だけのことはある
+  level: N2
+  covers: [だけのことはある]
+  meaning: no wonder, it lives up to
+  formation: Plain form or noun + だけのことはある, often with さすが.
+  nuance: The result is as good as the effort, price or reputation promised. It is an admiring verdict at the end of a sentence.
+  unlike: 〜だけあって | gives the same reason in mid-sentence.
+  match:
+    - 'だけ の こと|事 は|が ある~'
+  examples:
+    - いい音だ。さすが高かっただけのことはある。 | What a sound. No wonder it was expensive.
+    - 発音がきれいですね。留学しただけのことはあります。 | Your pronunciation is lovely. It shows that you studied abroad.
