@@ -25,9 +25,10 @@
   meaning: finish completely
   formation: Verb て-form + しまう, often with 全部 or もう.
   nuance: The action is carried right through, so that nothing is left. With ましょう or a future verb it means getting something out of the way.
-  unlike: 〜{終わる:おわる} | only marks the end of an action, with no sense of being rid of it.
+  unlike: 〜終わる | only marks the end of an action, with no sense of being rid of it.
   match:
-    - '<verb> <+te> しまう~'
+    - '<verb> <+te> しまう~ !<past>'
+    - '(読む~|食べる~|飲む~|する~|やる~|書く~|使う~|片付ける~|覚える~|終える~|終わる~|済ませる~|売れる~|作る~|見る~) <+te> しまう~'
   sure:
     - '(全部|ぜんぶ|すべて|今日中|までに|先に) …!<verb> (読む~|食べる~|飲む~|する~|やる~|書く~|使う~|片付ける~|覚える~|終える~) <+te> しまう~'
   useOf: te-shimau
@@ -336,7 +337,7 @@
     - 'なければ なる~|いける~ <+negative>'
   examples:
     - 明日までにレポートを出さなければなりません。 | I have to hand in the report by tomorrow.
-    - 毎日薬を飲まなければいけない。 | I have to take medicine every day.
+    - 毎日、薬を飲まなければいけない。 | I have to take medicine every day.
   counterexamples:
     - 雨が降らなければ、行きます。
 
@@ -365,6 +366,7 @@
   unlike: 〜ばよかった | regrets something that did not happen.
   match:
     - '<+te> (本当に|ほんとうに|<comma>)? よかった|良かった です?'
+    - '<na-adj>|(無事) で よかった|良かった です?'
   examples:
     - 日本に来てよかったです。 | I'm glad I came to Japan.
     - 雨が降らなくてよかった。 | I'm glad it didn't rain.
@@ -481,7 +483,7 @@
   nuance: You are at the point just before starting. It is a handy way to tell a caller why this is, or is not, a good moment.
   unlike: 〜ところだった | usually means that something nearly happened.
   match:
-    - '<verb.dictionary> -(いる|てる|ある|れる|られる) ところ です|だ|なん|なの|でした'
+    - '<verb.dictionary> -(いる|てる|ある|れる|られる) ところ です|だ|なん|なの !った'
   examples:
     - これから出かけるところです。 | I'm just about to go out.
     - 今から晩ご飯を食べるところだ。 | I'm about to have dinner.
@@ -624,7 +626,7 @@
   nuance: と closes what was said, whether word for word or in summary. と言っていました is the usual way to pass on someone's message.
   unlike: 〜って | does the same job in casual speech.
   match:
-    - '<括弧閉>|<predicate>|<verb.imperative>|<終助詞>|(か) と:格助詞 言う~|聞く~|答える~|話す~|書く~|尋ねる~|叫ぶ~ !ても|えば'
+    - '<括弧閉>|<predicate>|<verb.imperative>|<終助詞>|(か) と:格助詞 言う~|聞く~|答える~|話す~|書く~|尋ねる~|叫ぶ~ !ても|ば'
   examples:
     - 母は「早く寝なさい」と言いました。 | My mother said, "Go to bed."
     - 田中さんは明日休むと言っていました。 | Mr Tanaka said he would be off tomorrow.
@@ -685,9 +687,10 @@
   match:
     - '!(だ) って:particle'
     - '<noun> (だ) って (言う~|聞く~|思う~)'
+    - '(は) <noun> だって $'
   examples:
     - 田中さん、今日は来ないって。 | Tanaka says he isn't coming today.
-    - 「おせち」って何ですか。 | What is "osechi"?
+    - 「{おせち="New Year food"}」って何ですか。 | What is "osechi"?
   counterexamples:
     - 駅まで走って行った。
 
@@ -792,9 +795,9 @@
   nuance: The result is not what you had a right to expect, and you are surprised or annoyed. At the end of a sentence it leaves the complaint hanging. A request cannot follow it.
   unlike: 〜けど | states a contrast without the feeling.
   match:
-    - '<predicate>|(な) -<verb.dictionary> のに !気づく~|気がつく~|気付く~|驚く~'
-    - '(いる|ある|てる) のに !気づく~|気がつく~|気付く~'
-    - '<verb.dictionary> のに !(は|も) …!使う~|便利|必要|かかる~|役立つ~|役に立つ~|いい|よい|不便|苦労|要る~|十分|適する~|ちょうど|最適|忙しい~ $'
+    - '<predicate>|(な) -<verb.dictionary> のに !気|気づく~|気がつく~|気付く~|驚く~|慣れる~|反対|賛成|飽きる~|成功|する~'
+    - '(いる|ある|てる|済む|すむ|できる|分かる) のに !気|気づく~|気がつく~|気付く~|驚く~|慣れる~|反対|賛成|飽きる~|成功'
+    - '<verb.dictionary> のに !は|も|気|気づく~|気がつく~|気付く~|驚く~|慣れる~|反対|賛成|飽きる~|成功 …!使う~|便利|必要|かかる~|役立つ~|役に立つ~|いい|よい|不便|苦労|要る~|十分|適する~|ちょうど|最適|忙しい~ $'
   examples:
     - たくさん勉強したのに、試験に落ちました。 | I failed the exam even though I studied hard.
     - 日曜日なのに、仕事があります。 | It's Sunday, and yet I have to work.
@@ -810,7 +813,7 @@
   nuance: This is の, "doing", plus に, "for". It says what a thing is good for, or what a task takes in time or money.
   unlike: 〜ために | can be followed by any action taken towards a goal.
   match:
-    - '<verb.dictionary> -(いる|ある|てる) のに …!<predicate> (使う~|便利|必要|かかる~|役立つ~|役に立つ~|いい|よい|不便|苦労|要る~|十分|適する~|ちょうど|最適|忙しい~)'
+    - '<verb.dictionary> -(いる|ある|てる|済む|すむ|できる|分かる) のに …!<predicate>|<comma>|(わざわざ) (使う~|便利|必要|かかる~|役立つ~|役に立つ~|いい|よい|不便|苦労|要る~|十分|適する~|ちょうど|最適|忙しい~)'
   examples:
     - このはさみは花を切るのに使います。 | These scissors are used for cutting flowers.
     - 駅まで行くのに二十分かかる。 | It takes twenty minutes to get to the station.
@@ -959,7 +962,7 @@
   match:
     - '<verb.dictionary> ように !なる~|する~|$'
   sure:
-    - '(の)|<past>|(いる) ように !なる~|$'
+    - '(の|言う|いう|思う|示す|いる|ある|飛ぶ|流れる)|<past> ように !なる~|$'
     - 'まるで … ように'
   useOf: you-ni
   examples:
@@ -992,10 +995,10 @@
   level: N4
   covers: [ように]
   meaning: tell or ask someone to
-  formation: Verb dictionary form or ない-form + ように + 言う, 頼む, 伝える or 注意する.
+  formation: Verb dictionary form or ない-form + ように + 言う, 頼む, 伝える or 勧める.
   nuance: It reports an order or a request without the exact words. ように言われた, "I was told to", is especially common.
   match:
-    - '<verb.dictionary>|(ない) よう に? と? (<noun>)? (<suffix>)? (に|から)? 言う~|頼む~|伝える~|注意する~|命じる~|勧める~'
+    - '<verb.dictionary>|(ない) よう に? と? (<noun>)? (<suffix>)? (に|から)? 言う~|いう~|頼む~|伝える~|命じる~|勧める~|命令する~|提案する~|要求する~|助言する~|忠告する~|指示する~|説得する~|お願いする~|求める~'
   examples:
     - 医者にお酒を飲まないように言われました。 | The doctor told me not to drink.
     - 田中さんに電話するように伝えてください。 | Please tell Mr Tanaka to call me.
@@ -1267,9 +1270,9 @@
   nuance: こと turns an action into an idea that you can talk about. It is the one to use before です, as when naming a hobby or a dream.
   unlike: 〜の | is more concrete, and is needed with verbs of seeing and hearing.
   match:
-    - '<verb.dictionary> こと (は|が|を|も) !ある~|ない~|できる~|出来る~'
+    - '<verb.dictionary> -(言う|いう|できる|出来る|思う|やる) こと (は|が|を|も) !ある~|ない~|できる~|出来る~'
     - '(趣味|夢|仕事|目標|目的|の) (は) … <verb.dictionary> こと (です|だ)'
-    - '<past>|(ない) こと (を)'
+    - '!(言っ|いっ|思っ|聞い|見) <past>|(ない) こと (を)'
   examples:
     - 私の趣味は写真を撮ることです。 | My hobby is taking photos.
     - 毎日続けることが大切です。 | It is important to keep it up every day.
@@ -1283,7 +1286,7 @@
   nuance: It happens now and then, as an exception to the usual. こともある adds "that happens too".
   unlike: 〜たことがある | follows the た-form and means "have done before".
   match:
-    - '<verb.dictionary>|(ない)|<i-adj> -(たい|聞きたい) こと|事 が|も (よく|時々|たまに)? ある~ !<negative>'
+    - '!(何か) <verb.dictionary>|(ない)|<i-adj> -(たい|できる|やる|言う|いい|よい|悪い) こと|事 が|も (よく|時々|たまに)? ある~ !<negative>'
   examples:
     - 忙しいときは、昼ご飯を食べないことがあります。 | When I'm busy, I sometimes skip lunch.
     - たまに父と釣りに行くこともある。 | Once in a while I go fishing with my father.
@@ -1394,6 +1397,7 @@
     - '(に|によって|から) (<noun>)? (を)? (ほめる~|褒める~|いじめる~|助ける~|教える~|育てる~|捨てる~|見る~|建てる~|止める~|尋ねる~|連れる~) られる~'
     - '<verb> られる~ (ている~)'
     - '(建てる~|ほめる~|褒める~|育てる~|助ける~|捨てる~|与える~) られる~'
+    - '(に) <noun> (を) <verb> られる~ (<past>|てしまう~)'
   useOf: rareru
   examples:
     - 先生にほめられました。 | I was praised by my teacher.
@@ -1411,10 +1415,12 @@
   unlike: 〜ことができる | means the same and is more formal.
   match:
     - '<verb.一段>|<verb.カ変> られる~:接尾'
+    - '(来ら|こら) れる~'
   sure:
     - '(食べる~|起きる~|寝る~|覚える~|信じる~|忘れる~|答える~|いる~|出る~|着る~|借りる~|耐える~|続ける~|来る~|決める~) られる~ !ている~|てしまう~'
     - '<verb.一段> られる~ (<negative>|ようになる~)'
-    - '読める~|話せる~|書ける~|泳げる~|飲める~|行ける~|買える~|使える~|歩ける~|走れる~|作れる~|会える~|弾ける~|歌える~|帰れる~|眠れる~|待てる~|乗れる~|遊べる~|働ける~|休める~|払える~|持てる~|聞ける~|言える~|登れる~|飛べる~|動ける~|選べる~|探せる~|直せる~|返せる~|楽しめる~|見れる~|食べれる~|来れる~'
+    - '見れる~|食べれる~|来れる~'
+    - '<+verb.自立.一段=can> -(間違える~|まちがえる~) !られる~'
   useOf: rareru
   examples:
     - 私は辛い料理が食べられません。 | I can't eat spicy food.
@@ -1451,6 +1457,7 @@
   match:
     - '<verb> せる~:接尾|させる~:接尾'
     - 'させる~:自立'
+    - '<+verb.自立.一段=make_or_let> !させる~|られる~'
   examples:
     - 母は弟に部屋を掃除させました。 | My mother made my brother clean his room.
     - 子どもを公園で遊ばせる。 | I let the children play in the park.
@@ -1497,6 +1504,7 @@
   match:
     - '(泣く~|笑う~|降る~|走る~|動く~|歩く~|話す~|怒る~|鳴る~|歌う~|踊る~|騒ぐ~|吠える~|ほえる~|しゃべる~|鳴く~|光る~|燃える~|する~|食べる~|揺れる~) 出す~|だす~'
     - '泣き出す~|泣きだす~|笑い出す~|笑いだす~|降り出す~|降りだす~|走り出す~|走りだす~|動き出す~|動きだす~|歩き出す~|歩きだす~|言い出す~|話し出す~|怒り出す~|鳴り出す~|駆け出す~|歌い出す~|踊り出す~'
+    - '<verb.stem> -(取り|思い|引き|持ち|飛び|作り|生み|呼び|貸し|見つけ|探し|追い|連れ|逃げ|抜け|差し|送り|運び|聞き|書き|切り|押し|投げ|吐き|はみ|乗り|打ち|売り|考え|救い|助け|盗み|掘り|映し|流れ|あふれ|締め|突き|踏み|割り|放り) 出す~:非自立|だす~:非自立'
   examples:
     - 急に雨が降り出しました。 | It suddenly started to rain.
     - 赤ちゃんが泣き出した。 | The baby burst into tears.
@@ -1646,8 +1654,8 @@
   match:
     - '(を) <noun> -(こと|気|もと|中心|楽しみ|前|後|口|手|目|耳|はじめ) に する~ !ては|ても'
   sure:
-    - '<+形容詞.連用テ接続> -(よく|なく) する~'
-    - '<na-adj>|(半分|倍) に する~ !ては|ても'
+    - '<+形容詞.自立.連用テ接続> -(なく|優しく|やさしく|親しく|仲良く|礼儀正しく|おとなしく|忙しく) する~'
+    - '<na-adj>|(半分|倍) -(大切|大事|親切|楽しみ|ばか|馬鹿|安静|だめ) に する~ !ては|ても'
   useOf: ni-suru
   examples:
     - テレビの音を小さくしてください。 | Please turn the TV down.
@@ -1737,7 +1745,8 @@
   nuance: The second thing follows by itself, as with machines, seasons and directions. A request or an intention cannot come after it. In a story it means "and as soon as that happened".
   unlike: 〜たら | can lead to a request or a plan.
   match:
-    - '<predicate> -<past>|<volitional> と:接続助詞 !$|言う~|いう~|思う~|聞く~|考える~|同時|ともに|共に|する~|は|も|いけない~'
+    - '<predicate> -<past>|<volitional> と=whenever !$|言う~|いう~|思う~|聞く~|考える~|同時|ともに|共に|する~|は|も|いけない~'
+    - '<verb> (ない) と:particle <verb.自立> -(気づい|気付い|気づく|言っ|言う|言い|言わ|思う|思っ|思い|思わ|いう|いっ|いけ|考え|聞い|聞き|感じ|分かっ|わかっ|知っ|信じ|決め|し|する|答え|さ|なら|なり)'
   examples:
     - このボタンを押すと、ドアが{開きます:あきます}。 | When you press this button, the door opens.
     - 春になると、桜が咲く。 | When spring comes, the cherry trees bloom.
@@ -1768,7 +1777,7 @@
   formation: もし + a clause that ends in たら, なら or ば.
   nuance: もし tells the listener early that a condition is coming, and that it is really uncertain. もしも is for something unlikely or imagined. Neither can make a condition on its own.
   match:
-    - 'もし|もしも !か|の|かして|かしたら'
+    - 'もし|もしも !か|の|かして|かしたら|ない~|ません|ます~'
     - 'もしも … なら:auxiliary'
   examples:
     - もし時間があったら、手伝ってください。 | If you have time, please help me.
@@ -1902,6 +1911,8 @@
   unlike: 〜うちに | is about time, and means "while".
   match:
     - '<counter>|<number>|(これら|それら|たち|つ|二つ|三つ) の うち|内 !に'
+    - '<noun> -(今|いま|朝|その) の うち <comma>'
+    - '<noun> の うち で (一番|いちばん|最も|どれ|どちら)'
   examples:
     - 十人のうち、三人が留学生です。 | Three of the ten are international students.
     - この三つのうちで、どれが一番好きですか。 | Which of these three do you like best?
@@ -2005,7 +2016,7 @@
   formation: Plain clause + のは + the key information + だ.
   nuance: The known part goes first, so that the new part lands at the end with all the weight. With からだ it gives a reason.
   match:
-    - '<plain>|(な) のは …!<verb>|<i-adj> <noun>|(から) -<na-adj> だ|です|だった|でした $'
+    - '<plain>|(な) のは …!<verb>|<i-adj> <noun>|(から) -(大切|大変|簡単|危険|無理|困難|容易|不可能|当然|便利|好き|必要|無駄|だめ|嫌|いや|重要|自由|楽|失礼) だ|です|だった|でした $'
     - '<plain>|(な) のは … から だ|です'
   examples:
     - 私が生まれたのは小さな町です。 | The place where I was born is a small town.
@@ -2059,9 +2070,9 @@
   formation: Noun or な-adjective + に見える. An い-adjective takes く見える, and a clause takes ように見える.
   nuance: It reports how something strikes the eye, and often hints that the truth is different.
   match:
-    - '<noun> -(目|向こう|遠く|前|右|左|下|上|そこ|あそこ|中|側|先) に は? 見える~|みえる~'
+    - '<noun> -(年|目|向こう|遠く|前|右|左|下|上|そこ|あそこ|中|側|先) に は? 見える~|みえる~'
     - 'よう|そう に は? 見える~|みえる~'
-    - '<+形容詞.連用テ接続> -(よく) 見える~'
+    - '<+形容詞.自立.連用テ接続> -(よく) 見える~'
   examples:
     - あの雲は魚に見えます。 | That cloud looks like a fish.
     - 母は年より若く見える。 | My mother looks younger than she is.
@@ -2071,12 +2082,12 @@
 - id: to-sarete-iru
   pattern: 〜とされている
   level: N4
-  covers: [とされている]
+  covers: [とされている, とされる]
   meaning: is held to be, is said to
   formation: Plain form or noun + とされている. と言われている is the more everyday form.
   nuance: It gives the accepted view without naming who holds it. されている suggests a rule or expert opinion, and 言われている common talk.
   match:
-    - 'と されて|言われて|いわれて|考えられて いる~'
+    - 'と されて|言われて|いわれて いる~'
     - 'と される'
   examples:
     - 日本では、四はよくない数字だとされています。 | In Japan, four is held to be an unlucky number.
@@ -2130,6 +2141,7 @@
   nuance: It is courtesy towards the listener, heard from staff in shops, hotels and stations. It is used for things, and not for the people you are honouring.
   match:
     - '(が|は|に|も) ございます|ございません|ございました'
+    - '<noun> ございます|ございません'
   examples:
     - お手洗いは二階にございます。 | The restrooms are on the second floor.
     - 何かご質問はございますか。 | Do you have any questions?
@@ -2218,6 +2230,8 @@
   match:
     - 'お|ご <+verb.stem>|<+noun.サ変接続> -(世話) に なる~'
     - 'お 帰り|休み|読み|待ち|使い|考え|話し|出かけ|持ち|会い|書き|聞き|飲み|決め|泊まり|乗り|買い に なる~'
+    - 'お出かけ|お待ち|お休み|お帰り|お越し|お使い|お持ち|お考え に なる~'
+    - 'お|ご <+verb.stem>|<+noun.サ変接続> に なれる~'
   examples:
     - 社長はもうお帰りになりました。 | The president has already gone home.
     - この本をお読みになりますか。 | Would you like to read this book?
@@ -2374,3 +2388,19 @@
   examples:
     - さすがプロですね。とても上手です。 | That's a professional for you. You're very good.
     - 十時間も歩いて、さすがに疲れた。 | After ten hours of walking, even I was tired.
+
+- id: noun-modifying-clause
+  pattern: Plain verb + noun
+  level: N4
+  meaning: the ... that, who
+  formation: Put a clause in the plain form straight before the noun. Its subject takes が or の, and never は.
+  nuance: Japanese has no word for "who" or "which", and the description comes first. When a plain verb runs into a noun, the sentence has not ended, and everything so far describes that noun.
+  match:
+    - '<+verb.自立.dictionary> -(いう|言う|する|よる|関する|対する) <noun.一般> -(こと|事|ところ|ため|よう|様子|まま|予定|必要|つもり|おかげ|せい|わけ|はず|間|たび|通り|限り|度|最中|途中)'
+    - '<verb.自立> <+past> <noun.一般> -(こと|事|ところ|ため|まま|おかげ|せい|わけ|はず|とたん|途端|あげく|末|通り|つもり)'
+  basic: true
+  examples:
+    - これは母が作ったケーキです。 | This is a cake that my mother made.
+    - 駅へ行くバスはどれですか。 | Which is the bus that goes to the station?
+  counterexamples:
+    - ケーキを作った。母が喜んだ。

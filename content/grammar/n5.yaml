@@ -131,7 +131,7 @@
   nuance: These adjectives end in い and change their own endings for "not" and "was". Learners often add の, but it is never needed. きれい and きらい only look like them, and take な.
   unlike: な-adjective + noun | needs な before the noun.
   match:
-    - '<+形容詞.自立.基本形> <noun.一般> !ない'
+    - '<+形容詞.自立.基本形> -いい <noun.一般> !ない'
   basic: true
   examples:
     - 赤い花が咲きました。 | A red flower has bloomed.
@@ -164,7 +164,7 @@
   nuance: くないです is the everyday polite form, and くありません is a little more formal. Saying "not cheap" is often gentler than saying "expensive", so you will hear this a lot.
   unlike: 〜じゃない | is for nouns and な-adjectives.
   match:
-    - '<+形容詞.連用テ接続> は? ない~|ありません|ありませんでした'
+    - '<+形容詞.自立.連用テ接続> は? ない~|ありません|ありませんでした'
   basic: true
   examples:
     - この本は高くないです。 | This book isn't expensive.
@@ -178,7 +178,7 @@
   nuance: The adjective itself goes into the past, and です stays as it is. This is the usual way to say how a trip, a meal or a day was.
   unlike: 〜でした | makes the past of nouns and な-adjectives only.
   match:
-    - '!<i-adj>|(では|じゃ) <+形容詞.連用タ接続> -(よかっ|良かっ|なかっ) た です?'
+    - '!<i-adj>|(では|じゃ) <+形容詞.自立.連用タ接続> -(よかっ|良かっ|なかっ) た です?'
   basic: true
   examples:
     - 旅行は楽しかったです。 | The trip was fun.
@@ -194,7 +194,7 @@
   nuance: It joins descriptions that point the same way, both good or both bad. The first can also be a soft reason for the second. For one good and one bad point, use が or けど.
   unlike: 〜と | joins nouns, never adjectives.
   match:
-    - '<+形容詞.連用テ接続> て !も|は'
+    - '<+形容詞.自立.連用テ接続> -なく て !も|は'
     - '<na-adj> で:auxiliary !<auxiliary>|は|も|ある~|ござる~'
   examples:
     - この店は安くておいしいです。 | This place is cheap and good.
@@ -240,7 +240,7 @@
   nuance: は names what you are talking about, and the news comes after it. Once the topic is set, later sentences leave it out. It can also hint at a contrast with something else.
   unlike: 〜が | points at who or what, so the news comes before it.
   match:
-    - '<noun> は:係助詞'
+    - '<noun>|<括弧閉> は:係助詞'
   basic: true
   examples:
     - 私は学生です。 | I am a student.
@@ -288,7 +288,7 @@
   formation: Topic + は + noun + が + an adjective.
   nuance: は names the whole, and が names the part or side of it that you describe. This is the normal way to talk about looks, health and skills, where English would say "has".
   match:
-    - '<noun> は <noun> が:格助詞 (とても|少し|ちょっと)? <形容詞.自立>|<na-adj>'
+    - '<noun> -<副詞可能> は <noun> -<pronoun>|<副詞可能> が:格助詞 (とても|少し|ちょっと)? <形容詞.自立>|<na-adj>'
   examples:
     - 姉は髪が長いです。 | My older sister has long hair.
     - 東京は人が多いです。 | Tokyo has a lot of people.
@@ -312,7 +312,7 @@
   formation: Place + に + noun + が + ある or いる.
   nuance: Use いる for people and animals, and ある for things, plants and events. Both can also mean "have", for time and money as well as for brothers and sisters.
   match:
-    - '<noun> が ある~:verb|いる~:一段|有る~|居る~'
+    - '<noun> が ある~:verb|いる~:一段|有る~|居る~ !つ'
   basic: true
   examples:
     - 机の上に本があります。 | There is a book on the desk.
@@ -342,6 +342,7 @@
   match:
     - '<number> (時|時半|分|日|月|年|時ごろ|時頃) に !<number>|一度|一回|なる~|する~'
     - '(月曜日|火曜日|水曜日|木曜日|金曜日|土曜日|日曜日|誕生日|夏休み|冬休み|週末|正午|一月|二月|三月|四月|五月|六月|七月|八月|九月|十月|十一月|十二月) に !なる~|する~'
+    - '<noun> -(前|間|うち|たび|ため|まで|後|あと|時|とき) に=when_it_happens'
   basic: true
   examples:
     - 毎朝七時に起きます。 | I get up at seven every morning.
@@ -358,7 +359,7 @@
   nuance: に marks the point where a movement ends. That is why you get "into" a train and sit down "onto" a chair with に too.
   unlike: 〜へ | points in a direction, and works only with verbs of going.
   match:
-    - '<noun.一般>|<name>|<pronoun>|<noun.地域>|(店|館|園|駅|室|屋) -<verb>|(一緒|いっしょ|時|日|月|年|分|曜日|前|先|ため|うち|とき|間|気|手|役|目|後|すぐ|本当|買い物|散歩|旅行)|<副詞可能>|<na-adj> に (行く~|いく~|来る~|帰る~|入る~|着く~|乗る~|戻る~|座る~)'
+    - '<noun> -(泳ぎ|遊び|釣り|見送り|以内|ピクニック) に=where_it_goes|に=boarded'
   basic: true
   examples:
     - 明日、東京に行きます。 | I'm going to Tokyo tomorrow.
@@ -375,8 +376,7 @@
   nuance: に tells where something simply is. Nothing is being done there, so it goes with verbs of being, living and staying.
   unlike: 〜で | marks the place where an action happens.
   match:
-    - '<noun.一般>|<name>|(ここ|そこ|あそこ|どこ|上|下|中|前|隣|近く|そば|外|館|店) -(一緒|いっしょ|本当)|<na-adj> に (ある~:verb|いる~:一段|住む~|泊まる~)'
-    - '(上|下|中|隣|となり|近く|そば|後ろ|外|横|庭|部屋|ここ|そこ|あそこ|公園|教室|町) に (は)? <noun> <noun>? (が) (ある~:verb|いる~:一段)'
+    - '<noun> -(よう|ざら|戦争|試合) に=in,_at,_on'
   basic: true
   examples:
     - 母は台所にいます。 | My mother is in the kitchen.
@@ -390,7 +390,8 @@
   formation: Person + に + a verb such as あう, あげる, いう or でんわする.
   nuance: に marks the person at the other end of the action. English has no "to" in "meet a friend" or "phone my mother", but Japanese needs に there and not を.
   match:
-    - '(友達|友だち|先生|母|父|兄|姉|弟|妹|家族|さん|ちゃん|君|彼|彼女|人|私|子ども|子供|あなた|祖母|祖父) に (<noun>)? (を)? (会う~|あげる~|電話する~|送る~|渡す~|見せる~|教える~|貸す~|話す~|書く~) !(れる~|られる~|せる~|させる~|てもらう~|ていただく~|てほしい~)'
+    - '<noun> に=receiving_end'
+    - '<noun> -<counter>|<副詞可能> に (会う~) !に'
   basic: true
   examples:
     - 駅で友達に会いました。 | I met a friend at the station.
@@ -420,6 +421,8 @@
   nuance: The part before に is the purpose of the trip. It works only with verbs of going and coming, and the place usually takes へ or に earlier in the sentence.
   match:
     - '<verb.stem>|(買い物|散歩|旅行|食事|勉強|遊び|釣り|見|迎え|見物|見学|ハイキング|スキー|見舞い|お見舞い) に 行く~|いく~|来る~|くる~|帰る~|出かける~'
+    - '<verb.stem> に <noun> <suffix>? (へ|に) 行く~|来る~'
+    - '(泳ぎ|買い|飲み|食べ|会い|取り|働き) に 行く~|来る~'
   examples:
     - デパートへ靴を買いに行きます。 | I'm going to the department store to buy shoes.
     - 友達が遊びに来ました。 | A friend came over to visit.
@@ -450,7 +453,7 @@
   nuance: で sets the scene where someone does something. An event counts as an action, so a party is "at" a place with で, even with ある.
   unlike: 〜に | marks where something simply is, or where it ends up.
   match:
-    - '(学校|図書館|公園|駅|店|家|うち|部屋|教室|会社|レストラン|デパート|スーパー|コンビニ|喫茶店|カフェ|食堂|台所|庭|海|川|山|プール|病院|銀行|大学|ホテル|空港|町|外|ここ|そこ|あそこ|どこ|前|近く|屋)|<noun.地域> で:格助詞 !は|も|ある~|ない~|一番|いちばん'
+    - '<noun> -(間) で=where_it_happens !は'
   basic: true
   examples:
     - 図書館で勉強します。 | I study at the library.
@@ -467,7 +470,9 @@
   nuance: で tells what you use to get something done, whether it is a bus, chopsticks or Japanese. "On foot" is different, and uses あるいて.
   unlike: 〜と | means "with" a companion, not a tool.
   match:
-    - '(バス|電車|車|自転車|タクシー|飛行機|船|地下鉄|新幹線|はし|箸|ペン|鉛筆|ボールペン|ナイフ|はさみ|スプーン|フォーク|手|語|日本語|英語|ひらがな|漢字|電話|メール|カード|パソコン|インターネット|声|大声) で:格助詞 !は|も|ある~|ない~'
+    - '(はし|箸|ペン|鉛筆|ボールペン|ナイフ|はさみ|スプーン|フォーク|手|語|日本語|英語|ひらがな|漢字|電話|メール|カード|パソコン|インターネット|声|大声) で:格助詞 !は|も|ある~|ない~'
+    - '<noun> -(バス|電車|車|飛行機|船|地下鉄|新幹線|目) で=what_is_used !は|も'
+    - '(バス|電車|車|飛行機|船|地下鉄|新幹線) で …!<verb>|<comma> (行く~|いく~|来る~|帰る~|通う~|向かう~|送る~|迎える~|渡る~|出かける~|運ぶ~|かかる~|戻る~|旅行|通学|通勤|登校|横断|分|時間)'
   basic: true
   examples:
     - 毎日バスで学校へ行きます。 | I go to school by bus every day.
@@ -483,7 +488,7 @@
   formation: A noun such as an illness, an accident or the weather + で + what happened.
   nuance: The cause is something that nobody chose, and what follows is its result. A request or an invitation cannot come after this で.
   match:
-    - '(病気|風邪|かぜ|事故|地震|台風|火事|大雨|雪|雨|けが|怪我|癌|戦争) で:格助詞 !は|も|ある~|ない~'
+    - '<noun> -(せい|おかげ) で=because_of !は|も'
   basic: true
   examples:
     - 風邪で学校を休みました。 | I missed school because of a cold.
@@ -498,7 +503,7 @@
   nuance: と lists everything, with nothing left out. It joins nouns only, so it cannot link two sentences or two adjectives as "and" does.
   unlike: 〜や | gives a few examples and hints that there are more.
   match:
-    - '<noun> と:並立助詞 <noun>|<prefix> !(一緒|いっしょ) <noun>? (を|が|は|の|です|で|に|と)'
+    - '<noun> と=and <noun>|<prefix> -(一緒|いっしょ) !になる~'
   basic: true
   examples:
     - パンと卵を買いました。 | I bought bread and eggs.
@@ -544,7 +549,7 @@
   formation: Noun + など. Particles come after it.
   nuance: など shows that what you named is only an example. It also softens a suggestion, since it leaves room for other choices.
   match:
-    - '<noun> など'
+    - '<noun> -(こと|事|つもり|嘘|うそ|気|もの) など'
   examples:
     - 朝はパンなどを食べます。 | In the morning I eat bread and things like that.
     - りんご、みかんなどの果物が好きです。 | I like fruit such as apples and mandarins.
@@ -557,7 +562,8 @@
   formation: Noun + も. It replaces は, が and を, and follows other particles.
   nuance: も comes right after the thing that is being added, so its place matters. With a negative it means "not either".
   match:
-    - '<noun.一般>|<name>|(私|わたし|僕|ぼく|あなた|彼|彼女|これ|それ|あれ|さん|今日|明日|たち) -<number>|<question>|<counter> も:係助詞'
+    - '<noun.一般>|<name>|(私|わたし|僕|ぼく|あなた|君|彼|彼女|これ|それ|あれ|ここ|さん|今日|明日|昨日|今年|今晩|たち) -<counter>|<question>|(何事|こと|事) も:係助詞 !なく|なしに|する~'
+    - '<noun.一般>|<name> (に|へ|と|から) も:係助詞 !なく|かかわらず|関わらず'
   basic: true
   examples:
     - 私も学生です。 | I am a student too.
@@ -572,7 +578,7 @@
   formation: Noun + も + noun + も.
   nuance: With an affirmative ending it means "both", and with a negative one "neither". The second も cannot be left out.
   match:
-    - '<noun> も:係助詞 <comma>? <prefix>? <noun> <suffix>? も:係助詞'
+    - '<noun> も:係助詞 <comma>? <prefix>? <noun> -<question>|<counter> <suffix>? も:係助詞'
   examples:
     - 兄も姉も東京にいます。 | Both my brother and my sister are in Tokyo.
     - 肉も魚も食べません。 | I eat neither meat nor fish.
@@ -585,7 +591,7 @@
   formation: Noun + の + noun.
   nuance: The first noun tells whose, where or what kind, and the last noun is the thing itself. Read a long chain from the end. にほんごの せんせい is a teacher of Japanese.
   match:
-    - '<noun> の:連体化 <noun>|<prefix>'
+    - '<noun> の:連体化 <noun>|<prefix>|<形容詞>|<連体詞>'
   basic: true
   examples:
     - これは父の車です。 | This is my father's car.
@@ -628,7 +634,7 @@
   formation: Sentence + か. The word order stays the same.
   nuance: か does the work of a question mark, so the sentence often ends with a full stop. Between friends, a rising voice replaces it. そうですか with a falling voice means "I see".
   match:
-    - '(です|ます|ました|でした|ません) か $'
+    - '(です|ます|ました|でした|ません|でしょう) か $'
   basic: true
   examples:
     - これはあなたの本ですか。 | Is this your book?
@@ -643,7 +649,7 @@
   nuance: か offers choices, of which one will do. To ask "A or B?", make two full questions that each end in ですか.
   match:
     - '<noun> -<question> か:particle <comma>? <noun> !<question>'
-    - '<plain> か:particle …!<particle.終助詞>|(どう|と) <plain> か:particle !も|と|ら'
+    - '<plain> か:particle …!<particle.終助詞>|(どう|と) <plain> か:particle !も|と|ら|の'
   examples:
     - バスか電車で行きます。 | I'll go by bus or train.
     - 行くか行かないか、まだ分かりません。 | I don't know yet whether I'll go or not.
@@ -927,7 +933,8 @@
   nuance: The て-form links actions in the order they happen, and can also give a reason or a manner. It has no tense of its own. The last verb sets the tense and politeness for all of them.
   unlike: 〜たり〜たり | gives examples in no special order.
   match:
-    - '<verb.自立> <+te> <comma>|<noun.一般>|<noun.サ変接続>|<pronoun>|<name>|<prefix>'
+    - '<verb.自立> -(向け|むけ|対し|関し|つい|よっ|通じ|通し|比べ|とっ|応じ|従っ|沿っ|かけ|わたっ|基づい) <+te> <comma>|<noun.一般>|<noun.サ変接続>|<pronoun>|<name>|<prefix>'
+    - '<verb.自立> -(向け|対し|関し|つい|よっ|し|なっ|持っ|連れ) <+te> <verb.自立> -(いく|行く|行き|行っ|行か|行こ|来|来る|き|くる|下さい|下さっ|くれ|見|見る|み|みる|やる|やっ|やり|貰っ|もらっ|頂き|頂け|上げ|あげ|あげる|い|いる|あり|ある|あっ|おき|置き|しまっ|すみ)'
   basic: true
   examples:
     - 朝起きて、顔を洗います。 | I get up in the morning and wash my face.
@@ -1020,9 +1027,9 @@
   nuance: The action has started and is not finished. This is the meaning with verbs that take time, such as reading, eating and waiting.
   unlike: 〜ます | is for habits and the future, not for right now.
   match:
-    - '<verb> -(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
+    - '<verb> -(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|愛す~|困る~|合う~|出る~|確信する~|信用する~|信頼する~|尊敬する~|気づく~|気付く~|かける~|掛ける~|こわれる~|変わる~|基づく~|腐る~|向く~|満足する~|しまう~|超える~|驚く~|起きる~|不足する~|たまる~|はいる~|横たわる~|広まる~|欠席する~|決心する~|着く~|所有する~|隠れる~|集まる~|沸く~|ぬれる~|恵まれる~|弱る~|整う~|故障する~|面する~|乗る~|離れる~|分かれる~|含む~|飽きる~|ひく~|酔う~|乾く~|乾燥する~|出来る~|所属する~|記憶する~|外出する~|なくなる~|とまる~|すむ~|つながる~|属する~|適する~|足りる~|閉じる~|開ける~|帰る~|戻る~|届く~|済む~|過ぎる~|積もる~|凍る~|枯れる~|破れる~|曲がる~|痩せる~|黙る~|売り切れる~|異なる~|位置する~|減る~|増える~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
   sure:
-    - '(今|いま) …!<verb> (食べる~|飲む~|読む~|見る~|聞く~|話す~|書く~|遊ぶ~|走る~|歩く~|泳ぐ~|歌う~|作る~|待つ~|降る~|勉強する~|洗う~|弾く~|踊る~|働く~|探す~|泣く~|笑う~|使う~|考える~|教える~|練習する~|料理する~|掃除する~|運転する~|散歩する~|電話する~|飛ぶ~|言う~|見つめる~|眺める~|やる~) ている~|でいる~|てる~|でる~:非自立'
+    - '(今|いま) …!<verb> (食べる~|飲む~|読む~|見る~|聞く~|話す~|書く~|遊ぶ~|走る~|歩く~|泳ぐ~|歌う~|作る~|待つ~|降る~|勉強する~|洗う~|弾く~|踊る~|働く~|探す~|泣く~|笑う~|使う~|考える~|教える~|練習する~|料理する~|掃除する~|運転する~|散歩する~|電話する~|飛ぶ~|言う~|見つめる~|眺める~|やる~|思う~|願う~|回る~|流れる~|吠える~|さがす~|捜す~|楽しむ~|燃える~|説明する~|調べる~|求める~|続ける~|続く~|がる~|悲しむ~|微笑む~|育てる~|運ぶ~|登る~|話し合う~|しゃべる~|騒ぐ~|探る~|悩む~|迷う~|心配する~|期待する~|準備する~|食事する~|描く~|かく~|浴びる~|吸う~|呼ぶ~|叫ぶ~|手伝う~|揺れる~|光る~|輝く~|向かう~|売る~|飼う~|暮らす~|鳴る~|吹く~|鳴く~|眠る~|寝る~|をする~|うとする~) ている~|でいる~|てる~|でる~:非自立'
     - '(降る~|鳴る~|吹く~|鳴く~|眠る~|寝る~) ている~|でいる~|てる~|でる~:非自立'
   useOf: te-iru
   examples:
@@ -1040,9 +1047,9 @@
   nuance: Something changed, and the result is still there. けっこんしています is "is married", not "is getting married". Knowing, living somewhere and wearing clothes all work this way.
   unlike: 〜てある | says that someone left it that way on purpose.
   match:
-    - '<verb> -(食べる~|飲む~|読む~|見る~|聞く~|話す~|書く~|遊ぶ~|走る~|歩く~|泳ぐ~|歌う~|作る~|待つ~|降る~|勉強する~|洗う~|弾く~|踊る~|働く~|探す~|泣く~|笑う~|使う~|考える~|教える~|練習する~|料理する~|掃除する~|運転する~|散歩する~|電話する~|飛ぶ~|言う~|見つめる~|眺める~|やる~) ている~|でいる~|てる~|でる~:非自立'
+    - '<verb> -(食べる~|飲む~|読む~|見る~|聞く~|話す~|書く~|遊ぶ~|走る~|歩く~|泳ぐ~|歌う~|作る~|待つ~|降る~|勉強する~|洗う~|弾く~|踊る~|働く~|探す~|泣く~|笑う~|使う~|考える~|教える~|練習する~|料理する~|掃除する~|運転する~|散歩する~|電話する~|飛ぶ~|言う~|見つめる~|眺める~|やる~|思う~|願う~|回る~|流れる~|吠える~|さがす~|捜す~|楽しむ~|燃える~|説明する~|調べる~|求める~|続ける~|続く~|がる~|悲しむ~|微笑む~|育てる~|運ぶ~|登る~|話し合う~|しゃべる~|騒ぐ~|探る~|悩む~|迷う~|心配する~|期待する~|準備する~|食事する~|描く~|かく~|浴びる~|吸う~|呼ぶ~|叫ぶ~|手伝う~|揺れる~|光る~|輝く~|向かう~|売る~|飼う~|暮らす~|鳴る~|吹く~|鳴く~|眠る~|寝る~|をする~|うとする~) ている~|でいる~|てる~|でる~:非自立'
   sure:
-    - '(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
+    - '(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|愛す~|困る~|合う~|出る~|確信する~|信用する~|信頼する~|尊敬する~|気づく~|気付く~|かける~|掛ける~|こわれる~|変わる~|基づく~|腐る~|向く~|満足する~|しまう~|超える~|驚く~|起きる~|不足する~|たまる~|はいる~|横たわる~|広まる~|欠席する~|決心する~|着く~|所有する~|隠れる~|集まる~|沸く~|ぬれる~|恵まれる~|弱る~|整う~|故障する~|面する~|乗る~|離れる~|分かれる~|含む~|飽きる~|ひく~|酔う~|乾く~|乾燥する~|出来る~|所属する~|記憶する~|外出する~|なくなる~|とまる~|すむ~|つながる~|属する~|適する~|足りる~|閉じる~|開ける~|帰る~|戻る~|届く~|済む~|過ぎる~|積もる~|凍る~|枯れる~|破れる~|曲がる~|痩せる~|黙る~|売り切れる~|異なる~|位置する~|減る~|増える~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
   useOf: te-iru
   examples:
     - 窓が開いています。 | The window is open.
@@ -1060,7 +1067,7 @@
   match:
     - '(勉強する~|使う~|教える~|練習する~|やる~|売る~|作る~|暮らす~) ている~|でいる~|てる~|でる~:非自立'
   sure:
-    - '(毎日|毎朝|毎晩|毎週|毎月|毎年|いつも|まいにち|普段) …!<verb> <verb> -(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
+    - '(毎日|毎朝|毎晩|毎週|毎月|毎年|いつも|まいにち|普段) …!<verb> <verb> -(知る~|住む~|持つ~|結婚する~|似る~|開く~|あく~|閉まる~|壊れる~|割れる~|消える~|つく~|付く~|落ちる~|止まる~|死ぬ~|太る~|やせる~|疲れる~|覚える~|着る~|はく~|かぶる~|座る~|立つ~|入る~|残る~|込む~|混む~|すく~|咲く~|決まる~|なる~|並ぶ~|汚れる~|晴れる~|曇る~|来る~|行く~|終わる~|始まる~|できる~|分かる~|わかる~|忘れる~|愛する~|慣れる~|間違う~|違う~|生きる~|空く~|倒れる~|折れる~|濡れる~|優れる~|満ちる~|欠ける~|遅れる~|出かける~|かかる~|信じる~|愛す~|困る~|合う~|出る~|確信する~|信用する~|信頼する~|尊敬する~|気づく~|気付く~|かける~|掛ける~|こわれる~|変わる~|基づく~|腐る~|向く~|満足する~|しまう~|超える~|驚く~|起きる~|不足する~|たまる~|はいる~|横たわる~|広まる~|欠席する~|決心する~|着く~|所有する~|隠れる~|集まる~|沸く~|ぬれる~|恵まれる~|弱る~|整う~|故障する~|面する~|乗る~|離れる~|分かれる~|含む~|飽きる~|ひく~|酔う~|乾く~|乾燥する~|出来る~|所属する~|記憶する~|外出する~|なくなる~|とまる~|すむ~|つながる~|属する~|適する~|足りる~|閉じる~|開ける~|帰る~|戻る~|届く~|済む~|過ぎる~|積もる~|凍る~|枯れる~|破れる~|曲がる~|痩せる~|黙る~|売り切れる~|異なる~|位置する~|減る~|増える~|れる~|られる~) ている~|でいる~|てる~|でる~:非自立'
     - '(働く~|勤める~|通う~|習う~) ている~|でいる~|てる~|でる~:非自立'
   useOf: te-iru
   examples:
@@ -1257,6 +1264,7 @@
   unlike: 〜よていだ | is for something on a schedule.
   match:
     - '<verb.dictionary>|(ない) つもり <+copula>?'
+    - '(その) つもり <+copula>'
   examples:
     - 夏休みに国へ帰るつもりです。 | I intend to go back to my country in the summer holidays.
     - 今年は車を買わないつもりだ。 | I don't plan to buy a car this year.
@@ -1272,7 +1280,7 @@
   nuance: It counts an experience as part of your life, without saying when. For something you did yesterday or last week, use the simple past.
   unlike: 〜ることがある | follows the dictionary form and means "sometimes".
   match:
-    - '<+past> こと|事 が|は|も (一度も|何度も)? ある~|ない~|無い~'
+    - '!困っ <+past> こと|事 が|は|も (一度も|何度も)? ある~|ない~|無い~'
     - '<+past> こと ある~|ない~'
   examples:
     - 富士山に登ったことがあります。 | I have climbed Mount Fuji.
@@ -1391,8 +1399,10 @@
   unlike: 〜あとで | means "after", and takes the た-form.
   match:
     - '<verb.dictionary> 前|まえ に'
-    - '(食事|ご飯|授業|仕事|試験|テスト|会議|旅行|出発|試合|散歩|パーティー|朝食|夕食) の 前|まえ に'
+    - '(食事|ご飯|ごはん|朝ご飯|晩ご飯|昼ご飯|クラス|運動|勉強|デート|授業|仕事|試験|テスト|会議|旅行|出発|試合|散歩|パーティー|朝食|夕食) の 前|まえ に'
     - '<counter> 前 に'
+    - '<verb.dictionary> 前 <comma>|(は)'
+    - '(お風呂|風呂)|<noun.サ変接続> の 前 に'
   examples:
     - 寝る前に歯を磨きます。 | I brush my teeth before going to bed.
     - 食事の前に手を洗いました。 | I washed my hands before the meal.
@@ -1424,8 +1434,10 @@
   nuance: なる describes a change that comes about by itself. Japanese likes it for seasons, ages and jobs, where English often says "get" or "turn".
   unlike: 〜くする | says that someone makes the change.
   match:
-    - '<+形容詞.連用テ接続> なる~:verb'
-    - '<noun> -(気|世話|お世話|ため|こと|事|ご覧|お休み|おいで) に なる~:verb'
+    - '<+形容詞.自立.連用テ接続> なる~:verb'
+    - '<noun> -(気|世話|お世話|ため|こと|事|ご覧|おいで) に なる~:verb'
+    - '<形容詞.連用テ接続> -<自立>|(なく) なる~:verb'
+    - 'よく|良く なる~'
   examples:
     - 外が暗くなりました。 | It has got dark outside.
     - 妹は来年、中学生になります。 | My sister will be a junior high school student next year.
@@ -1435,14 +1447,15 @@
 - id: ni-suru-choice
   pattern: 〜にする
   level: N5
-  covers: [にする, する]
+  covers: [にする]
   meaning: decide on, I'll have
   formation: Noun + にする.
   nuance: You pick one from several choices. It is what people say to each other over a menu, or when fixing a day or a place.
   unlike: 〜になる | reports how things were settled, without saying who chose.
   match:
-    - '<noun> -<na-adj>|(気|口|耳|目|手|こと|事|楽しみ|前|後|もと|中心|ばか|馬鹿|よう|あて|当て|相手|一緒|もの|問題) に する~ !ては|ても|たら|てみれば|れば|たって|ろ|せよ'
+    - '!(を) <noun> -(通り|ぬき|抜き) -<na-adj>|(気|口|耳|目|手|こと|事|楽しみ|前|後|もと|中心|ばか|馬鹿|よう|あて|当て|相手|一緒|もの|問題) に する~ $|(ましょう|<volitional>|から|けど|が|ませんか)'
   sure:
+    - '<i-adj> (の) に する~'
     - '(何|なに|どれ|どちら|どっち|いつ|これ|それ|コーヒー|紅茶|お茶|ジュース|ビール|定食|カレー|ラーメン|うどん|そば) に する~ !ては|ても|たら|ろ|せよ'
   useOf: ni-suru
   examples:
@@ -1477,8 +1490,8 @@
   nuance: The result is a noun, so the verb's を turns into の, as in かんじの よみかた. For する verbs, use のしかた.
   match:
     - '<verb.stem> 方:接尾|かた:接尾'
-    - '使い方|読み方|書き方|作り方|やり方|考え方|話し方|言い方|食べ方|行き方|生き方|教え方|見方'
-    - '(の) 仕方|しかた'
+    - '使い方|読み方|書き方|作り方|やり方|考え方|話し方|言い方|食べ方|行き方|生き方|教え方|見方|買い方|泳ぎ方|歩き方|飲み方|乗り方|呼び方|選び方|遊び方|着方|持ち方|走り方|歌い方|かきかた|よみかた|つかいかた'
+    - '(の) 仕方|しかた !が'
   examples:
     - この漢字の読み方を教えてください。 | Please tell me how to read this kanji.
     - はしの使い方が分かりません。 | I don't know how to use chopsticks.
@@ -1537,6 +1550,7 @@
   match:
     - 'が? いちばん|一番 <i-adj>|<na-adj>|<adverb>'
     - '(で) いちばん|一番 <noun>'
+    - 'が いちばん|一番 <noun> (が)'
   examples:
     - 果物の中でりんごがいちばん好きです。 | Of all fruit, I like apples best.
     - 一年で八月が一番暑いです。 | August is the hottest month of the year.
@@ -1564,7 +1578,7 @@
   nuance: Both ask for one out of three or more. As the subject they take が, never は.
   unlike: どちら | is for a choice between two.
   match:
-    - 'どの !くらい|ぐらい|よう|位|程度 <noun> !も|でも'
+    - 'どの !くらい|ぐらい|よう|位|程度 <noun> !も|でも|にも'
     - 'どれ (が|を|です|に)'
   examples:
     - どのバスが駅へ行きますか。 | Which bus goes to the station?
@@ -1662,6 +1676,7 @@
   match:
     - '(に) …!<verb> <noun> -(手|声|顔|例|悲鳴|成果|効果|音|名|頭|腰|利益) (を) あげる~'
     - '(を) <noun> <suffix>? (に) あげる~'
+    - '(これ|それ) <comma>? あげる~'
   examples:
     - 友達に花をあげました。 | I gave my friend some flowers.
     - この本を妹にあげます。 | I'll give this book to my sister.
@@ -1677,8 +1692,9 @@
   nuance: The gift comes to you, or to someone close to you. The verb itself shows the direction, so you can tell who received it even when nobody is named.
   unlike: もらう | tells the same event with the receiver as the subject.
   match:
-    - '(を|が|に) くれる~:自立'
+    - '!途方 (を|が|に) くれる~:自立'
     - '(を|が) くれる~'
+    - '(これ|それ) <comma>? くれる~'
   examples:
     - 父が時計をくれました。 | My father gave me a watch.
     - これは友達がくれた本です。 | This is a book that a friend gave me.
@@ -1756,3 +1772,60 @@
     - 日本では、家の中で靴を脱ぎます。 | In Japan, people take off their shoes indoors.
   counterexamples:
     - 私は学生ではありません。
+
+- id: suru-verb
+  pattern: Noun + する
+  level: N5
+  covers: [する]
+  meaning: do (turns a noun into a verb)
+  formation: An action noun + する, or + をする.
+  nuance: Thousands of nouns become verbs this way, including loanwords and sports. Use を only once, so say にほんごを べんきょうする or にほんごの べんきょうを する.
+  match:
+    - '<noun.サ変接続>|(テニス|サッカー|野球|ゴルフ|スポーツ|ゲーム|宿題|パーティー|何) (を) する~ $'
+  basic: true
+  examples:
+    - 毎日、宿題をします。 | I do my homework every day.
+    - 日曜日に友達とテニスをしました。 | I played tennis with a friend on Sunday.
+
+- id: ni-source
+  pattern: 〜に (source)
+  level: N5
+  covers: [に]
+  meaning: from (the person you get something from)
+  formation: Person + に + もらう, かりる or ならう.
+  nuance: With verbs of receiving, に marks the giver, so it comes out as "from". から is also possible, and is better when the source is a school or a company.
+  unlike: 〜に (person) | marks the receiver, with verbs such as あげる and かす.
+  match:
+    - '<noun> に=who_it_comes_from'
+  basic: true
+  examples:
+    - 友達に本を借りました。 | I borrowed a book from a friend.
+    - これは祖母にもらった時計です。 | This is a watch I got from my grandmother.
+  counterexamples:
+    - 友達に本を貸しました。
+
+- id: de-scope
+  pattern: 〜で (amount)
+  level: N5
+  covers: [で]
+  meaning: in total, within, as a group of
+  formation: A number of people, a price or a length of time + で.
+  nuance: で draws a line round an amount and treats it as one unit. That gives ひとりで, "alone", ぜんぶで, "in all", and ごふんで, "in five minutes".
+  match:
+    - '<counter>|(一人|二人|ひとり|ふたり|みんな|全部|ぜんぶ|自分) で:格助詞 !は|も|ある~|ない~'
+  basic: true
+  examples:
+    - 全部で五百円です。 | That's five hundred yen in all.
+    - 一人で映画を見ました。 | I watched a film by myself.
+
+- id: yo-ne
+  pattern: 〜よね
+  level: N5
+  meaning: that's right, isn't it?
+  formation: Sentence + よね.
+  nuance: You are fairly sure, and want the listener to confirm it. It is less certain than よ, and puts your own view forward more than ね does.
+  match:
+    - '<predicate> よね $'
+  examples:
+    - テストは明日ですよね。 | The test is tomorrow, right?
+    - この歌、いいよね。 | This song is good, isn't it?

@@ -4,6 +4,7 @@ import { isNode, isSeq, LineCounter, parseDocument } from 'yaml';
 import { z } from 'zod';
 import { levelSchema } from '@core/level';
 import { contentDirectory } from '../../paths';
+import { MarkError, parseMarks } from '../../stories/marks';
 import { parseMatcher } from './matcherSyntax';
 
 export interface Place {
@@ -21,20 +22,25 @@ const pair = prose
   .regex(/^[^|]+\|[^|]+$/, 'needs two parts with one | between them')
   .transform(text => text.split('|').map(part => part.trim()) as [string, string]);
 
-const matcherSchema = prose.transform((source, context) => {
-  try {
-    return parseMatcher(source);
-  } catch (error) {
-    if (!(error instanceof SyntaxError)) throw error;
-    context.addIssue(`in "${source}", ${error.message}`);
-    return z.NEVER;
-  }
-});
+/** Text as `parse` reads it, where a fault in its syntax is an issue of the field. */
+function parsedWith<T>(parse: (source: string) => T): z.ZodType<T> {
+  return prose.transform((source, context) => {
+    try {
+      return parse(source);
+    } catch (error) {
+      if (!(error instanceof SyntaxError || error instanceof MarkError)) throw error;
+      context.addIssue(`in "${source}", ${error.message}`);
+      return z.NEVER;
+    }
+  });
+}
+
+const matcherSchema = parsedWith(parseMatcher);
 
 const entrySchema = z
   .strictObject({
     id: z.string().regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'must be lower-case words joined by hyphens'),
-    pattern: prose,
+    pattern: parsedWith(marked => ({ marked, plain: parseMarks(marked).text })),
     level: levelSchema,
     covers: z.array(prose).default([]),
     meaning: prose,
@@ -48,9 +54,10 @@ const entrySchema = z
     examples: z.array(pair.transform(([text, translation]) => ({ text, translation }))).min(2),
     counterexamples: z.array(prose).default([]),
   })
-  .refine(({ match, sure }) => match.length + sure.length > 0, 'needs a matcher');
+  .refine(({ match, sure }) => match.length + sure.length > 0, 'needs a matcher')
+  .transform(({ pattern, ...entry }) => ({ ...entry, pattern: pattern.marked, plainPattern: pattern.plain }));
 
-/** Prose, examples and counterexamples are as written, with their marks. */
+/** `pattern`, prose, examples and counterexamples are as written, with their marks. */
 export type GrammarEntry = z.infer<typeof entrySchema> &
   Place & {
     /** The line of one of its fields or list items, such as `lineOf('examples', 1)`. */
@@ -65,7 +72,7 @@ export interface Catalogue {
 /** One file's entries. A faulty entry is left out and reported, and the rest are kept. */
 export function parseCatalogueFile(file: string, source: string): Catalogue {
   const lineCounter = new LineCounter();
-  const document = parseDocument(source.normalize('NFC'), { lineCounter, prettyErrors: false });
+  const document = parseDocument(source.replace(/^\uFEFF/, '').normalize('NFC'), { lineCounter, prettyErrors: false });
   const lineAt = (offset: number): number => lineCounter.linePos(offset).line;
   const entries: GrammarEntry[] = [];
   const problems = document.errors.map(({ pos, message }) => ({ file, line: lineAt(pos[0]), message }));

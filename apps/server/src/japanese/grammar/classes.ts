@@ -90,7 +90,9 @@ function simpleClass(name: string, isForm: boolean): ClassTest {
 /** The test for a name such as `verb.stem`, all of whose parts must hold. Throws on an unknown part. */
 export function classNamed(name: string): ClassTest {
   const tests = name.split('.').map((part, nth) => simpleClass(part, nth > 0));
-  return (morpheme, morphemes, at) => tests.every(test => test(morpheme, morphemes, at));
+  return tests.reduce(
+    (all, test) => (morpheme, morphemes, at) => all(morpheme, morphemes, at) && test(morpheme, morphemes, at),
+  );
 }
 
 /** Only politeness, tense and negation: たら, なければ and ましょう are patterns of their own. */

@@ -11,14 +11,29 @@ export interface Literal {
   inSpan: boolean;
 }
 
-export type Choice =
-  Literal | { kind: 'class'; test: ClassTest; inSpan: boolean } | { kind: 'start' | 'end'; inSpan: false };
+interface Class {
+  kind: 'class';
+  test: ClassTest;
+  /** Words that begin the meaning of its token's first inflection step. */
+  step?: string;
+  inSpan: boolean;
+}
+
+export type Choice = Literal | Class | { kind: 'start' | 'end'; inSpan: false };
 
 export interface Element {
   /** The choices of a `gap` are what it may not contain. */
   kind: 'required' | 'optional' | 'not-before' | 'not-next' | 'gap';
   choices: Choice[];
+  /** The most morphemes that it can take up. */
+  width: number;
+  /** The first characters of its literals, where it has no other kind of choice. */
+  initials?: Set<string>;
 }
+
+/** In morphemes. The bound keeps matching linear in text that has no full stops. */
+export const LONGEST_GAP = 30;
+const LONGEST_ENDING = 4;
 
 export type Matcher = readonly Element[];
 
@@ -46,11 +61,14 @@ function parseChoices(source: string, inSpan = true): Choice[] {
     if (/^\(.*\)$/.test(part)) return parseChoices(part.slice(1, -1), false);
     if (!/^<.*>$/.test(part)) return [parseLiteral(part, inSpan)];
     const names = part.slice(1, -1).replaceAll('+', '').split('|');
-    return names.map(name => ({ kind: 'class', test: classNamed(name), inSpan: part.startsWith('<+') }));
+    return names.map(written => {
+      const [name = '', step] = written.split('=');
+      return { kind: 'class', test: classNamed(name), step: step?.replaceAll('_', ' '), inSpan: part.startsWith('<+') };
+    });
   });
 }
 
-function parseElement(source: string, leads: boolean): Element {
+function parseElement(source: string, leads: boolean): Pick<Element, 'kind' | 'choices'> {
   if (source === '…') return { kind: 'gap', choices: [] };
   if (source.startsWith('…!')) return { kind: 'gap', choices: parseChoices(source.slice(2)) };
   if (source.startsWith('-')) return { kind: 'not-before', choices: parseChoices(source.slice(1)) };
@@ -60,11 +78,26 @@ function parseElement(source: string, leads: boolean): Element {
   return { kind: 'required', choices: parseChoices(source) };
 }
 
+function widthOf(choice: Choice): number {
+  if (choice.kind === 'literal') return choice.text.length + (choice.inflects ? LONGEST_ENDING : 0);
+  return choice.inSpan ? 1 + LONGEST_ENDING : 2;
+}
+
+function measured({ kind, choices }: Pick<Element, 'kind' | 'choices'>): Element {
+  const literals = choices.filter(choice => choice.kind === 'literal');
+  return {
+    kind,
+    choices,
+    width: kind === 'gap' ? LONGEST_GAP : Math.max(...choices.map(widthOf)),
+    initials: literals.length === choices.length ? new Set(literals.map(({ text }) => text.charAt(0))) : undefined,
+  };
+}
+
 /** Parses one matcher in the language of docs/grammar.md. Throws a SyntaxError that names the cause. */
 export function parseMatcher(source: string): Matcher {
   const words = source.trim().split(/\s+/);
   const firstPositive = words.findIndex(word => !word.startsWith('!'));
-  const elements = words.map((word, nth) => parseElement(word, nth < firstPositive));
+  const elements = words.map((word, nth) => measured(parseElement(word, nth < firstPositive)));
   if (!elements.some(({ kind, choices }) => kind === 'required' && choices.some(choice => choice.inSpan)))
     throw new SyntaxError('it can match nothing, since no required element is inside the span');
   if (elements[firstPositive]?.kind === 'gap' || elements.at(-1)?.kind === 'gap')

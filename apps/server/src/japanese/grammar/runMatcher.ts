@@ -1,10 +1,8 @@
 import type { Token } from '@core/story';
 import type { Morpheme } from '../types';
 import { afterEndings } from './classes';
-import type { Choice, Element, Literal, Matcher } from './matcherSyntax';
+import { LONGEST_GAP, type Choice, type Element, type Literal, type Matcher } from './matcherSyntax';
 
-/** In morphemes. The bound keeps matching linear in text that has no full stops. */
-const LONGEST_GAP = 30;
 const SENTENCE_END = /[。！？!?．\n]/;
 const OPENS = /^[「『（(“]$/;
 const CLOSES = /^[」』）)”]$/;
@@ -43,7 +41,8 @@ function endsSentence(morphemes: readonly Morpheme[], at: number): boolean {
 
 function reachOfLiteral(literal: Literal, { morphemes, tokens }: Passage, at: number): Reach | undefined {
   const first = morphemes[at];
-  if (!first || literal.test?.(first, morphemes, at) === false) return undefined;
+  if (!first || !(literal.text.startsWith(first.surface) || literal.text === first.lemma)) return undefined;
+  if (literal.test?.(first, morphemes, at) === false) return undefined;
   if (literal.gloss && !tokens[first.token]?.gloss.includes(literal.gloss)) return undefined;
   let rest = literal.text;
   for (let next = at, morpheme: Morpheme | undefined = first; morpheme; morpheme = morphemes[++next]) {
@@ -63,65 +62,76 @@ function reachOf(choice: Choice, passage: Passage, at: number): Reach | undefine
     return holds ? { end: at, runsTo: at } : undefined;
   }
   const morpheme = morphemes[at];
-  if (!morpheme || SENTENCE_END.test(morpheme.surface) || !choice.test(morpheme, morphemes, at)) return undefined;
+  if (!morpheme || !choice.test(morpheme, morphemes, at) || SENTENCE_END.test(morpheme.surface)) return undefined;
+  const { step } = choice;
+  if (step && !passage.tokens[morpheme.token]?.steps?.[0]?.meaning.startsWith(step)) return undefined;
   const end = morpheme.surface === 'ませ' && morphemes[at + 1]?.surface === 'ん' ? at + 2 : at + 1;
   return { end, runsTo: choice.inSpan ? afterEndings(morphemes, at) : end };
 }
 
-/** The most morphemes that an element can take up. */
-export function widthOf({ kind, choices }: Element): number {
-  if (kind === 'gap') return LONGEST_GAP;
-  const LONGEST_ENDING = 4;
-  const widths = choices.map(choice => {
-    if (choice.kind === 'literal') return choice.text.length + (choice.inflects ? LONGEST_ENDING : 0);
-    return choice.inSpan ? 1 + LONGEST_ENDING : 2;
-  });
-  return Math.max(...widths);
-}
-
 function between(from: number, to: number): number[] {
-  return Array.from({ length: to - from }, (_, nth) => from + nth);
+  const indices = [];
+  for (let at = from; at < to; at++) indices.push(at);
+  return indices;
 }
 
-function comesAt({ choices }: Element, passage: Passage, at: number): boolean {
-  return choices.some(choice => reachOf(choice, passage, at));
+/** A quick refusal, since most elements are tried where they cannot begin. */
+function mayBeginAt({ initials }: Element, { morphemes }: Passage, at: number): boolean {
+  if (!initials) return true;
+  const morpheme = morphemes[at];
+  return !!morpheme && (initials.has(morpheme.surface.charAt(0)) || initials.has(morpheme.lemma.charAt(0)));
+}
+
+function comesAt(element: Element, passage: Passage, at: number): boolean {
+  return mayBeginAt(element, passage, at) && element.choices.some(choice => reachOf(choice, passage, at));
 }
 
 function comesBefore(element: Element, passage: Passage, at: number): boolean {
-  return between(Math.max(0, at - widthOf(element)), at + 1).some(from =>
-    element.choices.some(choice => {
+  for (let from = at; from >= Math.max(0, at - element.width); from--) {
+    if (!mayBeginAt(element, passage, from)) continue;
+    for (const choice of element.choices) {
       const reach = reachOf(choice, passage, from);
-      return reach !== undefined && reach.end <= at && at <= reach.runsTo;
-    }),
-  );
+      if (reach && reach.end <= at && at <= reach.runsTo) return true;
+    }
+  }
+  return false;
+}
+
+function matchAfterGap(
+  gap: Element,
+  matcher: Matcher,
+  next: number,
+  passage: Passage,
+  from: number,
+): Extent | undefined {
+  for (let at = from; at <= from + LONGEST_GAP; at++) {
+    const found = matchRest(matcher, next, passage, { end: at, runsTo: at });
+    if (found) return found;
+    if (SENTENCE_END.test(passage.morphemes[at]?.surface ?? '。') || comesAt(gap, passage, at)) break;
+  }
+  return undefined;
 }
 
 /** Elements from `nth` on. They may begin anywhere among the endings of the word before, which `after` gives. */
 function matchRest(matcher: Matcher, nth: number, passage: Passage, after: Reach): Extent | undefined {
   const element = matcher[nth];
   if (!element) return { own: [], covered: [] };
-  const rest = (reach: Reach): Extent | undefined => matchRest(matcher, nth + 1, passage, reach);
-
+  if (element.kind === 'gap') return matchAfterGap(element, matcher, nth + 1, passage, after.end);
   if (element.kind === 'not-before') {
-    const found = rest(after);
+    const found = matchRest(matcher, nth + 1, passage, after);
     return found && !comesBefore(element, passage, after.end) ? found : undefined;
   }
-  if (element.kind === 'not-next')
-    return between(after.end, after.runsTo + 1).some(at => comesAt(element, passage, at)) ? undefined : rest(after);
-  if (element.kind === 'gap') {
-    for (let at = after.end; at <= after.end + LONGEST_GAP; at++) {
-      const found = rest({ end: at, runsTo: at });
-      if (found) return found;
-      if (SENTENCE_END.test(passage.morphemes[at]?.surface ?? '。') || comesAt(element, passage, at)) break;
-    }
-    return undefined;
+  if (element.kind === 'not-next') {
+    for (let at = after.end; at <= after.runsTo; at++) if (comesAt(element, passage, at)) return undefined;
+    return matchRest(matcher, nth + 1, passage, after);
   }
 
   for (let at = after.end; at <= after.runsTo; at++) {
+    if (!mayBeginAt(element, passage, at)) continue;
     let longest: Extent | undefined;
     for (const choice of element.choices) {
       const reach = reachOf(choice, passage, at);
-      let found = reach && rest(reach);
+      let found = reach && matchRest(matcher, nth + 1, passage, reach);
       if (reach && found && choice.inSpan)
         found = {
           own: [...between(at, reach.end), ...found.own],
@@ -131,11 +141,10 @@ function matchRest(matcher: Matcher, nth: number, passage: Passage, after: Reach
     }
     if (longest) return longest;
   }
-  return element.kind === 'optional' ? rest(after) : undefined;
+  return element.kind === 'optional' ? matchRest(matcher, nth + 1, passage, after) : undefined;
 }
 
 /** What the matcher covers when its first element begins at the morpheme `at`. */
 export function runMatcher(matcher: Matcher, passage: Passage, at: number): Extent | undefined {
-  const extent = matchRest(matcher, 0, passage, { end: at, runsTo: at });
-  return extent?.own.length ? extent : undefined;
+  return matchRest(matcher, 0, passage, { end: at, runsTo: at });
 }
