@@ -3,6 +3,7 @@ import { findPostgres } from '../apps/server/src/testing/postgres';
 import { run } from './shell';
 
 const BROWSERS = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -23,7 +24,7 @@ export async function installDebianPackage(name: string): Promise<boolean> {
 }
 
 export async function ensureChromium(): Promise<void> {
-  if (findChromium() || (await installDebianPackage('chromium'))) return;
+  if (findChromium() || (await installDebianPackage('chromium-headless-shell'))) return;
   await run('npx playwright install chromium', { toStderr: true });
 }
 

@@ -4,6 +4,7 @@ import { clearStoryCache } from '../src/store/storyCache';
 import { serve } from './server';
 
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: { createHybridObject: jest.fn() } }));
+jest.mock('react-native-iap', () => jest.requireActual('./iapMock'));
 jest.mock('react-native-config', () => ({ __esModule: true, default: {} }));
 jest.mock('react-native-bootsplash', () => ({ __esModule: true, default: { hide: jest.fn(async () => undefined) } }));
 jest.mock('react-native-rate', () => ({
@@ -31,7 +32,7 @@ jest.mock('react-native-tts', () => ({
       'speak',
       'stop',
       'addListener',
-    ].map(method => [method, jest.fn()]),
+    ].map(method => [method, jest.fn(() => ({ remove: jest.fn() }))]),
   ),
 }));
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));

@@ -17,6 +17,8 @@ const CLOSE_DISTANCE = 72;
 const CLOSE_VELOCITY = 800;
 
 interface SheetPanelProps {
+  /** For a sheet that stays mounted while its caller hides it. */
+  open?: boolean;
   onClose: () => void;
   /** With the grip, this is the part that drags, so that the content below is free to scroll. */
   header?: ReactNode;
@@ -24,14 +26,15 @@ interface SheetPanelProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The surface of a bottom sheet: it rises when mounted and closes when dragged down. The caller places it. */
-export function SheetPanel({ onClose, header, children, style }: SheetPanelProps): ReactElement {
+/** The surface of a bottom sheet: it rises when opened and closes when dragged down. The caller places it. */
+export function SheetPanel({ open = true, onClose, header, children, style }: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const drop = useSharedValue(useReducedMotion() ? 0 : RISE);
+  const lowered = useReducedMotion() ? 0 : RISE;
+  const drop = useSharedValue(lowered);
   const moved = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
-  useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
+  useEffect(() => drop.set(open ? withTiming(0, SETTLE) : lowered), [drop, open, lowered]);
 
   const drag = usePanGesture({
     runOnJS: true,

@@ -12,11 +12,10 @@ export interface WordLook {
   onPress?: () => void;
 }
 
-// Boxes are a little wider than their text, so that rounding never cuts off a last character.
-const SLACK = 4;
+// Romaji is centred in a box wider than its estimate, so that it cannot wrap.
+const SLACK = 16;
 // Android puts half of the letter spacing before each character. The others put all of it after.
 const SPACING_BEFORE = Platform.OS === 'android' ? 0.5 : 0;
-const ONE_LINE = { numberOfLines: 1, ellipsizeMode: 'clip', allowFontScaling: false } as const;
 
 /** The text comes last, on top, so that it takes every touch. */
 export function drawWord(
@@ -34,9 +33,9 @@ export function drawWord(
     if (underlined) drawn.push(<View key={`underline${piece}`} testID="underline" style={[styles.underline, box]} />);
     rubies.forEach((ruby, index) => {
       const left = ruby.x - ruby.spacing * SPACING_BEFORE;
-      const position = { top, left, width: ruby.width + ruby.spacing + SLACK, letterSpacing: ruby.spacing };
+      const position = { top, left, letterSpacing: ruby.spacing };
       drawn.push(
-        <Text key={`ruby${piece}.${index}`} testID="ruby" {...ONE_LINE} style={[styles.ruby, position]}>
+        <Text key={`ruby${piece}.${index}`} testID="ruby" allowFontScaling={false} style={[styles.ruby, position]}>
           {ruby.text}
         </Text>,
       );
@@ -44,18 +43,18 @@ export function drawWord(
     if (romaji) {
       const position = { top, left: romaji.x - SLACK, width: romaji.width + 2 * SLACK };
       drawn.push(
-        <Text key={`romaji${piece}`} testID="romaji" {...ONE_LINE} style={[styles.romaji, position]}>
+        <Text key={`romaji${piece}`} testID="romaji" allowFontScaling={false} style={[styles.romaji, position]}>
           {romaji.text}
         </Text>,
       );
     }
     runs.forEach((run, index) => {
-      const position = { top, left: run.x, width: run.width + SLACK };
+      const position = { top, left: run.x };
       drawn.push(
         <Text
           key={`text${piece}.${index}`}
           testID="word"
-          {...ONE_LINE}
+          allowFontScaling={false}
           suppressHighlighting
           onPress={onPress}
           style={[styles.text, position]}

@@ -13,7 +13,8 @@ export interface TypeStyles {
 }
 
 function createTypeStyles({ size, bands }: Typeset, weight: FontWeight, { colors }: Theme): TypeStyles {
-  const glyphs = { position: 'absolute', includeFontPadding: false, userSelect: 'none' } as const;
+  // The margin leaves room past the line's end, so that no run wraps. Clipping each run instead would slow every frame.
+  const glyphs = { position: 'absolute', marginRight: -1000, includeFontPadding: false, userSelect: 'none' } as const;
   const small = { ...glyphs, fontFamily: fonts.regular, color: colors.muted, lineHeight: bands.smallTextHeight };
   const behind = { position: 'absolute', marginTop: bands.textTop, height: bands.textHeight } as const;
   const markerHeight = Math.round(bands.textHeight * 0.5);

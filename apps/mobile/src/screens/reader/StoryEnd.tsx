@@ -6,7 +6,7 @@ import { Button, Icon, Row, Section } from '../../components';
 import { setStorySaved, useIsStorySaved } from '../../store/library';
 import { useWordState } from '../../store/words';
 import { CustomStoryActions } from '../premium/CustomStoryActions';
-import { tokenAt, type Spot } from './passages';
+import { dictionaryForm, tokenAt, type Spot } from './passages';
 import { useObserved } from './observed';
 import { toggleSaved } from './saving';
 import { useSession } from './session';
@@ -14,14 +14,14 @@ import { useSession } from './session';
 const LookedUpWord = memo(function LookedUpWord({ spot }: { spot: Spot }): ReactElement {
   const token = tokenAt(spot);
   const saved = useWordState(token) !== 'unsaved';
-  const { lemma, lemmaReading, gloss } = token;
+  const { lemma, gloss } = token;
   return (
     <Row
       role="checkbox"
       aria-checked={saved}
       aria-label={`Save ${lemma}, ${gloss}`}
       lang="ja"
-      title={/^[ぁ-ヶー]+$/.test(lemma) ? lemma : `${lemma}　${lemmaReading}`}
+      title={dictionaryForm(token)}
       detail={gloss}
       onPress={() => toggleSaved(spot)}
       trailing={<Icon name={saved ? 'bookmark-filled' : 'bookmark'} tone={saved ? 'green' : 'muted'} />}

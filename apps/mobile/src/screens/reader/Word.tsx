@@ -18,7 +18,10 @@ interface WordProps extends Spot {
 export const Word = memo(function Word({ layout, styles, underlined, ...spot }: WordProps): ReactNode {
   const session = useSession();
   const token = tokenAt(spot);
-  const selected = useObserved(session.selected, current => current !== undefined && tokenAt(current) === token);
+  const selected = useObserved(
+    session.selected,
+    current => current?.token === spot.token && current.paragraph === spot.paragraph,
+  );
   const saved = useWordState(token) !== 'unsaved';
   const onPress = isWord(token) ? () => session.select(spot) : undefined;
   return drawWord(layout.words[spot.token]!, layout.bands.lineHeight, styles, { selected, saved, underlined, onPress });

@@ -36,3 +36,8 @@ export function stepWord({ story, paragraph, token }: Spot, step: 1 | -1): Spot 
   const next = story.paragraphs[paragraph.index + step];
   return next && stepWord({ story, paragraph: next, token: step === 1 ? -1 : next.tokens.length }, step);
 }
+
+/** With its reading, unless it is all kana. */
+export function dictionaryForm({ lemma, lemmaReading }: Token): string {
+  return /^[ぁ-ヶー]+$/.test(lemma) ? lemma : `${lemma} ${lemmaReading}`.trim();
+}

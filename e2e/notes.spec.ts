@@ -1,0 +1,99 @@
+import { expect, test } from '@playwright/test';
+import { openStory, scrollPage, scrollTop, storyOf, word, wordSheet } from './support/app';
+
+const umbrella = () => storyOf('blue-umbrella', 'N4');
+
+test('one tap on a marked word shows its meaning and its note, which opens without losing the place', async ({
+  page,
+}) => {
+  await openStory(page, umbrella(), { furigana: false });
+  await scrollPage(page, 37);
+  await word(page, '忘れてしまいました').click();
+  await expect(page.getByTestId('gloss')).toContainText('to leave');
+  const note = page.getByTestId('taught-pattern');
+  await expect(note).toContainText(umbrella().grammarPoints[0]!.note);
+  await expect(note).toBeInViewport({ ratio: 0.6 });
+
+  await note.click();
+  for (const heading of ['In this story', 'How it is made', 'Not to be confused with', 'More examples']) {
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  }
+  await page.goBack();
+  await expect(page.getByTestId('gloss')).toBeVisible();
+  expect(await scrollTop(page)).toBe(37);
+});
+
+test('a pattern with a gap marks both ends and nothing between', async ({ page }) => {
+  const story = storyOf('next-door-cat', 'N4');
+  const { anchor, pattern } = story.grammarPoints.find(point => point.pattern.includes('たり'))!;
+  const { tokens } = story.paragraphs[anchor.paragraph]!;
+  const between = tokens.findIndex(
+    (token, at) => at > anchor.tokens[0]! && at < anchor.tokens.at(-1)! && !anchor.tokens.includes(at) && token.gloss,
+  );
+  await openStory(page, story);
+  const words = page.getByTestId('paragraph').nth(anchor.paragraph);
+  for (const at of [anchor.tokens[0]!, between, anchor.tokens.at(-1)!]) {
+    const nth = tokens.slice(0, at).filter(token => token.surface === tokens[at]!.surface).length;
+    await words.getByTestId('word').getByText(tokens[at]!.surface, { exact: true }).nth(nth).click();
+    await expect(page.getByTestId('sheet-word')).toHaveText(tokens[at]!.surface);
+    await expect(page.getByTestId('taught-pattern').filter({ hasText: pattern })).toHaveCount(at === between ? 0 : 1);
+    await page.keyboard.press('Escape');
+  }
+});
+
+test('a word under two patterns shows both, and only taught ones are underlined', async ({ page }) => {
+  const story = umbrella();
+  await openStory(page, story);
+  const taughtWords = story.paragraphs.flatMap(({ grammar }) => [
+    ...new Set(grammar.flatMap(mark => (mark.taught ? mark.tokens : []))),
+  ]);
+  await expect(page.getByTestId('underline')).toHaveCount(taughtWords.length);
+  await word(page, 'ありませんでした').click();
+  await expect(page.getByTestId('taught-pattern')).toContainText('しか');
+  await expect(wordSheet(page).getByTestId('pattern').first()).toContainText('ません');
+});
+
+test('a learning note is a row under its paragraph, and its Japanese follows the aids', async ({ page }) => {
+  const [note] = umbrella().notes;
+  await openStory(page, umbrella(), { romaji: true });
+  await page.getByTestId('paragraph').nth(note!.anchor.paragraph).getByText(note!.meaning).click();
+  await expect(page.getByTestId('note')).toContainText('祖父(そふ) [sofu]');
+});
+
+test('the list holds every point and note, and "Show in the story" highlights the sentence', async ({ page }) => {
+  const story = umbrella();
+  const notes = [...story.grammarPoints, ...story.notes];
+  await openStory(page, story, { furigana: false });
+  await page.getByRole('button', { name: /Grammar & Notes/ }).click();
+  const entries = page.getByTestId('note-entry');
+  await expect(entries).toHaveCount(notes.length);
+  for (const [index, { pattern, meaning, example }] of notes.entries()) {
+    for (const text of [pattern, meaning, example]) await expect(entries.nth(index)).toContainText(text);
+  }
+
+  await entries.last().click();
+  await page.getByRole('button', { name: 'Show in the story' }).click();
+  await expect(page.getByTestId('highlight').first()).toBeInViewport();
+  await expect(page.getByRole('button', { name: notes.at(-1)!.example })).toBeInViewport();
+  await expect(page).toHaveURL(`/story/${story.id}`);
+});
+
+test('a point is new until it has been read elsewhere, and then "You met it before" quotes that story', async ({
+  page,
+}) => {
+  const cat = storyOf('next-door-cat', 'N4');
+  const entry = page.getByTestId('note-entry').filter({ hasText: 'てしまう' }).first();
+  await openStory(page, cat);
+  await page.goto(`/story/${umbrella().id}/notes`);
+  await expect(entry).toContainText('New');
+
+  await openStory(page, cat);
+  await scrollPage(page, 10_000);
+  await page.goto(`/story/${umbrella().id}/notes`);
+  await expect(entry).toContainText('Met before');
+  await entry.click();
+  await expect(page.getByRole('heading', { name: 'You met it before' })).toBeVisible();
+  await expect(page.getByTestId('encounter')).toContainText(new RegExp(`てしま.*${cat.title} · Today`));
+  await page.getByTestId('encounter').click();
+  await expect(page.getByTestId('highlight').first()).toBeInViewport();
+});
