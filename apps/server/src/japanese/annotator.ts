@@ -1,5 +1,6 @@
 import { loadLexicon, type Lexicon } from './dictionary/lexicon';
 import { indexLexicon } from './dictionary/lexiconIndex';
+import { openJmdict } from './jmdict/open';
 import { doubtsAbout } from './doubts';
 import { createGrammarMatcher, loadCatalogue } from './grammar';
 import { Context } from './meaning/context';
@@ -13,6 +14,15 @@ import { fenceOf, usableHints } from './words/hints';
 import type { Sources } from './words/matches';
 import { shareReading } from './words/pronunciation';
 import type { Word } from './words/word';
+
+/** In UTF-16 units: about ten of the longest stories. */
+export const LONGEST_TEXT = 50_000;
+
+export class TextTooLongError extends RangeError {
+  constructor(length: number) {
+    super(`The text has ${length} characters, and the limit is ${LONGEST_TEXT}. Send it in parts.`);
+  }
+}
 
 export interface AnnotatorOptions {
   /** A JMdict_e.gz or an index made from one. It supplies the words and senses that the lexicon lacks. */
@@ -33,7 +43,7 @@ function morphemesOf(words: readonly Word[]): Morpheme[] {
 
 export async function createAnnotator(options: AnnotatorOptions = {}): Promise<Annotator> {
   const lexicon = indexLexicon((options.lexicon ?? loadLexicon()).entries);
-  const sources: Sources = { lexicon };
+  const sources: Sources = { lexicon, jmdict: options.jmdictPath ? await openJmdict(options.jmdictPath) : undefined };
   const segment = createSegmenter(await loadIpadic(), lexicon);
   const findGrammar = options.findGrammar ?? createGrammarMatcher(loadCatalogue());
 
@@ -55,6 +65,7 @@ export async function createAnnotator(options: AnnotatorOptions = {}): Promise<A
 
   return {
     annotate(text, context = {}) {
+      if (text.length > LONGEST_TEXT) throw new TextTooLongError(text.length);
       const analysis = analyse(text, context);
       return { ...analysis, grammar: findGrammar(analysis) };
     },

@@ -10,6 +10,8 @@ export interface Sense {
   gloss: string;
   /** Japanese words that stand near this sense, and English words that translate it. Never shown. */
   cues: readonly string[];
+  /** Further ways to say it, which are not shown. */
+  synonyms?: readonly string[];
   /** Where the sense belongs to only some of the entry's uses. */
   pos?: readonly PartOfSpeech[];
   /** A function word's role, as a mark names it. */

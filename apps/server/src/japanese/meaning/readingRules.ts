@@ -182,7 +182,6 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     ['あく', { prev2: '席 部屋 手 時間 穴 予定' }],
     ['あく', { english: 'free vacant available hole' }],
   ],
-  行く: [['いく', { prev: 'へ に まで と も @te' }]],
   止める: [['やめる', { english: 'quit give' }], ['やめる', { prev2: 'の たばこ タバコ 酒 こと' }], usually('とめる')],
   描く: [
     ['えがく', { prev2: '夢 心 未来 姿 円 弧 様子 人生 世界 生活' }],
@@ -219,7 +218,7 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   ],
   ...Object.fromEntries(
     `明日:あした 明後日:あさって 昨夜:ゆうべ 私:わたし 日本:にほん 毎年:まいとし 毎月:まいつき 言う:いう 魚:さかな 身体:からだ 皆:みな 音:おと 工場:こうじょう
-    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 値:ね 玩具:おもちゃ 行き:いき 居る:いる`
+    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 値:ね 玩具:おもちゃ 行き:いき 居る:いる 行く:いく`
       .split(/\s+/)
       .map(pair => pair.split(':'))
       .map(([spelling = '', reading = '']) => [spelling, [usually(reading)]]),

@@ -161,6 +161,7 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
   {
     spellings: 'と',
     level: 'N5',
+    head: /助詞|接続詞|フィラー|副詞/,
     roles: {
       with: 'with',
       and: 'and',

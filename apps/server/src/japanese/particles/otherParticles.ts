@@ -80,6 +80,7 @@ export const OTHER_PARTICLES: readonly FunctionWord[] = [
   simple('つつ', 'N2', 'while (written)'),
   {
     spellings: 'なら ならば',
+    head: /助動詞|助詞|接続詞|固有名詞/,
     level: 'N4',
     roles: { if: 'if it is, if that is so' },
   },

@@ -28,12 +28,16 @@ const MODEL_ENDINGS = [
 ];
 
 const COST_IN_KANJI = [8500, 5500, 4500];
-const COST_IN_KANA = [9500, 7200, 5500, 4000];
-const COST_PER_LEVEL_IN_KANA = 600;
+const COST_IN_KANA = [9500, 6000, 5000, 4000];
+const COST_PER_LEVEL_IN_KANA = 900;
 const VERB_COST = 7300;
 const POTENTIAL_COST = 1500;
 
 const byLength = (costs: number[], text: string): number => costs[Math.min(text.length, costs.length) - 1] ?? 0;
+
+export function isBeginnersKana({ entry, spelling }: SpeltEntry): boolean {
+  return isHiragana(spelling) && spelling.length > 1 && levelsAbove(entry.level, 'N4') <= 0;
+}
 
 function costOf({ entry, spelling }: SpeltEntry, conjugates: boolean): number {
   const rarity = isListedSpelling(entry, spelling) ? 0 : levelsAbove(entry.level, 'N5') * COST_PER_LEVEL_IN_KANA;

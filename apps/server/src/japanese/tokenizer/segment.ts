@@ -4,7 +4,7 @@ import { hasKanji, isHiragana, isKana, toHiragana } from '../script/kana';
 import type { DeclaredName, Morpheme, Range } from '../types';
 import type { DictionaryForm, Features, Ipadic, Lattice, LatticeNode } from './ipadic';
 import { isMisreading } from './misreadings';
-import { createLexiconForms } from './lexiconForms';
+import { createLexiconForms, isBeginnersKana } from './lexiconForms';
 
 export interface Piece extends Morpheme {
   /** The reading as pronounced, where IPADIC knows it. */
@@ -107,10 +107,9 @@ export function createSegmenter(ipadic: Ipadic, lexicon: LexiconIndex): Segmente
           });
           for (const twin of twins) vouchedFor.add(twin);
           const isMeant = meant?.includes(word.entry);
-          // IPADIC's own costs rank the uses of a short word better than a flat cost would.
+          // IPADIC's own costs are better than a flat one, except for the kana that only beginners' text uses.
           const isCovered =
-            twins.length > 0 &&
-            (form.lemma.length <= 2 || hasKanji(form.lemma) || twins.some(twin => !isOpenClass(featuresOf(twin))));
+            twins.length > 0 && (!isBeginnersKana(word) || twins.some(twin => !isOpenClass(featuresOf(twin))));
           if (isMeant || !isCovered) add(start, form.surface, form, isMeant ? STRONG_PREFERENCE : form.cost);
         }
       }

@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+import envPaths from 'env-paths';
+import { LRUCache } from 'lru-cache';
+import type { Dictionary, Entry } from '../dictionary/entry';
+import { entriesOf } from './entries';
+import { buildIndex, DictionaryError, INDEX_SIGNATURE, readIndex } from './indexFile';
+
+const SPELLINGS_KEPT = 10_000;
+
+/** Where `npm run dictionary` puts the index. */
+export const installedIndexIn = (dataDirectory: string): string => path.join(dataDirectory, 'jmdict.index');
+
+/** The file that JMDICT_PATH names, or else the installed index if there is one. */
+export function findJmdict(environment: NodeJS.ProcessEnv, dataDirectory: string): string | undefined {
+  const installed = installedIndexIn(dataDirectory);
+  return environment.JMDICT_PATH?.trim() || (existsSync(installed) ? installed : undefined);
+}
+
+async function indexOf(file: string, cacheDirectory: string): Promise<string> {
+  const { size, mtimeMs } = await stat(file).catch(() => {
+    throw new DictionaryError(`There is no JMdict file at ${file}.`);
+  });
+  if (!file.endsWith('.gz')) return file;
+  const key = createHash('sha256')
+    .update([INDEX_SIGNATURE, path.resolve(file), size, mtimeMs].join())
+    .digest('hex');
+  const cached = path.join(cacheDirectory, `jmdict-${key.slice(0, 16)}.index`);
+  if (!existsSync(cached)) await buildIndex(file, cached);
+  return cached;
+}
+
+/** Opens an index, or a JMdict_e.gz, whose index is built and cached on first use. */
+export async function openJmdict(
+  file: string,
+  cacheDirectory: string = envPaths('jlpt-reading', { suffix: '' }).cache,
+): Promise<Dictionary> {
+  const recordsSpelt = await readIndex(await indexOf(file, cacheDirectory));
+  const recent = new LRUCache<string, Entry[]>({ max: SPELLINGS_KEPT });
+  return {
+    entriesSpelt(spelling) {
+      let entries = recent.get(spelling);
+      if (entries) return entries;
+      entries = entriesOf(recordsSpelt(spelling), spelling);
+      if (entries.length) recent.set(spelling, entries);
+      return entries;
+    },
+  };
+}
