@@ -46,6 +46,8 @@ export const SYNC_LIMITS = {
 export interface Change {
   kind: SyncKind;
   record: Stamp;
+  /** The device's clock at the change, where `updatedAt` was raised above it to follow the version before. */
+  changedAt?: number;
 }
 
 /** Names a record within an account. JSON escapes what a database's text cannot hold. */
@@ -56,6 +58,7 @@ export function keyOf(kind: SyncKind, id: string): string {
 const envelopeSchema = z.object({
   kind: z.enum(SYNC_KINDS),
   record: z.looseObject({ id: z.string().max(SYNC_LIMITS.idLength) }),
+  changedAt: instantSchema.optional(),
 });
 
 function explain({ issues: [issue] }: z.ZodError): { problem: string } {
@@ -66,18 +69,20 @@ function explain({ issues: [issue] }: z.ZodError): { problem: string } {
 export function readChange(given: unknown): Change | { problem: string } {
   const envelope = envelopeSchema.safeParse(given);
   if (!envelope.success) return explain(envelope.error);
-  const { kind } = envelope.data;
+  const { kind, changedAt } = envelope.data;
   const { schema, largest } = KINDS[kind];
   const record = schema.safeParse(envelope.data.record);
   if (!record.success) return explain(record.error);
   if (JSON.stringify(record.data).length > largest) return { problem: `record: longer than ${largest} characters` };
-  return { kind, record: record.data };
+  return { kind, record: record.data, changedAt };
 }
 
 /** How many of the account's writes a device has seen. */
 export const cursorSchema = z.int().nonnegative();
 
-const changesSchema = z.array(z.unknown().describe(`{kind, record}, where kind is one of ${SYNC_KINDS.join(', ')}`));
+const changesSchema = z.array(
+  z.unknown().describe(`{kind, record, changedAt?}, where kind is one of ${SYNC_KINDS.join(', ')}`),
+);
 
 export const pushSchema = z.object({
   cursor: cursorSchema,

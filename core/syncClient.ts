@@ -26,10 +26,15 @@ export interface RecordName {
   id: string;
 }
 
+export interface NotedChange extends RecordName {
+  /** By the device's clock. */
+  changedAt: number;
+}
+
 /** What a device remembers of one account's sync over a restart. */
 export interface SyncLedger {
-  unsent(): RecordName[];
-  addUnsent(name: RecordName): void;
+  unsent(): NotedChange[];
+  addUnsent(change: NotedChange): void;
   removeUnsent(name: RecordName): void;
   /** Undefined until the device has uploaded everything that it held at sign-in. */
   readCursor(): number | undefined;
@@ -46,7 +51,7 @@ export interface SyncParts {
 }
 
 /** Each change makes a new one, so an answer can tell whether the record changed again while it was under way. */
-interface Unsent extends RecordName {
+interface Unsent extends NotedChange {
   refused?: boolean;
 }
 
@@ -74,7 +79,7 @@ export class SyncClient {
   private waiting: Promise<void> | undefined;
 
   constructor(private readonly parts: SyncParts) {
-    for (const name of parts.ledger.unsent()) this.unsent.set(keyOf(name.kind, name.id), name);
+    for (const noted of parts.ledger.unsent()) this.unsent.set(keyOf(noted.kind, noted.id), { ...noted });
   }
 
   /** Changes that exist only on this device. */
@@ -87,8 +92,9 @@ export class SyncClient {
   }
 
   changed({ kind, id }: RecordName): void {
-    this.unsent.set(keyOf(kind, id), { kind, id });
-    this.parts.ledger.addUnsent({ kind, id });
+    const noted = { kind, id, changedAt: this.parts.now() };
+    this.unsent.set(keyOf(kind, id), { ...noted });
+    this.parts.ledger.addUnsent(noted);
   }
 
   /** From now on it writes nothing to the device and starts no request. */
@@ -125,7 +131,7 @@ export class SyncClient {
     if (known === undefined) await this.includeEverything();
     const fullAccount = await this.pushAll();
     await this.unlessStopped(() => undefined);
-    if (known === undefined) for (const { kind, id } of this.unsent.values()) ledger.addUnsent({ kind, id });
+    if (known === undefined) for (const { refused, ...noted } of this.unsent.values()) ledger.addUnsent(noted);
     if (known !== this.cursor) ledger.writeCursor(this.cursor);
     await this.pullAll();
     if (fullAccount) throw fullAccount;
@@ -135,7 +141,8 @@ export class SyncClient {
   private async includeEverything(): Promise<void> {
     for (const kind of SYNC_KINDS) {
       for (const id of await this.unlessStopped(() => this.parts.stores[kind].ids())) {
-        this.unsent.set(keyOf(kind, id), { kind, id });
+        const key = keyOf(kind, id);
+        if (!this.unsent.has(key)) this.unsent.set(key, { kind, id, changedAt: this.parts.now() });
       }
     }
   }
@@ -155,14 +162,14 @@ export class SyncClient {
     };
 
     for (const unsent of [...this.unsent.values()].filter(({ refused }) => !refused)) {
-      const { kind, id } = unsent;
+      const { kind, id, changedAt } = unsent;
       const record = await this.unlessStopped(() => this.parts.stores[kind].read(id));
       const length = record ? JSON.stringify(record).length : 0;
       if (!record) this.settle(unsent);
       else if (length > SYNC_LIMITS.batchSize) unsent.refused = true;
       else {
         if (batch.length === SYNC_LIMITS.batchRecords || size + length > SYNC_LIMITS.batchSize) await send();
-        batch.push({ unsent, change: { kind, record } });
+        batch.push({ unsent, change: { kind, record, ...(changedAt < record.updatedAt && { changedAt }) } });
         size += length;
       }
     }

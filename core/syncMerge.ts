@@ -4,11 +4,22 @@ import type { Change, SyncKind, SyncRecord } from './sync';
 /** A smaller difference between two clocks may be only the time that the request took. */
 const TOLERATED_SKEW_MS = 60_000;
 
+export interface Arrival {
+  /** By the device's clock. */
+  sentAt: number;
+  receivedAt: number;
+  /** The stored version's time, if the device has pulled that version. */
+  follows?: number;
+}
+
 /** Restates a device's times on the server's clock. None lies in the future, so a wrong clock cannot win for ever. */
-export function onServerClock({ kind, record }: Change, sentAt: number, receivedAt: number): Stamp {
+export function onServerClock(
+  { kind, record, changedAt }: Change,
+  { sentAt, receivedAt, follows = 0 }: Arrival,
+): Stamp {
   const ahead = Math.abs(sentAt - receivedAt) > TOLERATED_SKEW_MS ? sentAt - receivedAt : 0;
   const restate = (time: number, latest: number, by = ahead): number => Math.max(0, Math.min(time - by, latest));
-  const updatedAt = restate(record.updatedAt, receivedAt);
+  const updatedAt = Math.max(follows, restate(changedAt ?? record.updatedAt, receivedAt));
   const restated = { ...record, updatedAt };
   if (kind === 'story') {
     const entry = restated as StoryEntry;

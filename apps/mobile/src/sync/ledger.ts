@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from '@core/records';
 import { cursorSchema, SYNC_KINDS } from '@core/sync';
 import type { SyncLedger } from '@core/syncClient';
 import { readRecord, removeRecord, storedIds, writeRecord } from '../store/storage';
@@ -14,9 +15,16 @@ export function forgetCursor(): void {
 
 export function ledgerFor(accountId: string): SyncLedger {
   return {
-    unsent: () => SYNC_KINDS.flatMap(kind => storedIds(unsentOf(kind)).map(id => ({ kind, id }))),
+    unsent: () =>
+      SYNC_KINDS.flatMap(kind =>
+        storedIds(unsentOf(kind)).map(id => ({
+          kind,
+          id,
+          changedAt: readRecord(unsentOf(kind), id, instantSchema) ?? Date.now(),
+        })),
+      ),
     // With no room to note one change, the next sync sends everything.
-    addUnsent: ({ kind, id }) => void (writeRecord(unsentOf(kind), id, true) || forgetCursor()),
+    addUnsent: ({ kind, id, changedAt }) => void (writeRecord(unsentOf(kind), id, changedAt) || forgetCursor()),
     removeUnsent: ({ kind, id }) => removeRecord(unsentOf(kind), id),
     readCursor() {
       const place = readRecord(...PLACE, placeSchema);

@@ -70,7 +70,8 @@ export class SyncService {
         const key = keyOf(kind, record.id);
         const row = written.get(key) ?? stored.get(key);
         const before = row && (JSON.parse(row.json) as Stamp);
-        const merged = mergeRecords(kind, before, onServerClock(change, sentAt, receivedAt));
+        const follows = row && row.position <= cursor ? before?.updatedAt : undefined;
+        const merged = mergeRecords(kind, before, onServerClock(change, { sentAt, receivedAt, follows }));
         const json = JSON.stringify(merged);
         // Where the device holds something else, even an unchanged record is written again, for it to pull.
         const takenAsSent = isDeepStrictEqual(merged, record);

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import type { Stamp, VocabItem } from '@core/records';
+import { newCard } from '@core/review';
+import { keyOf, SYNC_KINDS, type SyncKind } from '@core/sync';
+import { type NotedChange, SyncClient, type SyncedStore } from '@core/syncClient';
+import { bodyOf, type Call } from './caller';
+
+const SOURCE_STORY = randomUUID();
+
+export function savedWord(id: string, now: number): VocabItem {
+  const sentence = {
+    sentence: `${id}を公園のベンチに忘れてしまいました。`,
+    sentenceTranslation: 'I left it on a bench.',
+  };
+  const word = { lemma: id, reading: 'かさ', gloss: 'umbrella', sourceStoryId: SOURCE_STORY };
+  return { id, updatedAt: now, ...word, ...sentence, createdAt: now, card: newCard(now) };
+}
+
+/** The app's own sync client, over records in memory. */
+export class Device {
+  readonly records = new Map<string, Stamp>();
+  client!: SyncClient;
+  private readonly unsent = new Map<string, NotedChange>();
+  private cursor: number | undefined;
+
+  constructor(
+    public call: Call,
+    private readonly token: string,
+    readonly now: () => number = Date.now,
+  ) {
+    this.restart();
+  }
+
+  /** Loses what the client held only in memory. */
+  restart(): void {
+    const { token, records, unsent, now } = this;
+    const store = (kind: SyncKind): SyncedStore => ({
+      ids: () => [...records].filter(([key, { id }]) => key === keyOf(kind, id)).map(([, { id }]) => id),
+      read: id => this.get(kind, id),
+      write: pulled => pulled.every(record => records.set(keyOf(kind, record.id), record)),
+    });
+    this.client?.stop();
+    this.client = new SyncClient({
+      stores: Object.fromEntries(SYNC_KINDS.map(kind => [kind, store(kind)])) as Record<SyncKind, SyncedStore>,
+      ledger: {
+        unsent: () => [...unsent.values()],
+        addUnsent: name => unsent.set(keyOf(name.kind, name.id), name),
+        removeUnsent: ({ kind, id }) => unsent.delete(keyOf(kind, id)),
+        readCursor: () => this.cursor,
+        writeCursor: cursor => (this.cursor = cursor),
+      },
+      push: body => bodyOf(this.call('POST /v1/sync/push', { token, body })),
+      pull: cursor => bodyOf(this.call(`GET /v1/sync/pull?cursor=${cursor}`, { token })),
+      now,
+    });
+  }
+
+  get<Item extends Stamp = Stamp>(kind: SyncKind, id: string): Item | undefined {
+    return this.records.get(keyOf(kind, id)) as Item | undefined;
+  }
+
+  /** Stamps the record as the app's store does. */
+  put<Item extends { id: string }>(kind: SyncKind, item: Item): void {
+    const updatedAt = Math.max(this.now(), (this.get(kind, item.id)?.updatedAt ?? 0) + 1);
+    this.records.set(keyOf(kind, item.id), JSON.parse(JSON.stringify({ ...item, updatedAt })));
+    this.client.changed({ kind, id: item.id });
+  }
+
+  saveWords(count: number, prefix = '傘'): void {
+    for (let at = 0; at < count; at++) this.put('word', savedWord(`${prefix}${at}`, this.now()));
+  }
+
+  sync(): Promise<void> {
+    return this.client.sync();
+  }
+}
