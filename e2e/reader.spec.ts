@@ -202,7 +202,7 @@ test('a malformed story gives a message and a retry', async ({ page }) => {
   const story = umbrella();
   const broken = { ...story, notes: [{ ...story.notes[0], anchor: { paragraph: 99, tokens: [0] } }] };
   await page.route(`/v1/stories/${story.id}`, route => route.fulfill({ json: broken }));
-  await seedSettings(page, {});
+  await seedSettings(page, { level: 'N1' });
   await page.goto(`/story/${story.id}`);
   await expect(page.getByText("This story couldn't be loaded.")).toBeVisible();
   await page.unrouteAll();

@@ -17,6 +17,8 @@
       body {
         overflow: hidden;
         -webkit-font-smoothing: antialiased;
+        /* The Reader places words by the font's own advances, which hinting would round. */
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;

@@ -3,6 +3,7 @@ import { calendarSchema, type PublishedDay } from '@core/daily';
 import { addDays } from '@core/dates';
 import type { Level } from '@core/level';
 import { storySchema, type Story } from '@core/story';
+import { customStories } from '../store/customStories';
 import {
   cacheCalendar,
   cacheDailyId,
@@ -20,8 +21,12 @@ async function download(url: string): Promise<Story> {
   return story;
 }
 
+export async function storyOnDevice(id: string): Promise<Story | undefined> {
+  return (await readCachedStory(id)) ?? (await customStories.getStored(id))?.story;
+}
+
 async function cachedOrDownloaded(id: string): Promise<Story> {
-  return (await readCachedStory(id)) ?? download(`/v1/stories/${encodeURIComponent(id)}`);
+  return (await storyOnDevice(id)) ?? download(`/v1/stories/${encodeURIComponent(id)}`);
 }
 
 /** Fetches the level below in the background, so that "Easier" works offline. A failure is retried on the next load. */

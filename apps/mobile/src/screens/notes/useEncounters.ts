@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Story } from '@core/story';
+import { storyOnDevice } from '../../api/stories';
 import { useRecords } from '../../store/collection';
 import { progress } from '../../store/progress';
-import { readCachedStory } from '../../store/storyCache';
 import { encounterIn, type Encounter } from './encounters';
 
 const STORIES_SEARCHED = 100;
@@ -26,7 +26,7 @@ export function useEncounters(story: Story): Encounters | undefined {
       for (const record of read) {
         const open = [...found].filter(([, list]) => list.length < ENCOUNTERS_SHOWN);
         if (open.length === 0) break;
-        const earlier = await readCachedStory(record.id);
+        const earlier = await storyOnDevice(record.id);
         for (const [id, list] of open) {
           const encounter = earlier && encounterIn(earlier, record, id);
           if (encounter) list.push(encounter);

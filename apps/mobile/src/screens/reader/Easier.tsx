@@ -27,7 +27,7 @@ function Retelling({ story, paragraph }: EasierProps): ReactElement {
   const translation = useSetting('translation');
   return (
     <>
-      <View testID="easier" className="border-l-2 border-tint-strong pl-3">
+      <View testID="easier" className="mb-3 border-l-2 border-tint-strong pl-3">
         <Passage story={story} paragraph={paragraph} layout={layout} />
         {translation && <Translation text={paragraph.translation} />}
       </View>
