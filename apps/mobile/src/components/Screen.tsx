@@ -59,7 +59,7 @@ export function Screen({ header, scroll = true, footer, children, testID, ...bar
       <KeyboardAvoidingView behavior="padding" style={FILL}>
         {header === undefined ? <TopBar {...bar} /> : header}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-gutter pb-6">
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow px-gutter pb-6">
             {children}
           </ScrollView>
         ) : (
