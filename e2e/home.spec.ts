@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { utcDate } from '@core/dates';
 import type { Story } from '@core/story';
 import { expect, test } from '@playwright/test';
@@ -86,4 +87,17 @@ test('a change made in one tab shows in another', async ({ page, context }) => {
   await other.getByRole('button', { name: /Change level/ }).click();
   await other.getByRole('radio', { name: /^N2/ }).click();
   await expect(page.getByTestId('today-card')).toContainText('N2');
+});
+
+test('a first visit reaches Home on at most 1 MB, compressed', async ({ page }) => {
+  const bodies: Promise<Buffer>[] = [];
+  page.on('response', response => bodies.push(response.body()));
+  await page.goto('/');
+  await page.getByRole('radio', { name: /^N1/ }).click();
+  await page.getByRole('button', { name: 'Start at N1' }).click();
+  await expect(page.getByTestId('today-card')).toBeVisible();
+  await page.evaluate(() => document.fonts.ready);
+  await page.removeAllListeners('response', { behavior: 'wait' });
+  const bytes = (await Promise.all(bodies)).reduce((sum, body) => sum + gzipSync(body).length, 0);
+  expect(bytes).toBeLessThanOrEqual(1_000_000);
 });

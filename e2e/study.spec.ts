@@ -117,6 +117,28 @@ test('a swipe deletes a word without opening it, a short one does not, and Undo 
   expect(await storedRecords(page, 'word')).toHaveLength(2);
 });
 
+test('a long word list draws only the rows in sight, also while a story covers it, and keeps its place', async ({
+  page,
+}) => {
+  const { id: sourceStoryId } = storyOf('blue-umbrella', 'N4');
+  const words = Array.from({ length: 400 }, (_, nth) => ({
+    ...savedWord(`語${nth}`, 'ご', `word ${nth}`, 400 - nth),
+    sourceStoryId,
+  }));
+  await seedSettings(page, {});
+  await seedRecords(page, 'word', words);
+  await page.goto('/library');
+  await page.getByRole('tab', { name: 'Words' }).click();
+  await page.getByText('word 3', { exact: true }).hover();
+  await page.mouse.wheel(0, 7300);
+  const row = page.getByText('word 103', { exact: true });
+  await row.click();
+  await readerSettled(page);
+  expect(await page.getByTestId('saved-word').count()).toBeLessThan(50);
+  await page.goBack();
+  await expect(row).toBeInViewport();
+});
+
 test('in a browser, Profile says that reminders need the phone app, and About gives the credits', async ({ page }) => {
   await seedSettings(page, {});
   await page.goto('/profile');

@@ -5,6 +5,7 @@ export { ErrorBoundary } from './ErrorBoundary';
 export { Icon, type IconName } from './Icon';
 export { LevelBadge } from './LevelBadge';
 export { LevelPicker, LevelSheet } from './LevelPicker';
+export { List } from './List';
 export { ProgressBar } from './ProgressBar';
 export { Row, Section, SwitchRow } from './Row';
 export { Screen, TopBar } from './Screen';

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isOffline } from '../../api/client';
 import { usePublishedDays } from '../../api/stories';
-import { EmptyState, ErrorState, Icon, LevelBadge, LoadingState, Screen, StoryRow } from '../../components';
+import { EmptyState, ErrorState, Icon, LevelBadge, List, LoadingState, Screen, StoryRow } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStatusLookup } from '../../store/library';
 import { useLevel } from '../../store/settings';
@@ -32,7 +31,7 @@ function DayList({ onOpen }: { onOpen: (storyId: string) => void }): ReactElemen
     return <EmptyState icon="library" title="No stories yet" detail="Each day's story is kept here." />;
 
   return (
-    <FlashList
+    <List
       data={days}
       extraData={statusOf}
       keyExtractor={day => day.storyId}

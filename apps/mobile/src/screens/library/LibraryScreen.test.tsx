@@ -49,6 +49,15 @@ test('undoing a deleted word brings its card back as it was', async () => {
   expect(words.all()[0]?.card).toMatchObject({ ease: 265, reps: 1 });
 });
 
+test('a double tap on Delete does not take the row that moves up under it', async () => {
+  for (const lemma of ['傘', '猫']) saveWord(story, { ...UMBRELLA, lemma });
+  await renderApp('/library');
+  showWords();
+  press('Delete 傘');
+  press('Delete 猫');
+  expect(words.all().map(word => word.lemma)).toEqual(['猫']);
+});
+
 test('a long list draws only what is near the screen', async () => {
   for (let nth = 0; nth < 500; nth++) saveWord(story, { ...UMBRELLA, lemma: `傘${nth}` });
   await renderApp('/library');

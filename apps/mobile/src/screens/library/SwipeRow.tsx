@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton, Text, Touchable, type IconName } from '../../components';
@@ -14,6 +14,10 @@ interface SwipeRowProps {
 }
 
 const REMOVE_AT = 96;
+const DOUBLE_TAP_MS = 300;
+
+/** When a row of this list was last removed with its button. */
+export const LastRemoval = createContext({ current: -Infinity });
 
 /** A row that a swipe to the left removes. Its button does the same, for those who cannot or do not swipe. */
 export function SwipeRow({ name, removal, onRemove, onPress, children }: SwipeRowProps): ReactElement {
@@ -21,6 +25,14 @@ export function SwipeRow({ name, removal, onRemove, onPress, children }: SwipeRo
   // A browser follows a mouse drag with a click.
   const swiping = useRef(false);
   const unlessSwiping = (action: () => void) => () => swiping.current || action();
+
+  // The next row moves up under the finger, so a double tap would remove it too, and Undo covers only the last.
+  const lastRemovalRef = useContext(LastRemoval);
+  const removeOnce = (): void => {
+    if (Math.abs(Date.now() - lastRemovalRef.current) < DOUBLE_TAP_MS) return;
+    onRemove();
+    lastRemovalRef.current = Date.now();
+  };
 
   const behind = (): ReactElement => (
     <View aria-hidden className="flex-1 items-end justify-center bg-red-tint px-gutter">
@@ -50,7 +62,7 @@ export function SwipeRow({ name, removal, onRemove, onPress, children }: SwipeRo
             tone="muted"
             size={20}
             className="-mr-3"
-            onPress={unlessSwiping(onRemove)}
+            onPress={unlessSwiping(removeOnce)}
           />
         </View>
       </View>

@@ -48,6 +48,9 @@ function Verdict({ story, question, right }: { story: Story; question: QuizQuest
       <Text role="alert" variant="title" tone={right ? 'green' : 'red'}>
         {right ? 'Correct' : 'Not quite'}
       </Text>
+      {!right && (
+        <AidedLine text={['The answer: ', ...question.aided.options[question.correctIndex]!]} weight="semibold" />
+      )}
       <AidedLine text={question.aided.explanation} />
       <View className="mt-3 gap-1 border-l-2 border-border pl-3">
         <Text variant="overline" tone="muted">

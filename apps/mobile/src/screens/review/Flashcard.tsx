@@ -25,13 +25,15 @@ export function Flashcard({ word }: { word: VocabItem }): ReactElement {
 
   return (
     <>
-      <ScrollView contentContainerClassName="grow px-gutter pb-4 pt-2">
+      <ScrollView tabIndex={revealed ? 0 : undefined} contentContainerClassName="grow px-gutter py-2">
         {revealed ? (
           <View aria-live="polite" className={CARD} style={LIFTED}>
             {headword}
-            <Text variant="title" weight="regular" tone="muted" lang="ja" className="text-center">
-              {word.reading}
-            </Text>
+            {word.reading !== word.lemma && (
+              <Text variant="title" weight="regular" tone="muted" lang="ja" className="text-center">
+                {word.reading}
+              </Text>
+            )}
             <Text variant="title" className="mt-3 text-center">
               {word.gloss}
             </Text>
@@ -49,7 +51,7 @@ export function Flashcard({ word }: { word: VocabItem }): ReactElement {
           </Touchable>
         )}
       </ScrollView>
-      <View className="min-h-[72px] justify-center px-gutter pb-4">
+      <View className="min-h-20 justify-center px-gutter pb-4 pt-2">
         {revealed ? (
           <GradeButtons card={word.card} onGrade={grade => gradeWord(word.id, grade)} />
         ) : (
