@@ -114,3 +114,7 @@ export const reportSchema = z.object({
   content: line(REPORT_LENGTHS.content),
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** A generated story as the learner's record. `id` is the story's. It is written once. */
+export const customStorySchema = stampSchema.extend({ id: z.uuid(), story: storySchema });
+export type CustomStory = z.infer<typeof customStorySchema>;

@@ -12,7 +12,7 @@ module.exports = {
     '\\.css$': '<rootDir>/jest/empty.ts',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@shopify|@invertase|nativewind|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@shopify|@invertase|nativewind|marked|standard-navigation))',
   ],
   testTimeout: 60_000,
 };

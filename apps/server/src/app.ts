@@ -10,6 +10,10 @@ import { addDailyRoutes } from './daily/routes';
 import { DailyStories } from './daily/service';
 import type { Shelf } from './daily/shelf';
 import type { Database } from './database';
+import type { Verifiers } from './entitlements/verifier';
+import { addPremium } from './generation';
+import type { LanguageSource } from './generation/language';
+import type { Model } from './generation/model';
 import type { Api, Clock } from './http/api';
 import { answerError } from './http/errors';
 import { addMetaRoutes } from './http/meta';
@@ -29,6 +33,10 @@ export interface AppParts {
   webDirectory?: string;
   /** Where Sign in with Apple answers, if not at Apple. */
   appleOrigin?: string;
+  /** These three take the place of what the settings describe. */
+  verifiers?: Verifiers;
+  model?: Model;
+  language?: LanguageSource;
 }
 
 export async function buildApp(parts: AppParts): Promise<Api> {
@@ -65,6 +73,7 @@ export async function buildApp(parts: AppParts): Promise<Api> {
   const limiter = new RateLimiter(db, now);
   const sessions = addAccounts(app, parts, limiter);
   addSyncRoutes(app, new SyncService(db, now), limiter);
+  await addPremium(app, parts, sessions, limiter);
 
   addMetaRoutes(app, db);
   await serveWebApp(app, webDirectory);

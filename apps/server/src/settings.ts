@@ -2,6 +2,7 @@ import path from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { accountSettings, checkAccountSettings } from './accounts/settings';
+import { checkPremiumSettings, premiumSettings } from './generation/settings';
 import { StartupError } from './startupError';
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
@@ -36,6 +37,7 @@ const settingsSchema = z.object({
     )
     .optional(),
   ...accountSettings,
+  ...premiumSettings,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -44,7 +46,10 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
-  const result = settingsSchema.superRefine(checkAccountSettings).safeParse(Object.fromEntries(given));
+  const result = settingsSchema
+    .superRefine(checkAccountSettings)
+    .superRefine(checkPremiumSettings)
+    .safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const { path: where, message } = result.error.issues[0]!;
   throw new StartupError(`${String(where[0])} ${message}.`);

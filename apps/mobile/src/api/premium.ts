@@ -3,12 +3,14 @@ import { entitlementSchema, type Entitlement, type PurchaseProof } from '@core/p
 import { demoStateSchema, type DemoState } from '@core/premiumDemo';
 import { jobSchema, type Job, type Order, type Report } from '@core/premiumGeneration';
 import { request } from './client';
+import { ensureSession } from './session';
 
 export function fetchEntitlement(): Promise<Entitlement> {
   return request(entitlementSchema, { url: '/v1/entitlement' });
 }
 
 export async function submitPurchase(proof: PurchaseProof): Promise<Entitlement> {
+  await ensureSession();
   return request(entitlementSchema, { method: 'post', url: '/v1/purchases', data: proof, timeout: 45_000 });
 }
 
@@ -32,6 +34,7 @@ export async function confirmDelivery(key: string): Promise<void> {
 }
 
 export async function sendReport(report: Report): Promise<void> {
+  await ensureSession();
   await request(z.unknown(), { method: 'post', url: '/v1/reports', data: report });
 }
 

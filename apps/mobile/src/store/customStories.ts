@@ -5,7 +5,6 @@ import { markOpened, storyEntries } from './library';
 import { createSignal } from './signal';
 import { openTextStore } from './textStore';
 
-const KIND = 'customStory';
 const bodies = openTextStore('custom-stories');
 const added = createSignal<string>();
 
@@ -19,9 +18,9 @@ function write(record: CustomStory): Promise<boolean> {
 async function getStored(id: string): Promise<CustomStory | undefined> {
   try {
     const text = await bodies.read(id);
-    return text === undefined ? undefined : customStorySchema.parse(decode(KIND, text));
+    return text === undefined ? undefined : customStorySchema.parse(decode('customStory', text));
   } catch {
-    // Every story is looked for here first, so a fault in this store must not keep a daily one from loading.
+    // Daily stories are looked for here too, and a fault in this store must not keep them from loading.
     return undefined;
   }
 }
@@ -32,7 +31,7 @@ export const customStories = {
   getStored,
   applyRemote: write,
   clear: bodies.clear,
-  /** Hears of stories that this device had written. */
+  /** Hears of the stories that were written for this device. */
   onAdded: added.subscribe,
 };
 

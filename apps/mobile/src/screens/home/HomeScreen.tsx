@@ -95,6 +95,11 @@ export function HomeScreen(): ReactElement {
           detail={unread?.length ? `${unread.length} unread` : 'Catch up on any day'}
           onPress={() => navigation.navigate('Earlier')}
         />
+        <Row
+          title="Create a story"
+          detail="On any topic, with Premium"
+          onPress={() => navigation.navigate('CreateStory')}
+        />
       </View>
     </Screen>
   );

@@ -1,0 +1,26 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { isCheckDue } from '@core/premium';
+import { LoadingState, Screen } from '../../components';
+import { refreshEntitlement } from '../../device/billing';
+import { cachedEntitlement, useIsPremium } from '../../store/entitlement';
+import { Paywall } from './PaywallScreen';
+
+/** Shows the Paywall in a feature's place, and the feature as soon as it is paid for. */
+export function PremiumGate({ children }: { children: ReactElement }): ReactElement {
+  const premium = useIsPremium();
+  const [checking, setChecking] = useState(() => {
+    const cached = cachedEntitlement();
+    return Boolean(cached?.premium && isCheckDue(cached, Date.now()));
+  });
+
+  useEffect(() => {
+    if (cachedEntitlement()?.premium) void refreshEntitlement().then(() => setChecking(false));
+  }, []);
+
+  if (!checking) return premium ? children : <Paywall />;
+  return (
+    <Screen>
+      <LoadingState label="Checking your subscription" />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import type { Order } from '@core/premiumGeneration';
+import { useIsOnline } from '../../api/queryClient';
+import { Button, Screen, Text } from '../../components';
+import { useEntitlement } from '../../store/entitlement';
+import { JobProgressView } from './JobProgressView';
+import { Problem } from './Problem';
+import { useJob } from './useJob';
+import { allowanceLeft, failureMessage, NEEDS_CONNECTION } from './wording';
+
+interface WritingScreenProps {
+  title: string;
+  action: string;
+  onSubmit: () => void;
+  isOwn: (order: Order) => boolean;
+  children: ReactNode;
+}
+
+/** Asks for a story or chapter, shows it being written, and then opens the Reader. */
+export function WritingScreen({ title, action, onSubmit, isOwn, children }: WritingScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const online = useIsOnline();
+  const entitlement = useEntitlement();
+  const { running, error } = useJob(isOwn, result => {
+    if ('story' in result) navigation.dispatch(StackActions.replace('Reader', { storyId: result.story.id }));
+  });
+
+  if (running) {
+    return (
+      <Screen title={title}>
+        <JobProgressView job={running} />
+      </Screen>
+    );
+  }
+  const problem = online ? error && failureMessage(error, 'generations') : NEEDS_CONNECTION;
+  const footer = (
+    <>
+      {problem ? (
+        <Problem message={problem} />
+      ) : (
+        <Text variant="caption" tone="muted" className="text-center">
+          {allowanceLeft(entitlement ?? {}, 'generations')}
+        </Text>
+      )}
+      <Button label={action} disabled={!online} onPress={onSubmit} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

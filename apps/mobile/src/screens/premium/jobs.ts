@@ -1,0 +1,103 @@
+import { orderSchema, type Job, type JobProgress, type JobResult, type Order } from '@core/premiumGeneration';
+import { stampSchema } from '@core/records';
+import { ApiError } from '../../api/client';
+import { confirmDelivery, fetchJob, placeOrder } from '../../api/premium';
+import { refreshEntitlement } from '../../device/billing';
+import { Collection } from '../../store/collection';
+import { keepCustomStory } from '../../store/customStories';
+import { deepDives } from '../../store/deepDives';
+import { randomId } from '../../store/randomId';
+import { createSignal } from '../../store/signal';
+import { keepStoryForm, readStoryForm } from '../../store/storyForm';
+
+const POLL_MS = 700;
+
+/** Orders whose result isn't on the device yet. `id` is the idempotency key. They outlive the app's process. */
+const pending = new Collection('job', stampSchema.extend({ order: orderSchema }));
+
+export interface JobState {
+  key: string;
+  order: Order;
+  progress?: JobProgress;
+  /** The server is still at work, but can't be asked. */
+  unreachable?: boolean;
+  result?: JobResult;
+  error?: Error;
+}
+
+export const jobChanges = createSignal<JobState>();
+const followed = new Map<string, JobState>();
+
+export function runningJob(matches: (order: Order) => boolean): JobState | undefined {
+  return [...followed.values()].find(({ order }) => matches(order));
+}
+
+/** Whether the server has said that no result will come. Any other failure leaves that open. */
+function isFinal(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.code === 'generation_unavailable' || [400, 403, 404, 409, 422, 429].includes(error.status ?? 0);
+}
+
+async function store(order: Order, result: JobResult): Promise<void> {
+  const kept = 'story' in result ? await keepCustomStory(result.story) : deepDives.put(result.deepDive);
+  if (!kept) throw new Error("Storage is full. Free some space and try again: it won't count twice.");
+  if (order.kind === 'story') keepStoryForm({ ...readStoryForm(), topic: '' });
+}
+
+async function follow(key: string, order: Order, begin: () => Promise<Job>): Promise<void> {
+  const announce = (state: Partial<JobState>): void => {
+    const whole = { key, order, ...state };
+    if (state.result ?? state.error) followed.delete(key);
+    else followed.set(key, whole);
+    jobChanges.emit(whole);
+  };
+  announce({});
+  try {
+    let job = await begin();
+    let unreachable = false;
+    while (job.state === 'running') {
+      const waiting = job;
+      announce({ progress: job.progress, unreachable });
+      await new Promise<void>(resolve => setTimeout(resolve, unreachable ? 4 * POLL_MS : POLL_MS));
+      job = await fetchJob(key).catch((error: ApiError) => {
+        if (isFinal(error) || error.status === 401 || error.code === 'malformed') throw error;
+        return waiting;
+      });
+      unreachable = job === waiting;
+    }
+    if (!pending.get(key)) throw new Error('You were signed out.');
+    await store(order, job.result);
+    pending.remove(key);
+    confirmDelivery(key).catch(() => undefined);
+    announce({ result: job.result });
+  } catch (error) {
+    if (isFinal(error)) pending.remove(key);
+    announce({ error: error as Error });
+  }
+  await refreshEntitlement();
+}
+
+async function place(key: string, order: Order): Promise<Job> {
+  try {
+    return await placeOrder(key, order);
+  } catch (error) {
+    // The store may hold a purchase that this session hasn't shown the server yet.
+    if (!(error instanceof ApiError && (error.status === 401 || error.status === 403))) throw error;
+    await refreshEntitlement();
+    return placeOrder(key, order);
+  }
+}
+
+const identity = ({ kind, request }: Order): string => JSON.stringify([kind, { ...request, savedWords: undefined }]);
+
+/** An order that is repeated before its result has arrived keeps its key, so it is charged once. */
+export function startJob(wanted: Order): void {
+  const fresh = { id: randomId(), order: orderSchema.parse(wanted) };
+  const { id, order } = pending.all().find(job => identity(job.order) === identity(fresh.order)) ?? fresh;
+  if (!followed.has(id) && pending.put({ id, order })) void follow(id, order, () => place(id, order));
+}
+
+/** Collects what was ordered before the app closed or lost its connection. It never places an order. */
+export function resumeJobs(): void {
+  for (const { id, order } of pending.all()) if (!followed.has(id)) void follow(id, order, () => fetchJob(id));
+}

@@ -1,0 +1,25 @@
+import { tidyText } from '@core/premiumGeneration';
+import { z } from 'zod';
+
+const countOf = (letters: RegExp) => (text: string) => text.match(letters)?.length ?? 0;
+
+export const japaneseLetters: (text: string) => number = countOf(/[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu);
+const kana = countOf(/[\p{sc=Hiragana}\p{sc=Katakana}]/gu);
+const latin = countOf(/[a-z]/gi);
+const letters = countOf(/\p{L}/gu);
+
+/** Chinese shares the kanji, so it is the kana that tell. */
+export function isJapaneseProse(text: string): boolean {
+  return japaneseLetters(text) > 0.7 * letters(text) && kana(text) > 0.2 * letters(text);
+}
+
+/** It may quote Japanese. */
+export function isEnglishProse(text: string): boolean {
+  return latin(text) > 0.4 * letters(text);
+}
+
+// Lengths are refinements, which stay out of the JSON Schema: llama.cpp expands a maxLength into a huge grammar.
+export const anyText = z.string().overwrite(tidyText);
+export const text = anyText.refine(Boolean, 'must not be empty');
+export const english = text.refine(isEnglishProse, 'must be in English');
+export const japanese = text.refine(words => japaneseLetters(words) > 0, 'must be in Japanese');

@@ -1,0 +1,39 @@
+import type { Sessions } from '../accounts/sessions';
+import type { AppParts } from '../app';
+import { forgetPastMonths } from '../entitlements/quota';
+import { addEntitlementRoutes } from '../entitlements/routes';
+import { Entitlements, handOverSubscriptions } from '../entitlements/service';
+import { openStores } from '../entitlements/stores';
+import type { Api } from '../http/api';
+import type { RateLimiter } from '../http/rateLimit';
+import { connectModel } from './chatCompletions';
+import { handOverJobs, JobStore } from './jobStore';
+import { lazyLanguage } from './language';
+import { handOverReports } from './reports';
+import { addGenerationRoutes } from './routes';
+import { Generation } from './service';
+import { createWriter } from './writer';
+
+const SWEEP_EVERY_MS = 15_000;
+
+export async function addPremium(app: Api, parts: AppParts, sessions: Sessions, limiter: RateLimiter): Promise<void> {
+  const { settings, db, now, log } = parts;
+  const entitlements = new Entitlements(db, now, log, parts.verifiers ?? (await openStores(settings, now)));
+  const model = parts.model ?? (await connectModel(settings));
+  const writer = model && createWriter(model, parts.language ?? lazyLanguage(settings.JMDICT_PATH), now);
+  const store = new JobStore(db, now);
+  const generation = new Generation(store, entitlements, writer, now, log);
+
+  addEntitlementRoutes(app, entitlements, limiter);
+  addGenerationRoutes(app, { generation, store, limiter, db, now });
+  for (const handOver of [handOverSubscriptions, handOverJobs, handOverReports]) sessions.onGuestSignIn(handOver);
+
+  const sweep = (): Promise<unknown> =>
+    Promise.all([store.sweep(), forgetPastMonths(db, now())]).catch(() => log.warn('old jobs were not swept'));
+  await sweep();
+  const timer = setInterval(() => void sweep(), SWEEP_EVERY_MS).unref();
+  app.addHook('preClose', async () => {
+    clearInterval(timer);
+    await generation.close();
+  });
+}

@@ -1,0 +1,137 @@
+import {
+  type ChapterRequest,
+  type JobProgress,
+  type StoryRequest,
+  SUMMARY_LENGTH,
+  tidyText,
+} from '@core/premiumGeneration';
+import { type Story, type StoryPrefs, storySchema } from '@core/story';
+import { isKana, toHiragana } from '../japanese/script/kana';
+import { type CompiledStory, compileStory, type StoryTools } from '../stories/compileStory';
+import type { StoryContent, StoryIdentity } from '../stories/draft';
+import { hardShare, type Share } from '../stories/levelFigures';
+import { CHARACTERS, judgeLevel, MOST_HARD_KANJI, MOST_HARD_WORDS } from '../stories/standards';
+import { japaneseLetters } from './answerText';
+import { withGlossary, writeGlossary } from './glossary';
+import { briefFor, placeLessons } from './lessons';
+import { ask, BadAnswer } from './model';
+import { LESSONS, type Prose, STORY } from './tasks';
+import type { Desk } from './writer';
+
+type Request = StoryRequest | ChapterRequest;
+type Teaching = Pick<StoryContent, 'grammar' | 'notes' | 'questions'>;
+
+interface Draft extends CompiledStory {
+  prose: Prose;
+}
+
+/** `scale` is against the longest daily story of the level. */
+const LENGTHS: Record<StoryPrefs['length'], { scale: number; paragraphs: number }> = {
+  short: { scale: 0.6, paragraphs: 3 },
+  medium: { scale: 1, paragraphs: 5 },
+  long: { scale: 1.6, paragraphs: 8 },
+};
+const FEWEST_QUESTIONS = 3;
+const USUAL_LESSONS_LENGTH = 2500;
+/** Keeps a story, once annotated, under the largest record that sync takes. */
+const MOST_CHARACTERS = 4000;
+const NO_TEACHING: Teaching = { grammar: [], notes: [], questions: [] };
+
+const SPANS: Record<Exclude<JobProgress['stage'], 'checking'>, [from: number, to: number]> = {
+  writing: [0.05, 0.5],
+  simplifying: [0.5, 0.7],
+  annotating: [0.7, 0.75],
+  teaching: [0.75, 0.98],
+};
+
+function reporter({ report }: Desk, stage: keyof typeof SPANS): (share: number) => void {
+  const [from, to] = SPANS[stage];
+  report({ stage, fraction: from });
+  return share => report({ stage, fraction: from + (to - from) * Math.min(1, share) });
+}
+
+function identityOf(request: Request, { id, now }: Desk): StoryIdentity {
+  const { level, topic, prefs } = request;
+  const { seriesId, chapter } = 'seriesId' in request ? request : { seriesId: id, chapter: 1 };
+  return { id, kind: 'custom', level, topic, prefs, seriesId, chapter, createdAt: now().toISOString() };
+}
+
+function withUsableNames(prose: Prose): Prose {
+  const names = prose.names
+    .filter(({ surface, reading, gloss }) => japaneseLetters(surface) > 0 && gloss && isKana(reading))
+    .map(name => ({ ...name, reading: toHiragana(name.reading) }));
+  return { ...prose, names };
+}
+
+function compile(identity: StoryIdentity, prose: Prose, teaching: Teaching, tools: StoryTools): Draft {
+  const summary = tidyText(prose.summary.slice(0, SUMMARY_LENGTH));
+  const compiled = compileStory({ ...prose, ...teaching, identity: { ...identity, summary } }, tools);
+  if (compiled.problems.some(({ kind }) => kind === 'text-changed')) throw new BadAnswer('some text was unreadable');
+  if (compiled.figures.characters > MOST_CHARACTERS) throw new BadAnswer('it was far too long');
+  return { ...compiled, prose };
+}
+
+/** How far over its level's limits a draft is. */
+function difficulty({ figures }: Draft): number {
+  return hardShare(figures.words) / MOST_HARD_WORDS + hardShare(figures.kanji) / MOST_HARD_KANJI;
+}
+
+/** A draft above its level is sent back once, and the easier of the two is kept. */
+async function draftAtLevel(request: Request, identity: StoryIdentity, tools: StoryTools, desk: Desk): Promise<Draft> {
+  const { topic, level, prefs, savedWords } = request;
+  const { scale, paragraphs } = LENGTHS[prefs.length];
+  const characters = Math.round(CHARACTERS[level][1] * scale);
+  const brief = {
+    ...{ topic, level, tone: prefs.tone, characters, paragraphs },
+    savedWords: prefs.includeSavedWords ? savedWords : [],
+    ...('summaries' in request && { earlierChapters: request.summaries }),
+  };
+  const write = (stage: keyof typeof SPANS, data: object, tries?: number): Promise<Draft> => {
+    const advance = reporter(desk, stage);
+    return ask(desk.model, STORY, data, {
+      tries,
+      signal: desk.signal,
+      onText: text => advance(japaneseLetters(text) / characters),
+      use: prose => compile(identity, withUsableNames(prose), NO_TEACHING, tools),
+    });
+  };
+
+  const first = await write('writing', brief);
+  if (judgeLevel(first.figures, level).length === 0) return first;
+  const listed = ({ hard }: Share): string[] =>
+    [...new Set(hard.map(({ text }) => text))].filter(text => !brief.savedWords.some(word => word.includes(text)));
+  const revision = {
+    ...brief,
+    draft: first.prose.paragraphs.map(sentences => sentences.map(({ text }) => text).join('')),
+    hardWords: listed(first.figures.words),
+    hardKanji: listed(first.figures.kanji),
+  };
+  const second = await write('simplifying', revision, 1).catch(() => first);
+  const keepsTheStory = second.figures.characters >= Math.min(first.figures.characters, characters) / 2;
+  return keepsTheStory && difficulty(second) < difficulty(first) ? second : first;
+}
+
+/** The model writes the prose, notes and quiz. Readings, glosses and grammar come by the road that daily stories take. */
+export async function writeStory(request: Request, desk: Desk): Promise<Story> {
+  const { tools } = await desk.language();
+  const identity = identityOf(request, desk);
+  const { prose } = await draftAtLevel(request, identity, tools, desk);
+
+  reporter(desk, 'annotating');
+  const glossed = {
+    ...tools,
+    annotator: withGlossary(tools.annotator, await writeGlossary(prose, tools.annotator, desk)),
+  };
+  const brief = briefFor(compile(identity, prose, NO_TEACHING, glossed).story);
+
+  const advance = reporter(desk, 'teaching');
+  return ask(desk.model, LESSONS, brief, {
+    signal: desk.signal,
+    onText: ({ length }) => advance(length / USUAL_LESSONS_LENGTH),
+    use(lessons) {
+      const { story } = compile(identity, prose, placeLessons(lessons, brief), glossed);
+      if (story.quiz.length >= FEWEST_QUESTIONS) return storySchema.parse(story);
+      throw new BadAnswer('too few questions had a real sentence number and four different options');
+    },
+  });
+}
