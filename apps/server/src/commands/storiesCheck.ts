@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { loadLexicon } from '../japanese';
 import { checkCatalogue } from '../japanese/grammar';
+import { openJmdict } from '../japanese/jmdict/open';
 import {
   describeCollection,
   describeStory,
@@ -9,6 +10,7 @@ import {
   unequalParagraphs,
 } from '../stories/collection';
 import { describeProblem } from '../stories/editions';
+import { disputedReadings } from '../stories/lexiconReadings';
 import { buildChosenStories } from './chosenStories';
 
 const { positionals: filters } = parseArgs({ allowPositionals: true });
@@ -20,6 +22,8 @@ if (filters.length > 0) {
 } else {
   const lexicon = loadLexicon();
   problems.push(...guessableAnswers(built), ...lexicon.problems, ...checkCatalogue(catalogue, tools.annotator));
+  const { JMDICT_PATH } = process.env;
+  if (JMDICT_PATH) problems.push(...disputedReadings(lexicon.entries, await openJmdict(JMDICT_PATH)));
   describeCollection(storiesOf(built)).forEach(line => console.log(line));
 }
 

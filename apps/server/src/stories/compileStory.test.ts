@@ -21,7 +21,8 @@ const catalogue = parseCatalogueFile(
   'test.yaml',
   JSON.stringify([
     entry('shika', 'しか … <+negative>'),
-    entry('wari', 'わりに', { pattern: '〜わりに', meaning: 'considering' }),
+    entry('yama', 'の山', { pattern: '〜の山', meaning: 'a heap of' }),
+    entry('quote', 'と 言う~', { pattern: '〜と言う', meaning: 'say that' }),
     entry('desu', 'です', { basic: true }),
     entry('kara-from', 'から', { useOf: 'kara' }),
     entry('kara-because', 'から', { useOf: 'kara' }),
@@ -80,9 +81,10 @@ describe('grammar', () => {
   });
 
   it("glosses a set phrase's own words by the phrase, unless the author chose a sense", () => {
-    const glossOf = (text: string) => compile([text]).story.paragraphs[0]!.tokens[1]!.gloss;
-    expect(glossOf('古いわりに高い。')).toBe('considering (as part of わりに)');
-    expect(glossOf('古い{わり="proportion"}に高い。')).toBe('proportion');
+    const glossOf = (text: string) => compile([text]).story.paragraphs[0]!.tokens[2]!.gloss;
+    expect(glossOf('本の山。')).toBe('a heap of (as part of の山)');
+    expect(glossOf('本の{山="pile"}。')).toBe('pile');
+    expect(compile(['雨と言う。']).story.paragraphs[0]!.tokens[2]!.gloss).not.toContain('as part of');
   });
 
   it('drops the patterns of a word marked #none', () => {

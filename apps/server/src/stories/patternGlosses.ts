@@ -21,6 +21,12 @@ function isFixedWord({ surface, lemma, lemmaReading }: Token, entry: GrammarEntr
   return [surface, lemma, lemmaReading].some(form => form !== '' && entry.pattern.includes(form));
 }
 
+/** True of 言う in と言う, whose own meaning is the one that the phrase has. */
+function meansTheSame({ gloss, pos }: Token, meaning: string): boolean {
+  const core = /^(?:to )?([a-z]{3,})/.exec(gloss)?.[1];
+  return pos !== 'particle' && core !== undefined && meaning.split(/\W+/).includes(core);
+}
+
 /**
  * The sentence's tokens, in which a set phrase's own words have the phrase's meaning: うち in うちに is not "home".
  * A sense that the author chose stands.
@@ -40,6 +46,7 @@ export function withPatternGlosses(
     if (!phrase || sentence.hints.some(hint => overlaps(hint, range) && (hint.sense ?? hint.gloss))) return token;
     const words = phrase.spans.map(({ start, end }) => sentence.text.slice(start, end)).join('〜');
     const { text: meaning } = parseMarks(entries.get(phrase.id)!.meaning);
+    if (meansTheSame(token, meaning)) return token;
     const ownMeanings = token.pos === 'particle' ? [] : [token.gloss, ...(token.otherMeanings ?? [])].filter(Boolean);
     return {
       ...token,
