@@ -354,7 +354,7 @@
     - '(歳)|(才)|(目) にして !は !も !みれ !いる !おく'
     - '<noun> にして (初めて)|(はじめて)|(ようやく)|(やっと)'
     - '(一瞬)|(一夜)|(一朝)|(今)|(幸い)|(不幸) にして !は !も'
-    - '(この) <noun> にして (この)'
+    - '(この|あの) <noun> にして (この)'
   examples:
     - 父は六十歳にして初めて海外へ行った。 | My father went abroad for the first time at the age of sixty.
     - 三度目にしてようやく試験に合格した。 | Only on my third try did I finally pass the exam.
@@ -370,7 +370,7 @@
   formation: Noun or な-adjective + にして + another noun or adjective.
   nuance: One person or thing has two qualities together, often an unexpected pair. It is a literary version of であり.
   match:
-    - '(者)|(家)|(医師)|(教授)|(詩人)|(最初)|(最大)|(簡潔)|(教師)|(母)|(医者)|(大胆)|(最高) にして <comma>? <noun>|<na-adj>'
+    - '(者)|(学者)|(作家)|(画家)|(科学者)|(王)|(家)|(医師)|(教授)|(詩人)|(最初)|(最大)|(簡潔)|(教師)|(母)|(医者)|(大胆)|(最高) にして <comma>? <noun>|<na-adj>'
   examples:
     - 彼は医師にして詩人でもあった。 | He was at once a doctor and a poet.
     - それが二人の最初にして最後の旅だった。 | That was their first and last journey together.
@@ -446,7 +446,7 @@
     - 'に限った|にかぎった こと|事|話 では|じゃ|でも ない~|無い~|ありません'
   examples:
     - 彼が遅刻するのは、今日に限ったことではない。 | Today is hardly the only time that he has been late.
-    - 人手不足は地方に限ったことではありません。 | Labour shortages are not confined to the regions.
+    - 高齢化は地方に限ったことではありません。 | An ageing population is not confined to the regions.
 
 - id: no-kiwami
   pattern: 〜の極み
@@ -498,7 +498,7 @@
   formation: Noun + をもって.
   nuance: It is a formal で for abstract means and attitudes, such as 書面, 誠意 or 実力, never for everyday tools. 身をもって means through one's own experience.
   match:
-    - '(書面)|(文書)|(誠意)|(実力)|(身)|(努力)|(拍手)|(発送)|(成績)|(力)|(能力)|(技術)|(死)|(態度)|(毒)|(投票)|(経験)|(覚悟)|(メール)|(何) をもって|を以て|を以って !いる~ !い !ない !くる~'
+    - '(書面)|(結果)|(勇気)|(理由)|(文書)|(誠意)|(実力)|(身)|(努力)|(拍手)|(発送)|(成績)|(能力)|(技術)|(死)|(態度)|(毒)|(投票)|(経験)|(覚悟)|(メール)|(何) をもって|を以て|を以って !いる~ !い !ない !くる~'
     - 'をもってすれば|をもってしても|を以てすれば|を以てしても'
   examples:
     - 結果は書面をもってお知らせします。 | You will be informed of the result in writing.
@@ -515,7 +515,7 @@
   nuance: It formally declares the moment at which something ends or begins. You hear it in announcements and at the close of ceremonies.
   match:
     - 'をもちまして'
-    - '(本日)|(今日)|(日)|(月)|(今月)|(末)|(時)|(以上)|(今回)|(年度)|(末日)|(付)|(付け)|(今年)|(分) をもって|を以て|を以って'
+    - '(本日)|(いっぱい)|(ただ今)|(ただいま)|(今週)|(今期)|(今季)|(今日)|(日)|(月)|(今月)|(末)|(時)|(以上)|(今回)|(年度)|(末日)|(付)|(付け)|(今年)|(分) をもって|を以て|を以って'
     - '(これ) をもって … (終了)|(閉会)|(終わり)|(終わら)|(お開き)'
   examples:
     - 当店は三月末をもって閉店いたします。 | This shop will close for good at the end of March.
@@ -588,6 +588,7 @@
   nuance: It names what was passed through on the way to a result. It is formal, and suits careers, procedures and long stretches of time.
   match:
     - 'を経て|をへて'
+    - 'を経た|を経ずに'
   examples:
     - 三年の交際を経て、二人は結婚した。 | The two married after three years together.
     - 新しい薬は厳しい審査を経て承認されます。 | New drugs are approved after a strict review.
@@ -651,7 +652,7 @@
     - '極まり|きわまり ない~|無い~|ありません'
     - '!感 <na-adj>|(迷惑)|(失礼)|(退屈) 極まる|きわまる'
   examples:
-    - 夜の山道を一人で歩くのは危険極まりない。 | Walking a mountain path alone at night is extremely dangerous.
+    - 夜の山を一人で歩くのは危険極まりない。 | Walking in the mountains alone at night is extremely dangerous.
     - 店員の失礼極まる態度に腹が立った。 | I was furious at the assistant's utterly rude manner.
   counterexamples:
     - 感極まって泣いた。
@@ -755,7 +756,7 @@
   nuance: The speaker has already decided that the effort would change little. いくら, 今さら and どんなに often lead in, and no wish or request can follow.
   unlike: 〜ても | is neutral about whether trying is worthwhile.
   match:
-    - '<+past> ところで … <negative>|(無駄)|(むだ)|(無理)|(無意味)|(同じ)|(まい)|(だけ)|(しれ)|(知れ)|(せいぜい)|(しかたない)|(仕方ない)|(しょうがない)|(遅い)|(手遅れ)'
+    - '!着い|終わっ|落ち着い|そろっ|揃っ|曲がっ|離れ|過ぎ|入っ|い <+past> ところで … <negative>|(無駄)|(何になる)|(どうなる)|(むだ)|(無理)|(無意味)|(同じ)|(まい)|(だけ)|(しれ)|(知れ)|(せいぜい)|(しかたない)|(仕方ない)|(しょうがない)|(遅い)|(手遅れ)'
     - '(いくら)|(今さら)|(今更)|(いまさら)|(どんなに)|(たとえ) … <+past> ところで'
   examples:
     - 今さら謝ったところで、許してはもらえないだろう。 | Even if I apologised now, I doubt I'd be forgiven.
@@ -787,7 +788,7 @@
   level: N1
   covers: [たる, たるもの]
   meaning: one who is (and should act like) a
-  formation: Noun for a position + たる者 or たるもの, or たる + another noun.
+  formation: Noun for a position + たる{者:もの} or たるもの, or たる + another noun.
   nuance: It holds up a role and then says what is expected of anyone in it, often with べきだ. It sounds lofty and can be preachy.
   unlike: 〜ともあろう | reproaches a particular person who has already fallen short.
   match:
@@ -795,7 +796,7 @@
     - '<noun> たる:auxiliary <noun>'
     - '(親) たる 者|もの'
   examples:
-    - 教師たる者、生徒の手本でなければならない。 | Anyone who is a teacher must set an example to pupils.
+    - 教師たる{者:もの}、生徒の手本でなければならない。 | Anyone who is a teacher must set an example to pupils.
     - 彼には指導者たる資格がない。 | He is not fit to be a leader.
   counterexamples:
     - 堂々たる態度だった。
@@ -860,7 +861,7 @@
     - 'であろうと|であろうが !思う~ !考える~ !いう~ !言う~ !する~ !推測 !予想'
   examples:
     - どんな理由であれ、暴力は許されない。 | Whatever the reason, violence is unacceptable.
-    - たとえ社長であろうと、この部屋には入れません。 | Not even the president may enter this room.
+    - たとえ社長であろうと、この部屋には{入れません>入る:はいれません}。 | Not even the president may enter this room.
   counterexamples:
     - 必要であれば連絡します。
     - 彼は無事であろうと思う。
@@ -964,7 +965,7 @@
     - '<plain> とは $'
     - '<plain> とは <comma>? (驚き|驚い|意外|思わなかった|思いませんでした|思っても|思いも|夢にも|信じられ|知らなかった|知りませんでした|想像|予想|びっくり|情けない|なんと|何事|大した|たいした|さすが|残念|けしからん|勇気|あきれ|珍しい|いい度胸)'
     - '(まさか) … <plain>|<noun> とは !いえ|言え|限ら'
-    - '<past>|<verb.dictionary> とは <comma> !<noun.サ変接続>|つまり|どういう|すなわち'
+    - '<past>|<verb.dictionary> とは <comma> !つまり|どういう|すなわち|何|なん …!こと|もの|意味 $'
     - '<noun> とは <comma>? (驚いた|驚きだ|驚きました|意外だ|知らなかった|夢にも|思わなかった)'
   examples:
     - あの二人が結婚するとは、夢にも思わなかった。 | I never dreamed that those two would marry.
@@ -972,6 +973,7 @@
   counterexamples:
     - 高い物がいいとは限らない。
     - 彼とは昨日会った。
+    - 生きるとは、学ぶことだ。
 
 - id: to-wa-ie
   pattern: 〜とはいえ／〜とは言うものの
@@ -1088,7 +1090,7 @@
   nuance: Someone does something abrupt or unexpected straight after the first action. It narrates other people's past behaviour, not the speaker's own.
   unlike: 〜たとたん | allows different subjects and can be used about oneself.
   match:
-    - '<verb.dictionary> なり !に !の !と !<verb.dictionary> !なん !何'
+    - '<verb.dictionary> なり !に|の|と|なん|何|する~'
   examples:
     - 娘は帰ってくるなり、部屋に閉じこもった。 | The moment she got home, my daughter shut herself in her room.
     - 彼は私の顔を見るなり、笑い出した。 | He took one look at my face and burst out laughing.
@@ -1152,7 +1154,8 @@
   unlike: 〜において | names a setting neutrally.
   match:
     - '(状況)|(非常時)|(病床)|(渦中)|(困難)|(混乱)|(危機)|(今日)|(世界)|(戦時)|(戦時中)|(時代)|(下)|(立場)|(逆境)|(社会)|(不況)|(環境)|(時)|(地位)|(現代)|(状態)|(時期)|(事態)|(苦境)|(職)|(世)|(身) にあって は|も? !いる~'
-    - '(中) にあって は|も'
+    - '(中|我が国|日本) にあって は|も'
+    - '(環境|状況|不況|混乱|逆境|社会|時代) (の) (中) にあって'
   examples:
     - 困難な状況にあっても、彼女は希望を捨てなかった。 | Even in hard circumstances she did not give up hope.
     - 変化の激しい時代にあって、学び続けることは欠かせない。 | In an age of rapid change, it is essential to keep learning.
@@ -1253,7 +1256,7 @@
     - 'に至るまで|にいたるまで'
   examples:
     - 服装から髪型に至るまで、細かい規則がある。 | There are detailed rules on everything from clothes right down to hairstyles.
-    - 原因は今日に至るまで分かっていない。 | To this very day the cause is unknown.
+    - 原因は現在に至るまで分かっていない。 | Right up to the present the cause is unknown.
 
 - id: ni-taru
   pattern: 〜に足る／〜に足りる
@@ -1333,7 +1336,7 @@
     - 'べからず'
   examples:
     - 芝生に入るべからず。 | Keep off the grass.
-    - 「初心忘るべからず」が祖父の口癖だった。 | My grandfather was always saying, "Never forget how you felt as a beginner."
+    - 「働かざる{者:もの}、食うべからず」が祖父の口癖だった。 | My grandfather was always saying, "He who does not work shall not eat."
 
 - id: bekarazaru
   pattern: 〜べからざる
@@ -1466,7 +1469,7 @@
   nuance: A better outcome was within reach, and the speaker regrets or resents that it was missed. The sentence may stop at ものを.
   unlike: 〜のに | is the everyday form, and also covers simple contradictions.
   match:
-    - '(ば)|(たら)|(なら) … <plain> ものを $|<comma>'
+    - '(ば)|(たら)|(なら) … <plain> ものを $|<comma>|(どうして|なぜ)'
     - '(ば) (いい)|(よい)|(良い)|(よかった) ものを'
     - '(だろう) ものを'
   examples:
@@ -1503,6 +1506,7 @@
   match:
     - 'や否や|やいなや'
     - '<verb.dictionary> や:接続助詞 <comma>'
+    - '(見る|聞く|来る|着く|入る|知る|始まる|終わる) や:particle !否|いな|し|ら'
   examples:
     - ドアが開くや否や、客が店内になだれ込んだ。 | As soon as the doors opened, customers poured into the shop.
     - その本は発売されるやいなや、売り切れた。 | The book sold out as soon as it went on sale.
@@ -1559,6 +1563,7 @@
   unlike: 〜ために | gives any purpose, with no sense of desperation.
   match:
     - 'んがため|んが為 に|の?'
+    - '<体言接続特殊>|(せん) がため|が為 に|の?'
   examples:
     - 彼は勝たんがために、手段を選ばなかった。 | He stopped at nothing in order to win.
     - それは生きんがための選択だった。 | It was a choice made simply in order to survive.
@@ -1631,7 +1636,7 @@
   covers: [か否か]
   meaning: whether or not
   formation: Plain form or noun + か否か.
-  nuance: 否 means no, so the phrase sets out a strict choice of two. It belongs to reports, law and debate.
+  nuance: The いな means no, so the phrase sets out a strict choice of two. It belongs to reports, law and debate.
   unlike: 〜かどうか | is the everyday equivalent.
   match:
     - 'か否か|かいなか'
@@ -1664,7 +1669,7 @@
     - '<plain>|(の) きらい|嫌い が|も|は ある~'
   examples:
     - 彼は物事を悪いほうに考えるきらいがある。 | He has a tendency to look on the dark side.
-    - この報告書は、やや説明不足のきらいがあります。 | This report is rather inclined to leave things unexplained.
+    - この報告書は、やや説明が足りないきらいがあります。 | This report is rather inclined to leave things unexplained.
   counterexamples:
     - 弟は食べ物の好き嫌いがある。
 
@@ -1775,7 +1780,7 @@
   level: N1
   covers: [たりとも〜ない]
   meaning: not even one
-  formation: 一 + counter (or 少し, 何人) + たりとも + a negative.
+  formation: 一 + counter (or 少し) + たりとも + a negative.
   nuance: It refuses even the smallest unit. It is stern and formal, and suits vows and prohibitions.
   unlike: 〜なりとも | asks for or offers at least a little.
   match:
@@ -1922,15 +1927,15 @@
   level: N1
   covers: [ともあろう, ともあろうものが]
   meaning: someone of such standing, of all people
-  formation: Noun for a position + ともあろう + 者, 人 or 方, usually with が.
+  formation: Noun for a position + ともあろう + {者:もの}, 人 or {方:かた}, usually with が.
   nuance: A person has behaved in a way unworthy of their rank. The speaker is shocked, and the sentence often ends in とは.
   unlike: 〜たるもの | states the standard in general, before anyone has failed it.
   match:
     - 'ともあろう'
     - 'ともあろう者'
   examples:
-    - 警察官ともあろう者が、盗みを働くとは。 | To think that a police officer, of all people, would steal!
-    - 先生ともあろう方が、そんな間違いをなさるんですか。 | Would a scholar like you really make such a mistake?
+    - 警察官ともあろう{者:もの}が、盗みを働くとは。 | To think that a police officer, of all people, would steal!
+    - 先生ともあろう{方:かた}が、そんな間違いをなさるんですか。 | Would a scholar like you really make such a mistake?
 
 - id: nai-tomo-kagiranai
   pattern: 〜ないとも限らない
@@ -2092,48 +2097,48 @@
     - 年齢や経験によらず、能力で評価します。 | We judge people on ability, regardless of age or experience.
 
 - id: ni-taenai-unbearable
-  pattern: 〜に堪えない
+  pattern: 〜に{堪えない:たえない}
   level: N1
   covers: [に堪えない]
   meaning: too awful to
-  formation: Dictionary form (見る, 聞く, 読む) or an action noun + に堪えない.
+  formation: Dictionary form (見る, 聞く, 読む) or an action noun + に{堪えない:たえない}.
   nuance: The thing is so bad or so painful that one cannot go on looking or listening. It is formal and harsh.
   unlike: 〜に忍びない | holds back out of pity or attachment, not disgust.
   match:
     - '<verb.dictionary>|(鑑賞)|(正視)|(使用) に堪え|にたえ|に耐え <+negative>'
   examples:
-    - 聞くに堪えない悪口が続いた。 | There followed a stream of abuse too vile to listen to.
-    - 事故の現場は見るに堪えなかった。 | The scene of the accident was too awful to look at.
+    - 聞くに{堪えない:たえない}悪口が続いた。 | There followed a stream of abuse too vile to listen to.
+    - 事故の現場は見るに{堪えなかった:たえなかった}。 | The scene of the accident was too awful to look at.
   counterexamples:
     - 感謝に堪えません。
 
 - id: ni-taenai-feeling
-  pattern: 〜に堪えない
+  pattern: 〜に{堪えない:たえない}
   level: N1
   covers: [に堪えない]
   meaning: be overcome with (gratitude, regret)
-  formation: Noun of feeling (感謝, 喜び, 遺憾, 同情) + に堪えない.
+  formation: Noun of feeling (感謝, 喜び, 遺憾, 同情) + に{堪えない:たえない}.
   nuance: The feeling is more than the speaker can contain. It is a formula of speeches and official statements.
   match:
     - '(感謝)|(喜び)|(遺憾)|(同情)|(念)|(感激)|(悲しみ)|(後悔)|(慚愧)|(憂慮) に堪え|にたえ <+negative>'
   examples:
-    - 皆様のご支援、感謝に堪えません。 | I cannot thank you all enough for your support.
-    - このような事故が起きたことは、遺憾に堪えない。 | It is a matter of the deepest regret that such an accident occurred.
+    - 皆様のご支援、感謝に{堪えません:たえません}。 | I cannot thank you all enough for your support.
+    - このような事故が起きたことは、遺憾に{堪えない:たえない}。 | It is a matter of the deepest regret that such an accident occurred.
   counterexamples:
     - 見るに堪えない映画だ。
 
 - id: ni-taeru
-  pattern: 〜に堪える
+  pattern: 〜に{堪える:たえる}
   level: N1
   covers: [に堪える, に耐える]
   meaning: be good enough for, stand up to
-  formation: Dictionary form or action noun (鑑賞, 批判, 使用) + に堪える.
+  formation: Dictionary form or action noun (鑑賞, 批判, 使用) + に{堪える:たえる}.
   nuance: The quality is high enough to bear serious attention or use. It is the language of reviews.
   match:
     - '(読む)|(見る)|(聞く)|(鑑賞)|(観賞)|(批判)|(使用)|(実用)|(評価)|(批評) に堪える|に耐える|にたえる|に堪えうる|に耐えうる|に堪え得る|に耐え得る|にたえうる'
   examples:
-    - これは大人の鑑賞に堪えるアニメだ。 | This is an animated film that stands up to adult viewing.
-    - 読むに堪える文章を書くのは難しい。 | It is hard to write prose that is worth reading.
+    - これは大人の鑑賞に{堪える:たえる}アニメだ。 | This is an animated film that stands up to adult viewing.
+    - 読むに{堪える:たえる}文章を書くのは難しい。 | It is hard to write prose that is worth reading.
   counterexamples:
     - 痛みに耐えるしかない。
 
@@ -2144,7 +2149,7 @@
   meaning: not have the heart to
   formation: Dictionary form + に忍びない.
   nuance: Pity or attachment makes the action too painful. It is formal and often follows 捨てる, 見る or 言う.
-  unlike: 〜に堪えない | turns away because the thing itself is so awful.
+  unlike: 〜に{堪えない:たえない} | turns away because the thing itself is so awful.
   match:
     - 'に|には|のは 忍びない~|しのびない~'
     - 'に|には|のは 忍び|しのび <+negative>'
@@ -2245,6 +2250,7 @@
   unlike: 〜に関する | only names a topic, with no sense of consequence.
   match:
     - 'に|にも 関わる|かかわる|係わる|関わります|かかわります'
+    - 'に関わって|にかかわって (くる~)'
   examples:
     - 幸い、命に関わるけがではなかった。 | Fortunately the injury was not life-threatening.
     - 約束を破れば、店の信用にかかわります。 | If we break our word, the shop's reputation is at stake.
@@ -2252,11 +2258,11 @@
     - 天候にかかわらず行います。
 
 - id: ni-katakunai
-  pattern: 〜に難くない
+  pattern: 〜にかたくない
   level: N1
   covers: [に難くない, にかたくない]
   meaning: is not hard to (imagine)
-  formation: 想像, 理解 or 察する + に難くない.
+  formation: 想像, 理解 or 察する + にかたくない.
   nuance: The circumstances make it easy to guess, usually at how someone feels. It is a set phrase of formal writing.
   match:
     - 'に難くない~|にかたくない~'
@@ -2379,6 +2385,8 @@
     - '!何 が? ゆえ|故 に|の'
     - 'ゆえに|故に|それゆえ|それ故'
     - '<noun> ゆえ <comma>'
+    - '(こと) 故|ゆえ <comma>'
+    - '<noun> ゆえ (お許し|ご容赦|ご了承)'
   examples:
     - 彼はまじめであるがゆえに、悩みも多い。 | Because he is so conscientious, he has many worries.
     - 若さゆえの失敗は、誰にでもある。 | Everyone makes mistakes born of youth.
@@ -2392,9 +2400,9 @@
   nuance: Whatever happens, the second half stays the same. It sounds more determined or more indifferent than ても.
   unlike: 〜ようとする | means to try to do something.
   match:
-    - '!だろ|でしょ|あろ|ましょ <+volitional> が !ない~|ありません|なく … <any>'
+    - '!だろ|でしょ|あろ|ましょ|かろ|たろ <+volitional> が !ない~|ありません|なく … <any>'
     - 'かろうが|かろうと|かろうとも !思う~|する~'
-    - '(何|なん|何と|なんと|誰|だれ|どんなに|どんな|いくら|たとえ|どう|どこ|どれだけ|どれほど|いかに) … <+volitional> と も? !する~|思う~|おもう~|考える~|言う~|いう~|決める~|は|努力|努める~|試みる~|決心|必死|誘う~|提案|頑張る~|がんばる~'
+    - '(何|なん|何と|なんと|誰|だれ|どんなに|どんな|いくら|たとえ|どう|どこ|どれだけ|どれほど|いかに) !か|も|でも|とか|して|にか … <+volitional> と も? !する~|思う~|おもう~|考える~|言う~|いう~|決める~|は|努力|努める~|試みる~|決心|必死|誘う~|提案|頑張る~|がんばる~'
     - '(何|なん|誰|だれ|どんなに|どんな|いくら|たとえ|どれだけ|どれほど) … <verb.stem> ようが|ようと|ようとも <comma>'
     - '<+volitional> と (構わ|かまわ|関係|勝手|自由|平気)'
   examples:
@@ -2404,6 +2412,7 @@
     - 何か食べようと思う。
     - 彼は来るだろうが、私は行かない。
     - 連絡のしようがない。
+    - 誰かに会おうと駅へ行った。
 
 - id: you-ga-mai-ga
   pattern: 〜ようが〜まいが／〜ようと〜まいと
@@ -2514,7 +2523,7 @@
   formation: Noun + 並み, then の, に or だ.
   nuance: It measures something against a familiar standard and finds it equal. Weather forecasts use it constantly, as in 平年並み.
   match:
-    - '!町 !街 !家 !山 !毛 !足 !歯 <noun> 並み|並 の|に|だ|です|で|だった'
+    - '!町 !街 !家 !山 !毛 !足 !歯 <noun> 並み|並 の|に|だ|です|で|だった|でしょう|でした'
     - '人並み'
   examples:
     - 彼の料理の腕はプロ並みだ。 | His cooking is on a par with a professional's.
@@ -2555,12 +2564,12 @@
     - お近くにお越しの{折:おり}には、ぜひお立ち寄りください。 | Do drop in when you are in the area.
 
 - id: sube-ga-nai
-  pattern: 〜術がない
+  pattern: 〜{術:すべ}がない
   level: N1
   covers: [術がない]
   meaning: have no means to
-  formation: Dictionary form + 術がない or 術もない. 術 is read すべ.
-  nuance: The speaker is helpless because no method exists. It is literary, and なす術もない (to be powerless) is a set phrase.
+  formation: Dictionary form + {術:すべ}がない or {術:すべ}もない.
+  nuance: The speaker is helpless because no method exists. It is literary, and なす{術:すべ}もない (to be powerless) is a set phrase.
   unlike: 〜ようがない | is the conversational equivalent.
   match:
     - '<verb.dictionary> 術|すべ が|も|は ない~|無い~|ありません'
@@ -2630,7 +2639,7 @@
   nuance: That person's skill or manner is so overwhelming that nothing holds out against it. It may be admiring or wry.
   unlike: 〜にかけては | names the field in which someone excels.
   match:
-    - '<pronoun>|<name>|(手)|(さん)|(母)|(父)|(祖母)|(祖父)|(先生)|(プロ)|(名人)|(妻)|(孫)|(娘)|(姉)|(兄)|(人)|(部長)|(社長)|(シェフ)|(職人) にかかっては|にかかると|にかかったら|にかかれば'
+    - '<pronoun>|<name>|(手)|(さん)|(母)|(父)|(祖母)|(祖父)|(先生)|(プロ)|(名人)|(妻)|(孫)|(娘)|(姉)|(兄)|(人)|(部長)|(社長)|(シェフ)|(職人) にかかっては|にかかると|にかかったら|にかかれば !言う~|いう~|思う~'
   examples:
     - 母の手にかかると、残り物もごちそうになる。 | In my mother's hands, even leftovers become a feast.
     - 彼女にかかっては、社長も子供扱いだ。 | When she gets going, even the president is treated like a child.

@@ -93,6 +93,7 @@
   unlike: それに | is the everyday equivalent.
   match:
     - '^|<comma>|(し)|<te> その上|そのうえ !に !で !の !を !から !へ !は'
+    - '^ その上に|そのうえに <comma>'
   examples:
     - 夕食をごちそうになり、その上お土産までいただいた。 | They gave me dinner, and a present to take home besides.
     - 彼は頭がいい。そのうえ、性格も明るい。 | He is clever. In addition, he has a cheerful nature.
@@ -167,7 +168,7 @@
   unlike: 〜んだって | at the end of a sentence passes on what someone said.
   match:
     - '<pronoun>|<question>|(に)|(で)|(から) だって !$ !言う~ !いう~ !聞く~ !思う~ !こと'
-    - '!ん <noun> だって <verb>|<noun>|<adverb>|<i-adj>|<comma>|<pronoun>'
+    - '!ん <noun> だって !言う~|いう~|聞く~|思う~|こと|話 <verb>|<noun>|<adverb>|<i-adj>|<comma>|<pronoun>'
   examples:
     - そんなことは子供だって知っている。 | Even a child knows that.
     - 誰だって失敗することはあるよ。 | Anyone can make a mistake.
@@ -280,7 +281,7 @@
   match:
     - 'という|と言う|って|っていう もの|もん では|じゃ|でも ない~|無い~|ありません'
   examples:
-    - 練習は長ければいいというものではない。 | Longer practice is not necessarily better practice.
+    - 練習は多ければいいというものではない。 | More practice is not necessarily better practice.
     - お金があれば幸せだというものでもありません。 | It's not as though having money makes you happy.
 
 - id: tokoro-ni
@@ -292,7 +293,7 @@
   nuance: Something arrives from outside and changes the scene. The timing may be lucky or awkward.
   unlike: 〜ところを | is for being seen, caught or helped in the act.
   match:
-    - '(いる)|<past> ところ に|へ <comma>? … (来)|(き)|(かかっ)|(やってき)|(やって来)|(届い)|(現れ)|(入っ)|(通りかかっ)|(鳴っ)|(訪ね)|(帰っ)|(電話)|(呼ば)|(かけ)|(降っ)|(降り)|(飛び込ん)|(戻っ)'
+    - '!住んで (いる)|<past>|(出かける|帰る|寝る|とする) ところ に|へ <comma>? … (来)|(き)|(かかっ)|(やってき)|(やって来)|(届い)|(現れ)|(入っ)|(通りかかっ)|(鳴っ)|(訪ね)|(帰っ)|(電話)|(起き)|(呼ば)|(かけ)|(降っ)|(降り)|(飛び込ん)|(戻っ)'
     - '(ちょうど) … ところ に|へ (来)|(き)'
     - '(いい) ところ に|へ (来た|きた|来て)'
   examples:
@@ -310,7 +311,7 @@
   nuance: The speaker reasons from something directly observed. The sentence ends in らしい, ようだ, だろう or the like.
   unlike: 〜ことから | can state a firm conclusion or the origin of a name.
   match:
-    - '<plain> ところ|所 を見ると|をみると|を見れば|をみれば'
+    - '<plain> -(高い|低い|遠い|深い) ところ|所 を見ると|をみると|を見れば|をみれば'
   examples:
     - 笑っているところを見ると、試験はうまくいったらしい。 | Judging from her smile, the exam must have gone well.
     - 返事がないところをみると、まだ寝ているのだろう。 | There's no reply, so I suppose he is still asleep.
@@ -571,8 +572,8 @@
   formation: Noun + も + ば-form (or なら), then another noun + も + a matching predicate.
   nuance: This ば is not a condition. It lines up two facts to show that both are true, or how varied things are.
   match:
-    - 'も あれば|いれば|なければ|おれば … も'
-    - '<noun> も <verb.ba>|<i-adj.ba> ば <comma>? <noun> も'
+    - '!時間|分|円|週間|年 も あれば|いれば|なければ|おれば … も'
+    - '<noun> -<counter|pronoun> も <verb.ba>|<i-adj.ba> ば <comma>? <noun> も'
     - '<noun> も <na-adj> なら <comma>? <noun> も'
   examples:
     - 人生にはいい時もあれば、悪い時もある。 | In life there are good times and there are bad.
@@ -590,6 +591,7 @@
   unlike: 〜にもかかわらず | only states a contrast, and says nothing about anyone's attitude.
   match:
     - 'も|にも かまわず|構わず に?'
+    - '(所|ところ) かまわず|構わず'
   examples:
     - 彼女は人目もかまわず泣き出した。 | She burst into tears, not caring who saw.
     - 服がぬれるのも構わず、子供たちは川に入った。 | The children went into the river without minding that their clothes got wet.
@@ -604,7 +606,7 @@
   unlike: 最も | sounds the same but means most.
   match:
     - '^ もっとも|尤も <comma>'
-    - '^ もっとも <pronoun>|<noun>'
+    - '^ もっとも <pronoun>|<noun> … (が|けど|けれど|ある~) $'
   examples:
     - 毎朝走っている。もっとも、雨の日は休むが。 | I run every morning. Mind you, I skip rainy days.
     - 全員が賛成した。もっとも、出席者は三人だけだった。 | Everyone was in favour, although only three people were there.
@@ -620,12 +622,13 @@
   nuance: It appeals to common decency instead of the speaker's own wishes. Older people use it to admonish younger ones.
   unlike: 〜てはいけない | is a direct prohibition and can state any rule.
   match:
-    - '!という !いう !れる !られる !できる !わかる !分かる <verb.dictionary> もの|もん では|じゃ ない~|無い~|ありません'
+    - '<verb.dictionary> -(という|れる|られる|できる|わかる|分かる|ある|なる|壊れる|変わる|見える|なれる|いく|得る|える|よる) もの|もん では|じゃ ない~|無い~|ありません'
   examples:
     - 人の悪口を言うものではない。 | One shouldn't speak ill of others.
     - 食べ物を粗末にするもんじゃありません。 | You shouldn't waste food.
   counterexamples:
     - これは私のものではない。
+    - そう簡単にできるものではない。
 
 - id: you-dewa
   pattern: 〜ようでは
@@ -730,7 +733,7 @@
   match:
     - '<plain>|(の) かい|甲斐 も|が? ない~|無い~|ありません'
   examples:
-    - 練習のかいもなく、一回戦で負けてしまった。 | For all our practice, we lost in the first round.
+    - 練習のかいもなく、最初の試合で負けてしまった。 | For all our practice, we lost our first match.
     - 手術をした甲斐もなく、犬は死んでしまった。 | The operation was in vain, and the dog died.
 
 - id: you-suru-ni
@@ -818,7 +821,7 @@
   nuance: Something in the conversation has jogged the speaker's memory. It is also a soft way to change the subject.
   unlike: ところで | changes the subject with no link to what came before.
   match:
-    - 'そういえば|そう言えば'
+    - 'そういえば|そう言えば !いい|よい|よかった|良かった'
   examples:
     - そういえば、最近田中さんを見ませんね。 | Come to think of it, I haven't seen Mr Tanaka lately.
     - そう言えば、明日は母の誕生日だ。 | That reminds me, tomorrow is my mother's birthday.
@@ -906,7 +909,7 @@
   match:
     - 'と考えられる~'
   examples:
-    - 事故の原因は、整備不足だと考えられる。 | The accident is thought to have been caused by poor maintenance.
+    - 事故の原因は、整備のミスだと考えられる。 | The accident is thought to have been caused by a maintenance error.
     - 今後も利用者は増えると考えられます。 | The number of users can be expected to keep growing.
 
 - id: douse
@@ -946,6 +949,7 @@
   unlike: 〜なくしては | is loftier, and prefers abstract nouns.
   match:
     - '!こと なしでは|なしには|無しでは|無しには … <+negative>'
+    - '許可なしには|許可なしでは … <+negative>'
   examples:
     - 祖父は眼鏡なしでは新聞が読めない。 | My grandfather can't read the paper without his glasses.
     - この映画は涙なしには見られません。 | You can't watch this film without crying.
@@ -1056,7 +1060,7 @@
     - 'を頼り|をたより にして !いる~ !い !おる~'
   examples:
     - 古い地図を頼りに、祖父の家を探した。 | Guided by an old map, I looked for my grandfather's house.
-    - 月の光を頼りに、山道を下りた。 | We came down the mountain path by the light of the moon.
+    - 月の光を頼りに、山を下りた。 | We came down the mountain by the light of the moon.
 
 - id: naka-o
   pattern: 〜中を
@@ -1084,7 +1088,7 @@
   nuance: Something exceeds a standard that was already high. It often follows 思った, 予想 or 想像.
   unlike: 〜以上は | means now that.
   match:
-    - '<plain>|<pronoun>|(予想)|(想像)|(期待)|(必要)|(まで)|(以前)|(前回)|(去年)|(見た目)|(うわさ)|(実力) 以上 に|の'
+    - '<plain>|(私|彼|彼女|君|あなた|僕|それ)|(予想)|(想像)|(期待)|(必要)|(まで)|(以前)|(前回)|(去年)|(見た目)|(うわさ)|(実力) 以上 に|の'
   examples:
     - 試験は思った以上に難しかった。 | The exam was even harder than I had expected.
     - 今回の企画は、予想以上の成功を収めた。 | This project was more successful than we had predicted.
@@ -1179,6 +1183,7 @@
   match:
     - '(どんなに|どれほど|どれだけ|なんと|何と|何度|何回|いかに|さぞ|さぞかし|きっと|なんて) … <plain>|(な) こと|事 だろう|でしょう|であろう'
     - '<past>|(いる) ことだろう|ことでしょう $'
+    - '(お過ごし|お喜び|お疲れ) (の) ことでしょう'
   examples:
     - この知らせを聞いたら、母はどんなに喜ぶことだろう。 | How happy my mother will be when she hears this news!
     - 慣れない土地で、さぞ苦労なさったことでしょう。 | You must have had such a hard time in an unfamiliar place.
@@ -1194,7 +1199,7 @@
   nuance: It closes an account of the circumstances that led the speaker to act. It is humble and formal, a staple of business letters and apologies.
   unlike: 〜次第で | follows a noun and means depending on.
   match:
-    - '<plain>|(という|こういう|そういう|このような|そんな|こんな) 次第|しだい だ|だった|です|でした|である|であった|だろう|でしょう|で|でございます|であります'
+    - '<plain>|(という|ような|こういう|そういう|このような|そんな|こんな) 次第|しだい だ|だった|です|でした|である|であった|だろう|でしょう|で|でございます|であります'
   examples:
     - 直接おわびしたく、本日伺った次第です。 | I wished to apologise in person, and that is why I have come today.
     - 電車が止まり、やむを得ず引き返した次第だ。 | The trains had stopped, and so it was that I had to turn back.
@@ -1225,7 +1230,8 @@
   nuance: Someone asks, checks or tries, and learns something as a result. It is a formal たら for reports, and the second half is never the speaker's own intention.
   unlike: 〜たところで | says that trying would be useless.
   match:
-    - '<+past> ところ <comma>'
+    - '<+past> ところ <comma> … <past>|(そうだ|そうです|とのこと)'
+    - '(調べ|聞い|尋ね|問い合わせ|み|確認し|相談し|検査し|調査し|電話し) <+past> ところ <noun>|<comma>'
   examples:
     - 店に問い合わせたところ、売り切れだと言われた。 | When I asked the shop, I was told that it was sold out.
     - 検査をしたところ、異常はありませんでした。 | We ran tests and found nothing wrong.
