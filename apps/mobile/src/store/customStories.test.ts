@@ -1,0 +1,31 @@
+import { MOST_SUMMARIES } from '@core/premiumGeneration';
+import { sampleId, sampleStory } from '../../jest/sampleStory';
+import { loadStory } from '../api/stories';
+import { customStories, keepCustomStory, summariesThrough } from './customStories';
+import { getLibrary, removeStory, storyEntries } from './library';
+import { clearStoryCache } from './storyCache';
+
+const chapter = (nth: number) =>
+  sampleStory({ id: sampleId(nth), kind: 'custom', seriesId: sampleId(1), chapter: nth, summary: `Chapter ${nth}` });
+
+beforeEach(() => customStories.clear());
+
+it('lists a custom story, and loads it offline after the cache is cleared', async () => {
+  await keepCustomStory(chapter(1));
+  await clearStoryCache();
+  expect(getLibrary().map(({ entry }) => entry.id)).toEqual([sampleId(1)]);
+  expect(await loadStory(sampleId(1))).toEqual(chapter(1));
+});
+
+it('summarises a series in order, with swiped-away chapters, and keeps the opening of a long one', async () => {
+  for (let nth = 20; nth > 0; nth--) await keepCustomStory(chapter(nth));
+  removeStory(storyEntries.get(sampleId(2))!);
+  expect(await summariesThrough(chapter(3))).toEqual(['Chapter 1', 'Chapter 2', 'Chapter 3']);
+  const long = await summariesThrough(chapter(20));
+  expect([long.length, long[0], long[1], long.at(-1)]).toEqual([
+    MOST_SUMMARIES,
+    'Chapter 1',
+    'Chapter 10',
+    'Chapter 20',
+  ]);
+});

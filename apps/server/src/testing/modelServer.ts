@@ -1,0 +1,88 @@
+/* eslint-disable @typescript-eslint/no-explicit-any -- each task has data of its own */
+import type { TaskName } from '../generation/model';
+import type { Lessons, Prose } from '../generation/tasks';
+import { sendJson, serveOnLoopback } from './loopback';
+
+export function proseOf(...sentences: [text: string, translation: string][]): Prose {
+  return {
+    title: { text: 'ねこの一日', translation: "A Cat's Day" },
+    names: [{ surface: 'タマ', reading: 'タマ', gloss: 'Tama (the cat)' }],
+    paragraphs: sentences.map(([text, translation]) => [{ text, translation }]),
+    summary: 'Tama (タマ) the cat has an ordinary day at home.',
+  };
+}
+
+export const EASY_PROSE = proseOf(
+  ['タマは毎日、家で魚を食べています。', 'Tama eats fish at home every day.'],
+  ['今日は雨ですから、外へ行きません。', "It is raining today, so she doesn't go out."],
+  ['タマは水を飲んでから、ねました。', 'Tama drank some water and then slept.'],
+);
+
+export function questionsOn(count: number): Lessons['questions'] {
+  return Array.from({ length: count }, (_, nth) => ({
+    sentence: 1 + (nth % 2),
+    ask: `What happens in part ${nth + 1}?`,
+    right: 'She eats',
+    wrong: ['She runs', 'She swims', 'She sings'],
+    why: 'The sentence says so.',
+  }));
+}
+
+export const HANG = Symbol('never answers');
+export const CUT_OFF = Symbol('stops at its token limit');
+export const DROPPED = Symbol('closes the connection half-way');
+export const DOWN = Symbol('answers 500');
+
+export type Answers = Record<TaskName, (data: any, nth: number) => unknown>;
+
+const USUAL: Answers = {
+  topic_check: () => ({ verdict: 'allow' }),
+  story: () => EASY_PROSE,
+  glossary: ({ words }) => ({
+    words: words.map(({ number }: any) => ({ number, reading: 'かり', gloss: 'gloss by the model' })),
+  }),
+  lessons: ({ patterns }) => ({
+    grammar: patterns.slice(0, 3).map(({ id }: any) => ({ id, note: 'It shows how things stand.' })),
+    notes: [{ phrase: '毎日', heading: 'Every day', text: 'It takes no particle.' }],
+    questions: questionsOn(4),
+  }),
+  deep_dive: () => ({
+    inSentence: 'It is what the cat eats. <b>[See](page)</b>',
+    nuance: 'An everyday word.',
+    collocations: [{ japanese: '魚を焼く', english: 'to grill fish' }],
+    nearSynonyms: [],
+    examples: [{ japanese: '魚が好きです。', english: 'I like fish.' }],
+  }),
+};
+
+/** A chat-completions server that streams as the API's documentation describes. A string is sent as it is. */
+export async function startModelServer(own: Partial<Answers> = {}) {
+  const answers = { ...USUAL, ...own };
+  const calls: { task: TaskName; system: string; data: any; body: any }[] = [];
+  const asked = (task: TaskName) => calls.filter(call => call.task === task);
+
+  const origin = await serveOnLoopback(async ({ url }, sent, response) => {
+    if (url !== '/v1/chat/completions') return sendJson(response, 404, { error: { message: 'no such route' } });
+    const body = JSON.parse(sent);
+    const task: TaskName = body.response_format.json_schema.name;
+    const data = JSON.parse(body.messages[1].content);
+    calls.push({ task, system: body.messages[0].content, data, body });
+    const answer = await answers[task](data, asked(task).length);
+    if (answer === DOWN) return sendJson(response, 500, { error: { message: sent } });
+
+    response.writeHead(200, { 'content-type': 'text/event-stream' });
+    const chunk = (delta: object, finish_reason: string | null = null) =>
+      response.write(
+        `data: ${JSON.stringify({ object: 'chat.completion.chunk', choices: [{ index: 0, delta, finish_reason }] })}\n\n`,
+      );
+    chunk({ role: 'assistant', content: null });
+    if (answer === HANG) return;
+    const whole = typeof answer === 'symbol' ? USUAL[task](data, 1) : answer;
+    const text = typeof whole === 'string' ? whole : JSON.stringify(whole);
+    for (const [content] of text.matchAll(/[^]{1,40}/gu)) chunk({ content });
+    if (answer === DROPPED) return response.end();
+    chunk({}, answer === CUT_OFF ? 'length' : 'stop');
+    response.end('data: [DONE]\n\n');
+  });
+  return { answers, calls, asked, settings: { MODEL_URL: `${origin}/v1`, MODEL_NAME: 'test-model' } };
+}
