@@ -110,7 +110,10 @@ test.each(['hana', 'hana@example.com, ken@example.com', 'hana@example.com\r\nBcc
   '%j is refused by name, and nothing is sent',
   async email => {
     const { call, mailbox } = await serve();
-    expect(await ask(call, email)).toMatchObject({ status: 400, body: { message: /^email: Enter an email address/ } });
+    expect(await ask(call, email)).toMatchObject({
+      status: 400,
+      body: { message: expect.stringMatching(/^email: Enter an email address/) },
+    });
     expect(mailbox.received).toEqual([]);
   },
 );

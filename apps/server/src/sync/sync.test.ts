@@ -117,7 +117,10 @@ test('a stopped client writes nothing from a late answer', async () => {
 
 test('past a limit the answer is a 4xx that names it', async () => {
   const { push, call, token } = await twoDevices();
-  expect(await push(Array(501).fill({}))).toMatchObject({ status: 400, body: { message: /at most 500 records/ } });
+  expect(await push(Array(501).fill({}))).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(/at most 500 records/) },
+  });
   expect(await push(['x'.repeat(SYNC_LIMITS.bodyBytes)])).toMatchObject({ status: 413, body: { code: 'too_large' } });
   for (const cursor of ['-1', 'abc', '1.5', '1e30']) {
     expect((await call(`GET /v1/sync/pull?cursor=${cursor}`, { token })).status).toBe(400);

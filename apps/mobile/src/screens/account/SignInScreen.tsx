@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { codeSchema, CODE_LENGTH, CODE_MINUTES, emailSchema, type CodeSent } from '@core/accounts';
@@ -17,6 +18,7 @@ interface EmailStepProps {
 }
 
 function EmailStep({ typed, onType, onSent }: EmailStepProps): ReactElement {
+  const navigation = useNavigation();
   const send = useMutation({
     async mutationFn() {
       const email = emailSchema.parse(typed);
@@ -59,6 +61,12 @@ function EmailStep({ typed, onType, onSent }: EmailStepProps): ReactElement {
       />
       <Button label="Send code" className="mt-5" busy={busy} onPress={submit} />
       <AppleSignInButton onPress={() => void (busy || apple.mutate())} />
+      <Button
+        label="How your data is used"
+        variant="plain"
+        className="mt-2"
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }

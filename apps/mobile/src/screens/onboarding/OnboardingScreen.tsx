@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Level } from '@core/level';
 import { Button, LevelPicker, Screen, Text } from '../../components';
 import { setSetting } from '../../store/settings';
 
 export function OnboardingScreen(): ReactElement {
+  const navigation = useNavigation();
   const [level, setLevel] = useState<Level | null>(null);
   const start = (
     <Button
@@ -24,6 +26,13 @@ export function OnboardingScreen(): ReactElement {
         Tap any word for its meaning. Pick where to start; you can change level at any time.
       </Text>
       <LevelPicker value={level} onChange={setLevel} />
+      <Button
+        label="I already have an account"
+        variant="plain"
+        size="small"
+        className="mt-2"
+        onPress={() => navigation.navigate('SignIn')}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,141 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../jest/renderApp';
+import { Refusal, serve } from '../../../jest/server';
+import { ensureSession } from '../../api/session';
+import { tokenVault } from '../../device/keychain';
+import { randomId } from '../../store/randomId';
+import { keepSession, readToken } from '../../store/session';
+import { getSetting, setSetting } from '../../store/settings';
+
+const mockAskApple = jest.fn();
+jest.mock('@invertase/react-native-apple-authentication', () => {
+  const { createElement } = jest.requireActual('react');
+  const { Button } = jest.requireActual('react-native');
+  const AppleButton = ({ onPress }: { onPress: () => void }) => createElement(Button, { title: 'Apple', onPress });
+  return {
+    AppleButton: Object.assign(AppleButton, { Style: {}, Type: {} }),
+    appleAuth: {
+      isSupported: true,
+      performRequest: () => mockAskApple(),
+      Operation: {},
+      Scope: {},
+      Error: { CANCELED: '1001' },
+    },
+  };
+});
+
+const session = { token: 'secret', user: { id: randomId(), guest: false, email: 'hana@example.com' } };
+const SYNC = {
+  '/v1/sync/push': { cursor: 1, rejected: [] },
+  '/v1/sync/pull': { changes: [], cursor: 1, more: false },
+};
+const ENDED = new Refusal(401, { code: 'unauthorized', message: 'Sign in again.' });
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+const sentTo = (calls: ReturnType<typeof serve>, url: string) =>
+  calls.filter(call => call.url === url).map(({ data }) => JSON.parse(data));
+
+async function openSignedIn(path: string, answers: Record<string, unknown>) {
+  const calls = serve(answers);
+  await keepSession(session);
+  await renderApp(path);
+  return calls;
+}
+
+beforeEach(() => void setSetting('level', 'N3'));
+
+test('with no account, or as a guest, no record leaves the device', async () => {
+  const calls = serve({ ...SYNC, '/v1/auth/guest': { ...session, user: { ...session.user, guest: true } } });
+  await renderApp('/profile');
+  await act(async () => {
+    await ensureSession();
+    setSetting('romaji', true);
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+  });
+  expect(calls.map(({ url }) => url)).toContain('/v1/auth/guest');
+  expect(calls.filter(({ url }) => url!.includes('sync'))).toEqual([]);
+});
+
+test("a token that outlived an uninstall in the Keychain isn't used", async () => {
+  await tokenVault.write('left over');
+  expect(await readToken()).toBeUndefined();
+});
+
+test('a bad address is explained without a request, and a failure keeps what was typed', async () => {
+  const calls = serve({});
+  await renderApp('/sign-in');
+  fireEvent.changeText(screen.getByLabelText('Email address'), 'hana');
+  await press('Send code');
+  await screen.findByText(/^Enter an email address/);
+  expect(sentTo(calls, '/v1/auth/email/request')).toEqual([]);
+
+  fireEvent.changeText(screen.getByLabelText('Email address'), 'Hana@example.com');
+  await press('Send code');
+  await screen.findByText('Needs a connection.');
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue('Hana@example.com');
+});
+
+test("Apple's sheet can be cancelled in silence, and its proof signs in and starts a sync", async () => {
+  const calls = serve({ ...SYNC, '/v1/auth/apple': session });
+  await renderApp('/sign-in');
+  mockAskApple.mockRejectedValueOnce({ code: '1001' });
+  await act(() => press('Apple'));
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send code' })).not.toBeBusy());
+  expect(screen.queryByText(/Try again\./)).toBeNull();
+
+  const proof = { identityToken: 'jwt', authorizationCode: 'code', nonce: 'nonce' };
+  mockAskApple.mockResolvedValueOnce({ ...proof, fullName: { givenName: 'Hana' } });
+  await press('Apple');
+  await waitFor(() => expect(sentTo(calls, '/v1/sync/push')).toHaveLength(1));
+  expect(sentTo(calls, '/v1/auth/apple')).toEqual([proof]);
+  expect(await tokenVault.read()).toBe('secret');
+});
+
+test('a 401 stops sync and wipes nothing, and what changed meanwhile goes up after the next sign-in', async () => {
+  await openSignedIn('/profile', SYNC);
+  await screen.findByText(/^Synced/);
+  serve({ '/v1/sync/pull': ENDED });
+  await press(/Sync now/);
+  await screen.findByText('Sign in again');
+  expect(getSetting('level')).toBe('N3');
+
+  const calls = serve(SYNC);
+  await act(async () => void setSetting('romaji', true));
+  await act(() => keepSession({ ...session, token: 'another' }));
+  await screen.findByText(/^Synced/);
+  expect(sentTo(calls, '/v1/sync/push')).toMatchObject([{ changes: [{ record: { id: 'romaji' } }] }]);
+});
+
+test('sign-out warns when it cannot sync, and clears the device only if told to go on', async () => {
+  await openSignedIn('/profile', {});
+  await press('Sign out');
+  await press('Sync and sign out');
+  await screen.findByText("Couldn't sync");
+  expect(getSetting('level')).toBe('N3');
+  await press('Sign out anyway');
+  await screen.findByText('Signed out');
+  expect([getSetting('level'), await tokenVault.read()]).toEqual([null, undefined]);
+});
+
+test.each([
+  ['offline', undefined],
+  ['after the session ended', ENDED],
+])('deleting an account %s deletes nothing on the device', async (_name, answer) => {
+  await openSignedIn('/delete-account', { ...SYNC, '/v1/account': answer });
+  await press('Delete account and data');
+  await press('Delete for good');
+  await screen.findByText(/^Nothing on this device was deleted/);
+  expect(getSetting('level')).toBe('N3');
+});
+
+test('with no account, deletion clears the device and asks no server', async () => {
+  const calls = serve({});
+  await renderApp('/delete-account');
+  await press('Delete data on this device');
+  await press('Delete for good');
+  await screen.findByText('Choose a level');
+  expect(calls.filter(({ method }) => method !== 'get')).toEqual([]);
+});
