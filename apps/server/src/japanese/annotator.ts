@@ -5,6 +5,7 @@ import { doubtsAbout } from './doubts';
 import { createGrammarMatcher, loadCatalogue } from './grammar';
 import { Context } from './meaning/context';
 import { settleHomographs } from './meaning/homographs';
+import { everydayAmounts } from './numbers/amounts';
 import { tokenOf } from './token';
 import { loadIpadic } from './tokenizer/ipadic';
 import { createSegmenter } from './tokenizer/segment';
@@ -42,7 +43,7 @@ function morphemesOf(words: readonly Word[]): Morpheme[] {
 }
 
 export async function createAnnotator(options: AnnotatorOptions = {}): Promise<Annotator> {
-  const lexicon = indexLexicon((options.lexicon ?? loadLexicon()).entries);
+  const lexicon = indexLexicon([...(options.lexicon ?? loadLexicon()).entries, ...everydayAmounts()]);
   const sources: Sources = { lexicon, jmdict: options.jmdictPath ? await openJmdict(options.jmdictPath) : undefined };
   const segment = createSegmenter(await loadIpadic(), lexicon);
   const findGrammar = options.findGrammar ?? createGrammarMatcher(loadCatalogue());

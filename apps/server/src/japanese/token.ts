@@ -32,7 +32,7 @@ export function tokenOf(word: Word, context: Context, at: number): Token {
     named ?? (entry.source === 'function' ? roleOf(entry, context, at) : chooseSense(entry, senses, context, at));
   const romaji = usage === 'name' ? capitalize(romajiOf(word)) : romajiOf(word);
   const gloss = hint?.gloss ?? sense?.gloss ?? (usage === 'name' ? `${romaji} (a name)` : '');
-  const otherMeanings = senses
+  const otherMeanings = (entry.source === 'function' && usage !== 'noun' ? [] : senses)
     .filter(other => other.gloss !== gloss && !other.rare)
     .slice(0, MOST_OTHER_MEANINGS)
     .map(other => other.gloss);

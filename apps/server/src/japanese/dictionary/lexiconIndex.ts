@@ -17,7 +17,8 @@ interface TrieNode {
   found?: SpeltEntry[];
 }
 
-function spellingsOf({ word, reading, spellings }: Entry): Set<string> {
+function spellingsOf({ source, word, reading, spellings }: Entry): Set<string> {
+  if (source === 'number') return new Set([reading]);
   // Loanwords are never written in hiragana, and ばす or どあ would only cut other words apart.
   const isLoanword = isKatakana(word) && !spellings.some(hasKanji);
   return new Set(isLoanword ? [word, ...spellings] : [word, ...spellings, reading]);

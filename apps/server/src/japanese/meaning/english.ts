@@ -36,6 +36,14 @@ export const EMPTY_WORDS: ReadonlySet<string> = new Set(
   ),
 );
 
+/** Verbs that mean little without the rest of their phrase. */
+export const LIGHT_VERBS: ReadonlySet<string> = new Set(
+  stemsOf('go come get make take give put keep let turn become set'),
+);
+export const PHRASAL_PARTICLES: ReadonlySet<string> = new Set(
+  stemsOf('on in at for with to up out off down over away back through into around along about from'),
+);
+
 /** The words of English text, reduced so that "hung" meets "hang" and "calling" meets "call". */
 export function stemsOf(text: string): string[] {
   const words =

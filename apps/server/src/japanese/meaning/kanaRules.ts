@@ -7,6 +7,7 @@ export const KANA_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     ['飴', { verb: 'なめる 食べる 買う もらう あげる くれる', next: 'を' }],
     usually('雨'),
   ],
+  ある: [['或る', { self: '@連体詞' }], ['或る', { prev: '@edge', next: '@noun' }], usually('ある')],
   はな: [['鼻', { english: 'nose trunk' }], usually('花')],
   はし: [
     ['箸', { english: 'chopstick' }],
@@ -49,7 +50,7 @@ export const KANA_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   ],
   やさしい: [['易しい', { english: 'easy simple' }], usually('優しい')],
   ...Object.fromEntries(
-    `うち:うち いつか:いつか よる:夜 はる:春 すむ:住む おく:置く つける:つける はい:はい さん:さん え:絵 ある:ある する:する できる:できる もの:もの きく:聞く みる:見る
+    `うち:うち いつか:いつか よる:夜 はる:春 すむ:住む おく:置く つける:つける はい:はい さん:さん え:絵 する:する できる:できる もの:もの きく:聞く みる:見る
     よむ:読む いう:言う まつ:待つ もつ:持つ いま:今 ほん:本 みせ:店 まち:町 いえ:家 えき:駅 ひと:人 とき:時 あさ:朝 あと:後 まえ:前 なか:中`
       .split(/\s+/)
       .map(pair => pair.split(':'))
@@ -68,6 +69,7 @@ export const SHARED_FORM_RULES: readonly (readonly [RegExp, readonly ReadingRule
       ['行く', { prev: 'を', prev2: '@place&!@event' }],
       ['行う', { prev: 'を' }],
       ['行く', { prev: 'に', prev2: '@place @stem @event' }],
+      ['行う', { prev: '@adverbial @adverb', prev2: 'を' }],
       ['行う', { english: 'conduct perform carry hold', earlier: 'を が' }],
       ['行う', { next: '調査 実験 研究 検査 手術 演説' }],
       usually('行く'),
@@ -81,6 +83,7 @@ export const SHARED_FORM_RULES: readonly (readonly [RegExp, readonly ReadingRule
       ['通う', { earlier: '学校 大学 教室 塾 病院 毎日 毎週' }],
     ],
   ],
+  [/^長け[れり]/, [['長ける', { prev: 'に' }], usually('長い')]],
   [
     /^降り/,
     [

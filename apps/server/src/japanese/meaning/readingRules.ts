@@ -11,10 +11,12 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   方: [
     ['かた', { prev: '@stem @verb&@linking' }],
     ['がた', { prev: 'あなた 先生 皆様 様 さん' }],
+    ['かた', { prev: '@volitional' }],
     ['ほう', { earlier: 'より', next: 'が' }],
     ['ほう', { next: 'が', next2: 'いい 良い よい まし ずっと もっと' }],
     ['ほう', { next: 'が', later: 'より' }],
-    ['かた', { prev: 'あの この その どの', next: '!が&!へ' }],
+    ['かた', { prev: 'あの この その どの ある', next: '!が&!へ' }],
+    ['ほう', { prev: 'の', verb: '@motion 向く 向ける 向き直る 見る 振り向く 振り返る 指す', next: 'に へ を から' }],
     [
       'かた',
       {
@@ -26,12 +28,17 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     ['かた', { prev: 'の', prev2: '男 女 係 担当 年配' }],
     ['ほう', { prev: 'の' }],
     ['ほう', { next: 'が へ' }],
-    ['かた', { prev: '@predicate', next: 'は も に です でした' }],
+    ['かた', { prev: '@predicate', next: 'は も に です でした である の' }],
     ['かた', { english: 'person people lady gentleman those anyone' }],
   ],
   何: [
     ['なに', { next: 'で', english: 'with by made how' }],
-    ['なん', { next: '@copula の のだ のです なら な と って という で でも だって でしょう だろう のだろう て など' }],
+    [
+      'なん',
+      {
+        next: '@copula の のだ のです なら な なんだ なの なのだ なのに と って という で でも だって でしょう だろう のだろう て など',
+      },
+    ],
     usually('なに'),
   ],
   人: [
@@ -80,26 +87,30 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   後: [
     ['ご', { prev: '@noun&!@pronoun&!@adverb' }],
     ['ご', { prev: 'その', next: '!で&!に&!を&!から' }],
-    ['のち', { prev: '@edge 晴れ 曇り', next: 'に の', next2: '!@comma&!する&!なる&!残る&!続く' }],
+    ['のち', { prev: '晴れ 曇り' }],
+    ['のち', { prev: '@edge', next: 'に', next2: '!は&!する&!なる&!残る&!続く' }],
     usually('あと'),
   ],
   前: [['ぜん', { self: '@接頭詞', prev: '!@noun&!の&!@predicate' }], usually('まえ')],
   上: [['じょう', { prev: '@noun&!@pronoun&!@number&!@time' }], usually('うえ')],
   下: [
-    ['か', { ...SUFFIXED, self: '@接尾', prev: '@サ変接続 状況 環境 体制 政権 条件' }],
-    ['もと', { prev: 'の', prev2: '指導 名 条件 支配 監督 協力 管理 許可 法 影響 保護 指揮' }],
+    ['か', { prev: '@サ変接続 状況 環境 体制 政権 条件 気候 制度 戦時 水面 氷点' }],
+    ['もと', { prev: 'の', prev2: '@person', next: 'で', later: '働く 学ぶ 修業 修行 育つ 習う' }],
+    ['もと', { prev: 'の', prev2: '陛下 指導 名 条件 支配 監督 協力 管理 許可 法 影響 保護 指揮' }],
     usually('した'),
   ],
-  家: [['け', { prev: '@name 将軍 王' }], ['か', { ...SUFFIXED, self: '@接尾' }], usually('いえ')],
-  他: [['た', { prev: 'その', next: '!に&!は' }], ['た', { next: 'を' }], usually('ほか')],
+  家: [['け', { prev: '@name @固有名詞 将軍 王' }], ['か', { ...SUFFIXED, self: '@接尾' }], usually('いえ')],
+  他: [['た', { prev: 'その', next: '!に&!は' }], ['た', { next: 'を @noun' }], usually('ほか')],
   外: [['がい', { ...SUFFIXED, self: '@接尾' }], usually('そと')],
   内: [['ない', { prev: '@noun' }], usually('うち')],
   側: [
     ['がわ', { prev: '@noun @determiner @predicate' }],
-    ['そば', { prev: 'の すぐ' }],
+    ['そば', { prev: 'すぐ' }],
+    ['そば', { english: 'beside near next close' }],
+    ['がわ', { english: 'side' }],
   ],
   頃: [['ごろ', { prev: '@noun @stem' }], usually('ころ')],
-  度: [['たび', { prev: '@plain の この その' }], usually('ど')],
+  度: [['たび', { prev: '@plain&!@na-adj の この その' }], usually('ど')],
   分: [['ふん', { prev: '@number&!@duration&!@person' }], usually('ぶん')],
   君: [['くん', { prev: '@name @固有名詞' }], usually('きみ')],
   様: [['よう', { prev: 'の @plain', next: 'だ です な に' }], usually('さま')],
@@ -117,12 +128,15 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     ['つの', { english: 'horn antler' }],
     ['つの', { prev2: '牛 鹿 鬼 羊' }],
     ['かく', { self: '@接尾' }],
+    ['かく', { english: 'angle' }],
     usually('かど'),
   ],
   表: [
     ['ひょう', { ...SUFFIXED }],
     ['ひょう', { english: 'table chart list' }],
     ['おもて', { english: 'front outside surface face cover' }],
+    ['おもて', { next: 'で へ と' }],
+    ['おもて', { verb: '出る 出す' }],
   ],
   空: [
     ['から', { next: 'に の だ だった です で', english: 'empty' }],
@@ -143,10 +157,16 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   ],
   縁: [
     ['ふち', { english: 'edge rim brim' }],
+    ['ふち', { prev: 'の', prev2: '@place 皿 茶碗 カップ 眼鏡 帽子 机' }],
     ['えん', { next: 'が を も', next2: 'ある ない 切る 結ぶ 切れる' }],
   ],
   夜: [['よ', { next: 'が も', next2: '明ける 更ける' }], ['よ', { next: 'を', next2: '明かす' }], usually('よる')],
-  今日: [['こんにち', { next: 'では の で', english: 'nowadays modern' }], usually('きょう')],
+  今日: [
+    ['こんにち', { english: 'nowadays modern' }],
+    ['こんにち', { next: 'で', next2: 'は' }],
+    ['こんにち', { next: 'でも に至るまで において' }],
+    usually('きょう'),
+  ],
   一日: [
     ['ついたち', { english: 'first 1st', next: 'に は から の です' }],
     ['いちにち', { prev: '!@number&!の 今日' }],
@@ -182,7 +202,11 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     ['あく', { prev2: '席 部屋 手 時間 穴 予定' }],
     ['あく', { english: 'free vacant available hole' }],
   ],
-  止める: [['やめる', { english: 'quit give' }], ['やめる', { prev2: 'の たばこ タバコ 酒 こと' }], usually('とめる')],
+  止める: [
+    ['やめる', { english: 'quit give' }],
+    ['やめる', { prev2: 'の たばこ タバコ 酒 こと 仕事 学校 会社 喫煙' }],
+    usually('とめる'),
+  ],
   描く: [
     ['えがく', { prev2: '夢 心 未来 姿 円 弧 様子 人生 世界 生活' }],
     ['えがく', { self: '@passive' }],
@@ -207,18 +231,44 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     ['しじょう', { english: 'stock economy global share' }],
     ['いちば', { later: '行く 買う 魚 野菜 歩く 買い物 働く' }],
   ],
+  等: [
+    ['ら', { prev: '@pronoun' }],
+    ['とう', { prev: '@noun' }],
+  ],
+  種: [['しゅ', { prev: 'この その ある どの @noun' }], ['しゅ', { english: 'species kind' }], usually('たね')],
+  的: [['てき', { prev: '@noun @na-adj' }], usually('まと')],
+  故: [['こ', { next: '@name' }], usually('ゆえ')],
+  主: [['しゅ', { prev: '@noun' }], ['しゅ', { english: 'lord god' }], usually('ぬし')],
+  節: [['せつ', { prev: 'その の', next: 'は' }]],
+  命: [['めい', { next: 'によって' }], ['めい', { next: 'を', next2: '受ける 下す' }], usually('いのち')],
+  表す: [['ひょうする', { prev2: '意 敬意 謝意' }]],
+  下す: [usually('くだす')],
+  見出す: [usually('みいだす')],
+  堪える: [
+    ['たえる', { prev: 'に' }],
+    ['こらえる', { prev: 'を' }],
+  ],
+  術: [
+    ['じゅつ', { prev: '@noun' }],
+    ['すべ', { prev: '@verb' }],
+    ['すべ', { next: 'が も は を', next2: 'ない 知る' }],
+  ],
+  者: [['しゃ', { prev: '@noun&!@pronoun&!@time' }], usually('もの')],
+  難い: [['かたい', { prev: 'に' }]],
   通る: [['とおる', { prev: 'を が' }]],
   通う: [['かよう', { prev: 'に へ まで で' }]],
   降る: [['ふる', { earlier: '雨 雪 大雨 大雪 小雨 雨粒' }]],
   降りる: [['おりる', { prev: 'を で から' }]],
   入る: [['はいる', { prev: '!を', self: '!@potential' }]],
   入れる: [
-    ['はいる', { prev: 'に は も', earlier: '!を', english: 'enter get', self: '@negative' }],
+    ['いれる', { earlier: 'を' }],
+    ['はいる', { prev: 'に は も へ', self: '@negative' }],
+    ['はいる', { english: 'enter' }],
     usually('いれる'),
   ],
   ...Object.fromEntries(
-    `明日:あした 明後日:あさって 昨夜:ゆうべ 私:わたし 日本:にほん 毎年:まいとし 毎月:まいつき 言う:いう 魚:さかな 身体:からだ 皆:みな 音:おと 工場:こうじょう
-    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 値:ね 玩具:おもちゃ 行き:いき 居る:いる 行く:いく`
+    `明日:あした 明後日:あさって 昨夜:さくや 私:わたし 日本:にほん 毎年:まいとし 毎月:まいつき 言う:いう 魚:さかな 身体:からだ 皆:みな 音:おと 工場:こうじょう
+    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 値:ね 玩具:おもちゃ 行き:いき 居る:いる 行く:いく 良い:よい`
       .split(/\s+/)
       .map(pair => pair.split(':'))
       .map(([spelling = '', reading = '']) => [spelling, [usually(reading)]]),

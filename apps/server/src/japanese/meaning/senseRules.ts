@@ -49,6 +49,7 @@ export const SENSE_RULES: Readonly<Record<string, readonly SenseRule[]>> = {
     ['front', { prev: 'の', prev2: '@place @person' }],
   ],
   もう: [
+    ['already', { next: '@number&@time' }],
     ['another', { next: '@number&!@time 少し ちょっと 一度 一つ 一人 一回 一杯' }],
     ['any', { verb: '@negative ない' }],
     ['already', { verb: '@past @ongoing' }],
@@ -59,6 +60,17 @@ export const SENSE_RULES: Readonly<Record<string, readonly SenseRule[]>> = {
     ['more', { next: '@number 少し もう' }],
     ['after', { prev: '@past の その' }],
   ],
+  必要: [['necessary', { self: '@na-adj' }]],
+  よく: [
+    [
+      'well',
+      {
+        next: '見える 分かる 知る 考える 似る 眠る 寝る できる 覚える 聞こえる 響く 合う 晴れる 効く 見る&!@ongoing 聞く&@command 読む&@command 通る',
+      },
+    ],
+  ],
+  早く: [['quickly', { verb: '@command @volitional @wanting @must' }]],
+  出る: [['leave', { prev: 'を', prev2: '@place&!大学' }]],
   まだ: [['yet', { verb: '@negative' }]],
   あまり: [['not', { verb: '@negative ない' }]],
   なかなか: [['not', { verb: '@negative' }]],

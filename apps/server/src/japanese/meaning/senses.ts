@@ -1,80 +1,39 @@
 import type { Entry, PartOfSpeech, Sense } from '../dictionary/entry';
-import { isJapanese } from '../script/kana';
 import { senseNamed } from '../words/hints';
-import { SENSE_RULES } from './senseRules';
 import type { Context } from './context';
-import { EMPTY_WORDS, stemsOf } from './english';
+import { evidenceFor } from './evidence';
+import { SENSE_RULES } from './senseRules';
 
-interface Clues {
-  /** Each near-synonym of the gloss, as stems. */
-  phrases: string[][];
-  /** English cues, and the words in the gloss's brackets. */
-  cueStems: string[];
-  asideStems: string[];
-  japanese: string[];
-}
+/** What a later sense must overcome, which a bracketed aside alone does not. */
+const FIRST_SENSE_LEAD = 0.36;
+const LEAD_PER_PLACE = 0.01;
+const RARE_SENSE_HANDICAP = 0.5;
 
-const meaningful = (text: string): string[] => stemsOf(text).filter(stem => !EMPTY_WORDS.has(stem));
-const cluesBySense = new WeakMap<Sense, Clues>();
-
-function cluesOf(sense: Sense): Clues {
-  let clues = cluesBySense.get(sense);
-  if (!clues) {
-    const { gloss, cues } = sense;
-    clues = {
-      phrases: gloss
-        .replace(/\(.*?\)/g, '')
-        .split(/[,;]/)
-        .map(meaningful)
-        .filter(phrase => phrase.length),
-      cueStems: cues.filter(cue => !isJapanese(cue)).flatMap(stemsOf),
-      asideStems: meaningful((gloss.match(/\(.*?\)/g) ?? []).join(' ')),
-      japanese: cues.filter(isJapanese),
-    };
-    cluesBySense.set(sense, clues);
-  }
-  return clues;
-}
-
-/** How strongly the translation and the neighbouring words point to a sense. A clear sign is worth 1. */
-export function evidenceFor(sense: Sense, context: Context, at: number): number {
-  const { phrases, cueStems, asideStems, japanese } = cluesOf(sense);
-  const isTranslated = (stem: string): boolean => context.english.has(stem);
-  const shares = phrases.map(phrase => phrase.filter(isTranslated).length / phrase.length);
-  const translated = Math.max(
-    0,
-    ...shares.map(share => (share === 1 ? 1 : share * 0.6)),
-    cueStems.some(isTranslated) ? 0.9 : 0,
-  );
-
-  let nearby = 0;
-  for (const direction of japanese.length ? ([-1, 1] as const) : []) {
-    for (const [distance, other] of context
-      .around(at, direction)
-      .slice(0, direction < 0 ? 6 : 3)
-      .entries()) {
-      if (japanese.some(cue => context.tags(other).has(cue))) nearby = Math.max(nearby, distance < 2 ? 1.6 : 0.8);
-    }
-  }
-  return translated + nearby + (asideStems.some(isTranslated) ? 0.35 : 0);
-}
+const isVerbSense = ({ gloss }: Sense): boolean => /^(\(.*?\) )?to /.test(gloss);
 
 /** The senses that suit the word's use: 勉強 is "study" and 勉強する "to study". */
 export function sensesFor(entry: Entry, usage: PartOfSpeech | 'verb'): readonly Sense[] {
   const suits = (sense: Sense): boolean => {
-    if (entry.pos.includes('suru') && entry.source === 'lexicon')
-      return /^(\(.*?\) )?to /.test(sense.gloss) === (usage === 'verb');
-    return true;
+    if (entry.source !== 'jmdict' || !sense.pos)
+      return !entry.pos.includes('suru') || isVerbSense(sense) === (usage === 'verb');
+    if (usage === 'verb') return sense.pos.some(pos => /^(suru|godan|ichidan|irregular)$/.test(pos));
+    return sense.pos.includes(usage === 'suru' ? 'noun' : usage);
   };
   const suited = entry.senses.filter(suits);
   return suited.length ? suited : entry.senses;
 }
 
+/** The sense that the grammar calls for, or else the one with the best evidence, or else the commonest. */
 export function chooseSense(entry: Entry, senses: readonly Sense[], context: Context, at: number): Sense | undefined {
   if (senses.length < 2) return senses[0];
   const called = context.decide(at, SENSE_RULES[entry.word] ?? []);
   const ruled = called && senseNamed({ ...entry, senses }, called);
   if (ruled) return ruled;
-  const scores = senses.map((sense, nth) => evidenceFor(sense, context, at) - (nth ? 0.32 + nth * 0.01 : 0));
+  // A number's senses are already ordered by its context.
+  if (entry.source === 'number' && !entry.word.endsWith('日')) return senses[0];
+  const scores = senses.map((sense, nth) => {
+    const handicap = (nth ? FIRST_SENSE_LEAD + nth * LEAD_PER_PLACE : 0) + (sense.rare ? RARE_SENSE_HANDICAP : 0);
+    return evidenceFor(sense, context, at) - handicap;
+  });
   return senses[scores.indexOf(Math.max(...scores))];
 }

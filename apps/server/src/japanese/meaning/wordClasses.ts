@@ -19,7 +19,7 @@ const NOUN_CLASSES: Record<string, WordClass> = {
     words: `ここ そこ あそこ どこ こちら そちら あちら どこか 家 うち 中 外 上 下 前 後ろ 横 隣 そば 近く 奥 隅 角 端 向こう 先 裏 表 周り まわり 真ん中 間 辺
       辺り あたり 右 左 北 南 東 西 側 ところ 所 庭 道 通り 橋 坂 海 山 川 森 林 池 湖 島 空 畑 田んぼ 丘 浜 岸 谷 町 街 村 国 都会 田舎 世界 外国 海外
       会社 大学 部屋 台所 玄関 廊下 階段 屋上 風呂 お風呂 トイレ 席 窓口 受付 改札 ホーム 交番 銀行 寺 お寺 神社 市場 港 宿 寮 故郷 ふるさと 地元 現地
-      ベッド ベンチ ソファ テーブル カウンター レジ ベランダ 縁側 舞台 教会 温泉 近所 自宅 実家 頂上 地下 交差点 店先 工房 食堂 陰 入り口 出口 小屋`,
+      ベッド ベンチ ソファ テーブル カウンター レジ ベランダ 縁側 舞台 教会 温泉 近所 自宅 実家 頂上 地下 交差点 店先 工房 食堂 陰 入り口 出口 小屋 終点 土手 浜辺 海辺 川辺 広間 居間 茶の間 床 畳 屋根 門 棚 机 列 ふもと 峠 沖 都 里 職場 北側 元 もと 目の前`,
     ending: /(駅|屋|店|館|場|所|室|園|院|校|局|地|港|街|堂|署|庫|停|県|市|町|村|国|島|内|沿い|階|口|海岸|道|路)$/,
     meaning:
       /^[^,;(]*\b(room|shop|store|station|restaurant|caf[eé]|hotel|park|supermarket|building|flat|apartment|office|pool|hall|centre|lobby|kitchen|court|gym|beach|corner|village|town|city|area|place|house|garden|field|site)\b/i,
@@ -47,7 +47,7 @@ const NOUN_CLASSES: Record<string, WordClass> = {
   },
   manner: {
     words: `一人 二人 みんな 皆 全員 家族 自分 全部 声 大声 小声 顔 笑顔 表情 様子 調子 口調 気持ち 気分 姿 格好 状態 まま つもり 本気 無言 無料 ただ 裸足 急ぎ足
-      全力 夢中 必死 思い 勢い 速さ スピード 手つき 足取り 態度 形 たち`,
+      全力 夢中 必死 思い 勢い 速さ スピード 手つき 足取り 態度 形 たち 方 やり方 方法 順 割合 ペース 目つき 力 一心 覚悟`,
   },
   question: {
     words: '何 なに なん 誰 どなた どこ いつ どれ どちら どっち どう どの どんな なぜ どうして いくつ いくら',
@@ -96,16 +96,24 @@ const AMOUNTS: [string, RegExp][] = [
   ['@person', /[人名]$/],
   ['@manner', /[人名]$/],
   ['@question', /^何/],
+  ['@one', /^[一1１](?![\d０-９十百千万])/],
 ];
 
+const PERSONS_NAME =
+  /\b((given|family|first|nick) ?name|surname|cat|dog|man|woman|boy|girl|owner|keeper)\b|\(a name\)/i;
+const PLACE_NAME =
+  /\b(place|city|town|village|prefecture|province|district|region|area|country|capital|island|river|lake|mountain|mount|bay|sea|port|pass|station|street|park|temple|shrine|castle|shop|caf[eé]|inn|hotel|restaurant|school|company|Tokyo)\b/i;
+
 function classesOfEntry({ source, word, pos, senses }: Entry): string[] {
-  if (source === 'number') return AMOUNTS.filter(([, counter]) => counter.test(word)).map(([tag]) => tag);
+  if (source === 'number' || (/^[一二三四五六七八九十][人つ日度回年]$/.test(word) && pos[0] !== 'name'))
+    return AMOUNTS.filter(([, counter]) => counter.test(word))
+      .map(([tag]) => tag)
+      .concat('@number');
   const meaning = senses[0]?.gloss ?? '';
   if (pos[0] === 'name') {
-    const isPerson = /\b(given|family|first) name|surname|nickname|\b(cat|dog|man|woman|boy|girl)\b|\(a name\)/i.test(
-      meaning,
-    );
-    return meaning ? [isPerson ? '@person' : '@place'] : [];
+    const isPlace =
+      source === 'declared' ? PLACE_NAME.test(meaning) && !PERSONS_NAME.test(meaning) : !PERSONS_NAME.test(meaning);
+    return meaning ? [isPlace ? '@place' : '@person'] : [];
   }
   const isNominal = !pos.some(own => /^(godan|ichidan|i-adj|adverb)$/.test(own)) || pos.includes('noun');
   return [

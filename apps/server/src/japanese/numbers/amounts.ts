@@ -1,5 +1,5 @@
 import type { Entry } from '../dictionary/entry';
-import { halfVoiceFirst, hasKanji, isKatakana } from '../script/kana';
+import { halfVoiceFirst, hasKanji, isHiragana, isKatakana } from '../script/kana';
 import { COUNTERS, COUNTER_SUFFIXES, type Counter } from './counters';
 import { clip, numeralAt, type Numeral } from './numerals';
 
@@ -14,6 +14,7 @@ const ordinal = ({ value, english }: Numeral): string =>
 export function readAmount({ value, reading }: Numeral, counter: Counter): string {
   const whole = value === undefined ? undefined : counter.whole?.[value];
   if (whole) return whole;
+  if (reading === 'すう' && counter.spelling === '日') return 'すうじつ';
   const lastDigit = value === undefined ? undefined : counter.digits?.[value % 10];
   if (lastDigit) return reading.replace(/(よん|なな|きゅう)$/, lastDigit) + counter.reading;
   if (counter.unclipped) return reading + counter.reading;
@@ -31,8 +32,8 @@ export function readAmount({ value, reading }: Numeral, counter: Counter): strin
   const clipsAll = reading.replace(/(?<=ろ|[ひびぴ]ゃ)く$/, 'っ');
   if (/^[さしすせそたちつてと]/.test(counter.reading)) return clip(reading) + counter.reading;
   if (/^[かきくけこぱぴぷぺぽ]/.test(counter.reading)) {
-    const keepsOne = isLoanword && /^き/.test(counter.reading) && /(いち|はち)$/.test(reading);
-    return (keepsOne ? reading : clip(clipsAll)) + counter.reading;
+    const keepsSound = isLoanword && /(いち|はち)$/.test(reading) && counter.reading !== 'ぺーじ';
+    return (keepsSound ? reading : clip(clipsAll)) + counter.reading;
   }
   if (!/^[はひふへほ]/.test(counter.reading) || isKatakana(counter.spelling)) return reading + counter.reading;
   const clipped = clip(clipsAll);
@@ -94,10 +95,42 @@ function suffixed(amount: Entry, numeral: Numeral, counter: Counter, rest: strin
   );
 }
 
+const EVERYDAY_COUNTERS = COUNTERS.filter(({ spelling }) =>
+  /^(人|日|月|年|時|時間|分|週間|か月|歳|円|個|本|枚|冊|台|匹|杯|回|番)$/.test(spelling),
+);
+
 const countersByInitial = new Map<string, Counter[]>();
 for (const counter of COUNTERS) {
   const initial = counter.spelling.charAt(0);
   countersByInitial.set(initial, [...(countersByInitial.get(initial) ?? []), counter]);
+}
+
+/** Beginners' text writes an everyday counter in kana, as it sounds after the number: 五十さい, 三ぼん. */
+function countersInKana(text: string, at: number, numeral: Numeral): Counter[] {
+  if (!isHiragana(text.charAt(at))) return [];
+  return EVERYDAY_COUNTERS.flatMap(counter => {
+    const inKana = readAmount(numeral, counter).slice(-counter.reading.length);
+    const isRegular = !counter.whole?.[numeral.value ?? NaN];
+    return isRegular && text.startsWith(inKana, at) ? [{ ...counter, inKana }] : [];
+  });
+}
+
+/** Amounts as they are spelt wholly in kana, for the lexicon's index: さんにん, しちじ. */
+export function everydayAmounts(): Entry[] {
+  return EVERYDAY_COUNTERS.flatMap(counter => {
+    const numbers =
+      counter.spelling === '円' ? '十 五十 百 二百 三百 五百 千' : '一 二 三 四 五 六 七 八 九 十 十一 十二 三十';
+    return numbers.split(' ').flatMap(number => {
+      const numeral = numeralAt(number, 0);
+      if (!numeral || (numeral.value === 30 && counter.spelling !== '分')) return [];
+      return entryOf(
+        number + counter.spelling,
+        readAmount(numeral, counter),
+        describe(numeral, counter, '', ''),
+        counter,
+      );
+    });
+  }).filter(({ reading }) => reading.length > 2);
 }
 
 /**
@@ -124,10 +157,11 @@ export function amountsAt(text: string, start: number, otherCounters: (at: numbe
   const listed = (countersByInitial.get(text.charAt(end)) ?? []).filter(counter =>
     text.startsWith(counter.spelling, end),
   );
+  listed.push(...countersInKana(text, end, numeral));
   const others = otherCounters(end).filter(other => !listed.some(({ spelling }) => spelling === other.spelling));
   for (const counter of [...listed, ...others]) {
     if (counter.spelling === 'つ' && !counter.whole?.[numeral.value ?? 0]) continue;
-    const word = numeral.text + counter.spelling;
+    const word = numeral.text + (counter.inKana ?? counter.spelling);
     const after = text.slice(start + word.length, start + word.length + 2);
     const isFirstOfMonth =
       counter.spelling === '日' &&

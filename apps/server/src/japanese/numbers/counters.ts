@@ -14,6 +14,8 @@ export interface Counter {
   afterN?: string;
   /** The number keeps its full sound, as before most loanwords. */
   unclipped?: boolean;
+  /** How one place in a text spells it. */
+  inKana?: string;
 }
 
 type Row = [spellings: string, reading: string, english: string, level: Level, more?: Partial<Counter>];
@@ -76,6 +78,7 @@ const ROWS: Row[] = [
   ['羽', 'わ', '# (birds or rabbits)', 'N3'],
   ['杯', 'はい', '# cup/cups (or bowls, glasses)', 'N5', { afterN: 'ばい' }],
   ['回', 'かい', '# time/times', 'N5'],
+  ['回戦', 'かいせん', 'round #', 'N2'],
   ['度', 'ど', '# time/times (or degrees)', 'N5'],
   ['階', 'かい', 'floor #', 'N5', { afterN: 'がい' }],
   ['番', 'ばん', 'number #', 'N5'],

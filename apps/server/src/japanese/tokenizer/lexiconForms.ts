@@ -19,6 +19,7 @@ const MODELS: Partial<Record<PartOfSpeech, [word: string, pos: string]>> = {
   pronoun: ['彼女', '代名詞'],
   adverb: ['ゆっくり', '副詞'],
   name: ['東京', '地域'],
+  number: ['今朝', '副詞可能'],
 };
 const TIME_NOUN: [string, string] = ['今朝', '副詞可能'];
 const GODAN_MODELS = ['買う', '書く', '泳ぐ', '話す', '待つ', '死ぬ', '遊ぶ', '読む', '走る'];
@@ -32,6 +33,7 @@ const COST_IN_KANA = [9500, 6000, 5000, 4000];
 const COST_PER_LEVEL_IN_KANA = 900;
 const VERB_COST = 7300;
 const POTENTIAL_COST = 1500;
+const COMMAND_COST = 3000;
 
 const byLength = (costs: number[], text: string): number => costs[Math.min(text.length, costs.length) - 1] ?? 0;
 
@@ -40,7 +42,8 @@ export function isBeginnersKana({ entry, spelling }: SpeltEntry): boolean {
 }
 
 function costOf({ entry, spelling }: SpeltEntry, conjugates: boolean): number {
-  const rarity = isListedSpelling(entry, spelling) ? 0 : levelsAbove(entry.level, 'N5') * COST_PER_LEVEL_IN_KANA;
+  const levels = entry.source === 'number' ? 2 : levelsAbove(entry.level, 'N5');
+  const rarity = isListedSpelling(entry, spelling) ? 0 : levels * COST_PER_LEVEL_IN_KANA;
   if (conjugates) return VERB_COST + rarity + (spelling.length <= 2 && !hasKanji(spelling) ? 1200 : 0);
   return rarity + byLength(isHiragana(spelling) ? COST_IN_KANA : COST_IN_KANJI, spelling);
 }
@@ -48,6 +51,7 @@ function costOf({ entry, spelling }: SpeltEntry, conjugates: boolean): number {
 /** Phrases and words made with particles stay out, so that their parts reach the grammar matcher as IPADIC cuts them. */
 export function standsInLattice(entry: Entry): boolean {
   const [usual] = entry.pos;
+  if (usual === 'number') return entry.reading.length > 2;
   if (usual === 'adverb' || usual === 'pronoun')
     return entry.reading.length > 2 && !/[にとでもてかはばくず]$/.test(entry.word);
   const conjugation = conjugationOf(entry);
@@ -89,7 +93,7 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
       lemma: spelling,
       reading: reading.slice(0, -1) + ending,
       sound: '',
-      cost,
+      cost: cost + (form.conjugationForm.startsWith('命令') ? COMMAND_COST : 0),
     }));
   }
 

@@ -186,7 +186,9 @@ function dictionaryMatches(
   );
 }
 
-function withPrefix(prefix: string, reading: string, match: Match): Match {
+function withPrefix(prefix: string, match: Match): Match {
+  // 御 is ご before a Chinese compound, and お before a native word.
+  const reading = prefix !== '御' ? prefix : /^\p{Script=Han}{2,}$/u.test(match.spelling) ? 'ご' : 'お';
   const steps = match.steps.map(step => ({ ...step, form: prefix + step.form, reading: reading + step.reading }));
   return { ...match, prefix, steps, surface: prefix + match.surface, reading: reading + match.reading };
 }
@@ -227,11 +229,8 @@ export function matchesAt(sources: Sources, passage: Passage, first: number): Ma
   }
   const prefix = text.charAt(start);
   if ('おご御'.includes(prefix)) {
-    const reading = prefix === '御' ? piece.reading.charAt(0) : prefix;
     matches.push(
-      ...dictionaryMatches(sources, passage, first + 1, start + 1, true).map(match =>
-        withPrefix(prefix, reading, match),
-      ),
+      ...dictionaryMatches(sources, passage, first + 1, start + 1, true).map(match => withPrefix(prefix, match)),
     );
   }
   return matches;

@@ -32,6 +32,8 @@ const OTHER_LEMMA = 2;
 const KANA_FOR_KANJI = 8;
 const DERIVED_VERB = 12;
 
+const FREE_AFFIX = /[おご御全各達中的達ら]/;
+
 const isGrammatical = (piece?: Piece): boolean => isTagged(piece, '助詞', '助動詞');
 const isPredicate = (piece?: Piece): boolean => piece?.pos[0] === '動詞' || piece?.pos[0] === '形容詞';
 const isNominal = (piece?: Piece): boolean => isTagged(piece, '名詞', '接頭詞') || piece?.surface === '々';
@@ -47,10 +49,23 @@ function headOf({ entry, spelling, prefix = '', steps }: Match, { covered }: Pla
   return covered.filter(piece => piece.end > start && piece.start < start + fixed.length + reach);
 }
 
+/** Whether IPADIC reads the kanji as the end of a compound (天然林), and the entry is the free word (はやし). */
+export function isBoundReading({ reading }: Match, head: Piece, before?: Piece): boolean {
+  const isOtherSound =
+    head.reading.normalize('NFD').replace('\u3099', '') !== reading.normalize('NFD').replace('\u3099', '');
+  return (
+    head.surface.length === 1 &&
+    isOtherSound &&
+    isTagged(before, '名詞') &&
+    !isTagged(before, '副詞可能', '代名詞', '数', '助数詞', '人名')
+  );
+}
+
 function classPenalty(match: Match, head: Piece, place: Place): number {
   const { entry, steps } = match;
   if (conjugationOf(entry) && (steps.length || !isAnyOf(entry, 'noun', 'adverb', 'interjection'))) {
-    if (isPredicate(head)) return isVerb(entry) === (head.pos[0] === '動詞') ? 0 : IMPLAUSIBLE;
+    if (isPredicate(head))
+      return isVerb(entry) === (head.pos[0] === '動詞') ? 0 : hasKanji(head.surface) && steps.length ? 20 : IMPLAUSIBLE;
     if (match.prefix && isVerb(entry)) return 0;
     if (isGrammatical(head)) return head.lemma === entry.reading ? 5 : IMPLAUSIBLE;
     // A stem that serves as a noun, such as 帰り, or a form that IPADIC lists as a word, such as 決まって.
@@ -63,9 +78,12 @@ function classPenalty(match: Match, head: Piece, place: Place): number {
     const isAdverb = isAnyOf(entry, 'adverb', 'expression', 'interjection') && isListedSpelling(entry, match.spelling);
     return isAdverb ? 4 : WRONG_CLASS;
   }
+  if (isTagged(head, '接尾') && !isAnyOf(entry, 'suffix', 'counter') && isBoundReading(match, head, place.before))
+    return WRONG_CLASS;
   if (isTagged(head, '接尾')) return isAnyOf(entry, 'suffix') ? 0 : isAnyOf(entry, 'counter') ? 6 : 12;
   if (isTagged(head, '接頭詞')) return isAnyOf(entry, 'prefix') ? 0 : 12;
-  if (entry.pos.every(pos => pos === 'suffix' || pos === 'counter')) return isNominal(place.before) ? 12 : WRONG_CLASS;
+  if (entry.pos.every(pos => pos === 'suffix' || pos === 'counter'))
+    return isNominal(place.before) ? 12 : WRONG_CLASS + 15;
   if (entry.pos.every(pos => pos === 'prefix')) return isNominal(place.after) ? 14 : WRONG_CLASS;
   if (entry.pos.every(pos => pos === 'particle' || pos === 'auxiliary')) return WRONG_CLASS;
   if (isTagged(head, '感動詞', '接続詞', '連体詞', '副詞', '代名詞')) {
@@ -81,7 +99,7 @@ function classPenalty(match: Match, head: Piece, place: Place): number {
     return isAnyOf(entry, wanted) ? 0 : 10;
   }
   if (entry.pos.every(pos => pos === 'interjection' || pos === 'conjunction')) return 10;
-  return isAnyOf(entry, 'number') && !isTagged(head, '数') ? 20 : 0;
+  return isAnyOf(entry, 'number') && !isTagged(head, '数') && entry.reading.length < 3 ? 20 : 0;
 }
 
 /** 森さん and ミナ are people, although 森 and みな are also words. */
@@ -102,6 +120,15 @@ function joins(match: Match, head: readonly Piece[], place: Place): boolean {
 
   if (entry.source === 'jmdict') {
     if (isGrammatical(first) || isTagged(first, '非自立', '接尾') || !isListed) return false;
+    // JMdict also lists plain sums of their parts (黒犬, 若く見える), which a learner is better shown as two words.
+    const isOpaque =
+      !readsAlike ||
+      head.some(
+        piece => isTagged(piece, '固有名詞') || (piece.surface.length === 1 && !FREE_AFFIX.test(piece.surface)),
+      );
+    const isCompoundVerb = head.length === 2 && head.every(piece => piece.pos[0] === '動詞');
+    if (!entry.common && !isCompoundVerb && !(isOpaque && (!conjugationOf(entry) || !head.some(isPredicate))))
+      return false;
     if (head.every(isNominal)) return hasKanji(spelling) || !isHiragana(spelling);
     if (!head.some(isGrammatical))
       return (
@@ -112,7 +139,7 @@ function joins(match: Match, head: readonly Piece[], place: Place): boolean {
       );
     return entry.common === true && hasKanji(spelling) && readsAlike && !isAnyOf(entry, 'expression', 'interjection');
   }
-  if (!isListed && !hasKanji(spelling) && standsInLattice(entry)) return false;
+  if (isHiragana(spelling) && standsInLattice(entry) && !isAnyOf(entry, 'pronoun')) return false;
   if (entry.pos[0] === 'conjunction')
     return startsClause(place) || (!isGrammatical(first) && spelling.length > 3 && !isTagged(first, '非自立', '動詞'));
   if (entry.pos[0] === 'interjection') {
@@ -123,7 +150,8 @@ function joins(match: Match, head: readonly Piece[], place: Place): boolean {
   if (isGrammatical(first))
     return startsClause(place) || (isAnyOf(entry, 'expression', 'particle') && isListed && spelling.length > 2);
   if (conjugationOf(entry)) return isPredicate(last) || isTagged(last, '助動詞') || hasKanji(spelling);
-  if (head.some(isGrammatical) && !isListed && !hasKanji(spelling)) return spelling.length > 3 || startsClause(place);
+  if (head.some(isGrammatical) && !isListed && !hasKanji(spelling))
+    return spelling.length > 3 || startsClause(place) || isTagged(first, '代名詞');
   return !(isTagged(first, '接尾', '非自立') && head.some(isGrammatical));
 }
 
@@ -200,6 +228,7 @@ function rankOfWord(match: Match, place: Place): number {
 
 function rankOfAmount({ entry, surface }: Match, { covered, before }: Place): number {
   const [first] = covered;
+  if (isHiragana(surface)) return covered.length === 1 && isNominal(first) ? 14 : IMPLAUSIBLE;
   const isWritten = /^[0-9０-９]/.test(surface);
   if (
     !isWritten &&

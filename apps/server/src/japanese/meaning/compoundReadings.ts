@@ -1,0 +1,27 @@
+import type { Condition } from './context';
+import type { ReadingRule } from './readingRules';
+
+/** Not a word of time or amount, after which a noun starts a new phrase: 毎朝山へ行く. */
+const AFTER_NOUN: Condition = { prev: '@noun&!@time&!@pronoun&!@number&!@副詞可能&!@nominal' };
+const AFTER_NAME: Condition = { prev: '@name @固有名詞' };
+const AFTER_NOUN_OR_STEM: Condition = { prev: `${AFTER_NOUN.prev} @stem` };
+
+const READINGS: [Condition, string][] = [
+  [AFTER_NAME, '山:さん 川:がわ 湖:こ 城:じょう 寺:じ'],
+  [
+    AFTER_NOUN,
+    `数:すう 物:ぶつ 板:ばん 版:ばん 基:き 鬼:き 筒:とう 度:ど 力:りょく 店:てん 車:しゃ 船:せん 者:しゃ 紙:し 薬:やく 病:びょう 港:こう 園:えん
+    街:がい 網:もう 器:き 戦:せん 名:めい 額:がく 値:ち 量:りょう 源:げん 液:えき 管:かん 層:そう 群:ぐん 型:がた 形:がた 湖:こ 橋:ばし
+    箱:ばこ 玉:だま 袋:ぶくろ 棚:だな 畑:ばたけ 蔵:ぐら 皿:ざら 靴:ぐつ 傘:がさ 声:ごえ 顔:がお 不足:ぶそく 細工:ざいく 会社:がいしゃ 時計:どけい
+    小屋:ごや 部屋:べや 話:ばなし 暮らし:ぐらし 作り:づくり 好き:ずき 嫌い:ぎらい 払い:ばらい 沿い:ぞい 頼み:だのみ 帰り:がえり`,
+  ],
+  [AFTER_NOUN_OR_STEM, '係:がかり 通り:どおり 口:ぐち 心地:ごこち 癖:ぐせ'],
+];
+
+/** How a word is read as the last part of a compound that no dictionary lists: 動員数, ローヌ川, 水分不足. */
+export const COMPOUND_RULES: Record<string, ReadingRule[]> = {};
+for (const [condition, pairs] of READINGS) {
+  for (const [spelling = '', reading = ''] of pairs.split(/\s+/).map(pair => pair.split(':'))) {
+    (COMPOUND_RULES[spelling] ??= []).push([reading, condition]);
+  }
+}
