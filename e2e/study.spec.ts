@@ -97,15 +97,16 @@ test('a swipe deletes a word without opening it, a short one does not, and Undo 
   await page.getByRole('tab', { name: 'Words' }).click();
   const rows = page.getByTestId('saved-word');
 
-  const swipe = async (distance: number) => {
+  const swipe = async (...distances: number[]) => {
     const { y } = (await rows.first().boundingBox())!;
     await page.mouse.move(300, y + 10);
     await page.mouse.down();
-    await page.mouse.move(300 - distance, y + 10, { steps: 12 });
+    for (const distance of distances) await page.mouse.move(300 - distance, y + 10, { steps: 12 });
     await page.waitForTimeout(200);
     await page.mouse.up();
   };
 
+  await swipe(120, 0);
   await swipe(30);
   await page.waitForTimeout(1000);
   await expect(rows).toHaveCount(2);

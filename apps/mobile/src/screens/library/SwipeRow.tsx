@@ -15,6 +15,7 @@ interface SwipeRowProps {
 
 const REMOVE_AT = 96;
 const DOUBLE_TAP_MS = 300;
+const CLICK_AFTER_DRAG_MS = 50;
 
 /** When a row of this list was last removed with its button. */
 export const LastRemoval = createContext({ current: -Infinity });
@@ -48,7 +49,7 @@ export function SwipeRow({ name, removal, onRemove, onPress, children }: SwipeRo
       rightThreshold={REMOVE_AT}
       renderRightActions={behind}
       onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableClose={() => setTimeout(() => (swiping.current = false), CLICK_AFTER_DRAG_MS)}
       onSwipeableOpen={() => onRemove() || swipeable.current?.close()}
     >
       <View className="bg-page px-gutter">

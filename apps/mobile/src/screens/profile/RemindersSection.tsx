@@ -32,12 +32,12 @@ function DayChoice({ days }: { days: number[] }): ReactElement {
   return (
     <View className="gap-1 border-b border-border py-3">
       <Text variant="label">Days</Text>
-      <View role="group" aria-label="Days" className="flex-row flex-wrap gap-x-2">
+      <View role="group" aria-label="Days" className="flex-row flex-wrap gap-x-1">
         {WEEKDAYS.map(({ name, day }) => (
           <Chip
             key={day}
             role="checkbox"
-            label={name.slice(0, 3)}
+            label={name.slice(0, 2)}
             aria-label={name}
             selected={days.includes(day)}
             onPress={() => toggle(day)}

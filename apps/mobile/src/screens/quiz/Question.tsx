@@ -48,9 +48,6 @@ function Verdict({ story, question, right }: { story: Story; question: QuizQuest
       <Text role="alert" variant="title" tone={right ? 'green' : 'red'}>
         {right ? 'Correct' : 'Not quite'}
       </Text>
-      {!right && (
-        <AidedLine text={['The answer: ', ...question.aided.options[question.correctIndex]!]} weight="semibold" />
-      )}
       <AidedLine text={question.aided.explanation} />
       <View className="mt-3 gap-1 border-l-2 border-border pl-3">
         <Text variant="overline" tone="muted">
@@ -72,11 +69,11 @@ interface QuestionProps {
   onAnswer: (option: number) => void;
 }
 
-/** Keeps the last option in sight above a verdict that has to be scrolled to. */
-const ABOVE_VERDICT = 140;
+const MARGIN = 8;
 
 export function Question({ story, question, order, answer, onAnswer }: QuestionProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  const rightOptionTop = useRef(0);
   const animated = !useReducedMotion();
   const answered = answer !== undefined;
 
@@ -85,23 +82,27 @@ export function Question({ story, question, order, answer, onAnswer }: QuestionP
     return option === answer ? 'wrong' : 'open';
   };
 
-  const showVerdict = ({ nativeEvent }: LayoutChangeEvent): void =>
-    scroller.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ABOVE_VERDICT), animated });
+  // As far towards the explanation as keeps the right answer in sight.
+  const showVerdict = (): void => scroller.current?.scrollTo({ y: rightOptionTop.current - MARGIN, animated });
+  const noteRightOption = ({ nativeEvent }: LayoutChangeEvent): void => {
+    rightOptionTop.current = nativeEvent.layout.y;
+  };
 
   return (
     <ScrollView ref={scroller} tabIndex={answered ? 0 : undefined} contentContainerClassName="px-gutter pb-4 pt-5">
-      <AidedLine text={question.aided.prompt} variant="title" />
-      <View className="mt-4 gap-2">
-        {order.map(option => (
+      <View className="mb-2">
+        <AidedLine text={question.aided.prompt} variant="title" />
+      </View>
+      {order.map(option => (
+        <View key={option} className="mt-2" onLayout={option === question.correctIndex ? noteRightOption : undefined}>
           <Option
-            key={option}
             text={question.aided.options[option]!}
             state={stateOf(option)}
             disabled={answered}
             onPress={() => onAnswer(option)}
           />
-        ))}
-      </View>
+        </View>
+      ))}
       {answered && (
         <View onLayout={showVerdict}>
           <Verdict story={story} question={question} right={answer === question.correctIndex} />
