@@ -1,4 +1,4 @@
-import { bigint, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 
 /** `head` counts the account's writes. The totals are kept here so that no sync has to count rows. */
@@ -17,7 +17,8 @@ export const syncRecords = pgTable(
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    key: text().notNull(),
+    /** Starts with the user's id. As a pair of columns, a planner with no statistics scans the account for a batch. */
+    key: text().primaryKey(),
     kind: text().notNull(),
     /** The account's head when this record was last written. */
     position: bigint({ mode: 'number' }).notNull(),
@@ -25,8 +26,5 @@ export const syncRecords = pgTable(
     /** Text, since jsonb refuses some strings that a phone can hold. */
     json: text().notNull(),
   },
-  table => [
-    primaryKey({ columns: [table.userId, table.key] }),
-    uniqueIndex('sync_records_position').on(table.userId, table.position),
-  ],
+  table => [uniqueIndex('sync_records_position').on(table.userId, table.position)],
 );
