@@ -6,10 +6,12 @@ import { createGrammarMatcher, loadCatalogue } from './grammar';
 import { Context } from './meaning/context';
 import { settleHomographs } from './meaning/homographs';
 import { everydayAmounts } from './numbers/amounts';
+import { restore } from './restore';
+import { tidy } from './script/tidy';
 import { tokenOf } from './token';
 import { loadIpadic } from './tokenizer/ipadic';
 import { createSegmenter } from './tokenizer/segment';
-import type { AnnotationContext, Annotator, GrammarMatch, Morpheme, WordAnalysis } from './types';
+import type { Annotation, AnnotationContext, Annotator, GrammarMatch, Morpheme, WordAnalysis } from './types';
 import { chunk } from './words/chunk';
 import { fenceOf, usableHints } from './words/hints';
 import type { Sources } from './words/matches';
@@ -48,7 +50,7 @@ export async function createAnnotator(options: AnnotatorOptions = {}): Promise<A
   const segment = createSegmenter(await loadIpadic(), lexicon);
   const findGrammar = options.findGrammar ?? createGrammarMatcher(loadCatalogue());
 
-  function analyse(text: string, { translation = '', hints = [], names = [] }: AnnotationContext): WordAnalysis {
+  function annotateTidy(text: string, { translation = '', hints = [], names = [] }: AnnotationContext): Annotation {
     const marks = usableHints(text, hints);
     const pieces = segment(
       text,
@@ -61,14 +63,21 @@ export async function createAnnotator(options: AnnotatorOptions = {}): Promise<A
     words.forEach(shareReading);
     const tokens = words.map((word, at) => tokenOf(word, context, at));
     const doubts = words.flatMap((word, at) => (tokens[at] ? doubtsAbout(word, tokens[at], at) : []));
-    return { tokens, morphemes: morphemesOf(words), doubts };
+    const analysis = { tokens, morphemes: morphemesOf(words), doubts };
+    return { ...analysis, grammar: findGrammar(analysis) };
   }
 
   return {
     annotate(text, context = {}) {
       if (text.length > LONGEST_TEXT) throw new TextTooLongError(text.length);
-      const analysis = analyse(text, context);
-      return { ...analysis, grammar: findGrammar(analysis) };
+      const tidied = tidy(text);
+      if (!tidied) return annotateTidy(text, context);
+      const hints = context.hints?.map(hint => ({
+        ...hint,
+        start: tidied.fromOriginal(hint.start),
+        end: tidied.fromOriginal(hint.end),
+      }));
+      return restore(annotateTidy(tidied.text, { ...context, hints }), text, tidied);
     },
   };
 }

@@ -29,7 +29,7 @@ export function tokenOf(word: Word, context: Context, at: number): Token {
     ? (senseNamed({ ...entry, senses }, hint.sense) ?? senseNamed(entry, hint.sense))
     : undefined;
   const sense =
-    named ?? (entry.source === 'function' ? roleOf(entry, context, at) : chooseSense(entry, senses, context, at));
+    named ?? (entry.source === 'function' ? roleOf(entry, context, at) : chooseSense(entry, usage, context, at));
   const romaji = usage === 'name' ? capitalize(romajiOf(word)) : romajiOf(word);
   const gloss = hint?.gloss ?? sense?.gloss ?? (usage === 'name' ? `${romaji} (a name)` : '');
   const otherMeanings = (entry.source === 'function' && usage !== 'noun' ? [] : senses)

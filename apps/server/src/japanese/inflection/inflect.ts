@@ -44,7 +44,7 @@ function usualEndings(conjugation: Conjugation): readonly Ending[] {
 
 function attach(stem: string, base: Base, text: string): string {
   if (base !== 'te') return stem + text;
-  return stem.slice(0, -1) + (stem.endsWith('で') ? voiceFirst(text) : text);
+  return stem.slice(0, -1) + (stem.endsWith('で') ? voiceFirst(text).replace(/^ぢ/, 'じ') : text);
 }
 
 /** Combinations that the tables allow and the language does not. */

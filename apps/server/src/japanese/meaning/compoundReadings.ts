@@ -1,15 +1,13 @@
 import type { Condition } from './context';
-import type { ReadingRule } from './readingRules';
+import { SUFFIXED, type ReadingRule } from './readingRules';
 
-/** Not a word of time or amount, after which a noun starts a new phrase: 毎朝山へ行く. */
-const AFTER_NOUN: Condition = { prev: '@noun&!@time&!@pronoun&!@number&!@副詞可能&!@nominal' };
 const AFTER_NAME: Condition = { prev: '@name @固有名詞' };
-const AFTER_NOUN_OR_STEM: Condition = { prev: `${AFTER_NOUN.prev} @stem` };
+const AFTER_NOUN_OR_STEM: Condition = { prev: `${SUFFIXED.prev} @stem` };
 
 const READINGS: [Condition, string][] = [
   [AFTER_NAME, '山:さん 川:がわ 湖:こ 城:じょう 寺:じ'],
   [
-    AFTER_NOUN,
+    SUFFIXED,
     `数:すう 物:ぶつ 板:ばん 版:ばん 基:き 鬼:き 筒:とう 度:ど 力:りょく 店:てん 車:しゃ 船:せん 者:しゃ 紙:し 薬:やく 病:びょう 港:こう 園:えん
     街:がい 網:もう 器:き 戦:せん 名:めい 額:がく 値:ち 量:りょう 源:げん 液:えき 管:かん 層:そう 群:ぐん 型:がた 形:がた 湖:こ 橋:ばし
     箱:ばこ 玉:だま 袋:ぶくろ 棚:だな 畑:ばたけ 蔵:ぐら 皿:ざら 靴:ぐつ 傘:がさ 声:ごえ 顔:がお 不足:ぶそく 細工:ざいく 会社:がいしゃ 時計:どけい

@@ -23,6 +23,7 @@ export interface Condition {
 }
 
 const REACH = 14;
+const MOST_PLACES = 8;
 const EDGE: ReadonlySet<string> = new Set(['@edge', '@end']);
 /** Tags that say how a word ends, so that only its last step gives them. */
 const FINAL_TAGS = new Set(
@@ -81,14 +82,19 @@ function tagsOf(word: Word, previous?: Word, next?: Word): Set<string> {
 
 /** What rules can ask about the words of a text and its translation. */
 export class Context {
-  readonly english: ReadonlySet<string>;
+  /** The translation's words as stems, each with the places where it stands. */
+  readonly english = new Map<string, number[]>();
   private readonly cache: (ReadonlySet<string> | undefined)[] = [];
 
   constructor(
     readonly words: readonly Word[],
     translation: string,
   ) {
-    this.english = new Set(stemsOf(translation));
+    for (const [place, stem] of stemsOf(translation).entries()) {
+      const places = this.english.get(stem) ?? [];
+      if (places.length < MOST_PLACES) places.push(place);
+      this.english.set(stem, places);
+    }
   }
 
   tags(at: number): ReadonlySet<string> {

@@ -18,6 +18,7 @@ interface Clues {
 }
 
 const PART_OF_PHRASE = 0.55;
+const PHRASE_SPREAD = 3;
 const ENGLISH_CUE = 0.9;
 const ASIDE = 0.35;
 const CUE_BESIDE = 1.6;
@@ -74,6 +75,23 @@ function ownersIn(context: Context): Map<string, number[]> {
   return owners;
 }
 
+/** "Looked at the box after work" does not have "look after". */
+function standTogether([first = '', ...rest]: readonly string[], { english }: Context): boolean {
+  const isNear = (stem: string, place: number): boolean =>
+    english.get(stem)?.some(other => Math.abs(other - place) <= PHRASE_SPREAD) ?? false;
+  return english.get(first)?.some(place => rest.every(stem => isNear(stem, place))) ?? false;
+}
+
+/** Whether two senses share a word, and so are likely to be one meaning in two dictionaries' words. */
+export function overlap(a: Sense, b: Sense): boolean {
+  const wordsOf = (sense: Sense): string[] =>
+    cluesOf(sense).phrases.flatMap(({ words }) =>
+      words.length > 1 ? words.filter(stem => !LIGHT_VERBS.has(stem)) : words,
+    );
+  const own = wordsOf(a);
+  return wordsOf(b).some(stem => own.includes(stem));
+}
+
 /** From 0 to 1: how clearly the translation has this sense. */
 export function translationEvidence(sense: Sense, context: Context, at: number): number {
   if (!context.english.size) return 0;
@@ -85,12 +103,14 @@ export function translationEvidence(sense: Sense, context: Context, at: number):
   };
   const fit = ({ words, particles }: Phrase): number => {
     const isLight = (stem: string): boolean => LIGHT_VERBS.has(stem);
-    if (!words.every(stem => context.english.has(stem))) {
+    if (!standTogether(words, context)) {
       const telling = words.filter(stem => !isLight(stem));
       return (PART_OF_PHRASE * telling.reduce((sum, stem) => sum + weight(stem), 0)) / (telling.length || 1);
     }
-    const whole = Math.max(...words.map(weight));
-    if (particles.every(stem => context.english.has(stem)))
+    // "To take (a seat)" needs more than a "take" somewhere in the translation.
+    const isVague = words.every(isLight) && !particles.length && asides.length > 0;
+    const whole = Math.max(...words.map(weight)) * (isVague ? SPOKEN_FOR : 1);
+    if (standTogether([...words, ...particles], context))
       return whole * (words.length + particles.length > 1 ? 1.1 : 1);
     return whole * (words.every(isLight) ? 0.2 : 0.8);
   };

@@ -72,7 +72,9 @@ function competes(rival: RankedMatch, best: RankedMatch, context: Context): bool
     levelsAbove(entry.level, best.entry.level ?? 'N1') > 1;
   if (isFarFetched) return false;
   // 見える is not 見る with an ending, but 取れる may be 取る's potential.
-  const isDerived = steps.length > best.steps.length && steps[0]?.ending.becomes !== undefined;
+  const isDerived =
+    steps.length > best.steps.length &&
+    (steps[0]?.ending.becomes !== undefined || (best.entry.pos[0] === 'adverb' && entry.pos.includes('na-adj')));
   return !isDerived || (steps[0]?.ending.base === 'potential' && context.english.has('can'));
 }
 

@@ -8,6 +8,7 @@ export const KANA_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     usually('雨'),
   ],
   ある: [['或る', { self: '@連体詞' }], ['或る', { prev: '@edge', next: '@noun' }], usually('ある')],
+  たつ: [['経つ', { earlier: '@time @duration', prev: '!に&!で&!を' }]],
   はな: [['鼻', { english: 'nose trunk' }], usually('花')],
   はし: [
     ['箸', { english: 'chopstick' }],
@@ -84,6 +85,8 @@ export const SHARED_FORM_RULES: readonly (readonly [RegExp, readonly ReadingRule
     ],
   ],
   [/^長け[れり]/, [['長ける', { prev: 'に' }], usually('長い')]],
+  [/^よ(く[なあて]|かっ|ければ|さそう)/, [usually('いい')]],
+  [/^したが[っるり]/, [['する', { prev: 'を' }]]],
   [
     /^降り/,
     [

@@ -4,7 +4,8 @@ import type { Condition } from './context';
 export type ReadingRule = readonly [choice: string, Condition];
 
 export const usually = (choice: string): ReadingRule => [choice, {}];
-const SUFFIXED = { prev: '@noun&!@time&!@pronoun' };
+/** After a noun, but not one of time or amount, which a new phrase follows: 毎朝山へ行く. */
+export const SUFFIXED = { prev: '@noun&!@time&!@pronoun&!@number&!@副詞可能&!@nominal' };
 
 /** Rules by the dictionary form as spelt. The first that holds settles the word; where none does, it is in doubt. */
 export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
@@ -86,7 +87,7 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   ],
   後: [
     ['ご', { prev: '@noun&!@pronoun&!@adverb' }],
-    ['ご', { prev: 'その', next: '!で&!に&!を&!から' }],
+    ['ご', { prev: 'その', next: '!で&!に&!を&!から&!が' }],
     ['のち', { prev: '晴れ 曇り' }],
     ['のち', { prev: '@edge', next: 'に', next2: '!は&!する&!なる&!残る&!続く' }],
     usually('あと'),
@@ -100,12 +101,13 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
     usually('した'),
   ],
   家: [['け', { prev: '@name @固有名詞 将軍 王' }], ['か', { ...SUFFIXED, self: '@接尾' }], usually('いえ')],
-  他: [['た', { prev: 'その', next: '!に&!は' }], ['た', { next: 'を @noun' }], usually('ほか')],
+  他: [['た', { prev: 'その', next: 'の' }], ['た', { next: 'を @noun' }], usually('ほか')],
   外: [['がい', { ...SUFFIXED, self: '@接尾' }], usually('そと')],
   内: [['ない', { prev: '@noun' }], usually('うち')],
   側: [
     ['がわ', { prev: '@noun @determiner @predicate' }],
     ['そば', { prev: 'すぐ' }],
+    ['そば', { prev: 'の', next: 'に まで で を', verb: '!立つ&!つく&!回る' }],
     ['そば', { english: 'beside near next close' }],
     ['がわ', { english: 'side' }],
   ],
@@ -268,7 +270,7 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   ],
   ...Object.fromEntries(
     `明日:あした 明後日:あさって 昨夜:さくや 私:わたし 日本:にほん 毎年:まいとし 毎月:まいつき 言う:いう 魚:さかな 身体:からだ 皆:みな 音:おと 工場:こうじょう
-    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 値:ね 玩具:おもちゃ 行き:いき 居る:いる 行く:いく 良い:よい`
+    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 玩具:おもちゃ 行き:いき 居る:いる 行く:いく 円:えん 良い:よい`
       .split(/\s+/)
       .map(pair => pair.split(':'))
       .map(([spelling = '', reading = '']) => [spelling, [usually(reading)]]),

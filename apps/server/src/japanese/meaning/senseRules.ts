@@ -70,7 +70,10 @@ export const SENSE_RULES: Readonly<Record<string, readonly SenseRule[]>> = {
     ],
   ],
   早く: [['quickly', { verb: '@command @volitional @wanting @must' }]],
-  出る: [['leave', { prev: 'を', prev2: '@place&!大学' }]],
+  出る: [
+    ['leave', { prev: 'を', prev2: '@place&!大学' }],
+    ['appear', { prev: 'が は も', prev2: '@noun&!@person&!@means&!@time&!熱&!元気&!料理&!勇気' }],
+  ],
   まだ: [['yet', { verb: '@negative' }]],
   あまり: [['not', { verb: '@negative ない' }]],
   なかなか: [['not', { verb: '@negative' }]],
@@ -78,6 +81,7 @@ export const SENSE_RULES: Readonly<Record<string, readonly SenseRule[]>> = {
   どんなに: [['matter', { verb: '@temo' }]],
   間: [
     ['while', { prev: '@verb @auxiliary' }],
+    ['period', { prev: '@i-adj' }],
     ['between', { prev: 'の', prev2: '@place @person' }],
   ],
   一人: [['alone', { next: 'で' }]],

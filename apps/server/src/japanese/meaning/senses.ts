@@ -1,19 +1,29 @@
-import type { Entry, PartOfSpeech, Sense } from '../dictionary/entry';
+import { isAnyOf, isListedSpelling, type Entry, type PartOfSpeech, type Sense } from '../dictionary/entry';
 import { senseNamed } from '../words/hints';
 import type { Context } from './context';
-import { evidenceFor } from './evidence';
+import { evidenceFor, overlap, translationEvidence } from './evidence';
 import { SENSE_RULES } from './senseRules';
 
 /** What a later sense must overcome, which a bracketed aside alone does not. */
 const FIRST_SENSE_LEAD = 0.36;
+const CLEAR_EVIDENCE = 1;
+const JMDICT_SENSES_HEARD = 8;
 const LEAD_PER_PLACE = 0.01;
 const RARE_SENSE_HANDICAP = 0.5;
+
+// A word that is both a noun and a な adjective has senses of both kinds: luxury, luxurious.
+const ENGLISH_NOUN = /^\w+(ity|ness|ion|ury|ety|[ae]nce|th|dom|ment|ship|cy)\b/;
+const ENGLISH_ADJECTIVE = /^\w+(ous|ful|ive|ble|less|ic|ish|ary|[^e]ed)\b/;
 
 const isVerbSense = ({ gloss }: Sense): boolean => /^(\(.*?\) )?to /.test(gloss);
 
 /** The senses that suit the word's use: 勉強 is "study" and 勉強する "to study". */
 export function sensesFor(entry: Entry, usage: PartOfSpeech | 'verb'): readonly Sense[] {
   const suits = (sense: Sense): boolean => {
+    if (entry.source === 'lexicon' && entry.pos.includes('na-adj') && isAnyOf(entry, 'noun', 'suru')) {
+      const unlike = usage === 'na-adj' ? ENGLISH_NOUN : usage === 'noun' ? ENGLISH_ADJECTIVE : undefined;
+      if (unlike?.test(sense.gloss)) return false;
+    }
     if (entry.source !== 'jmdict' || !sense.pos)
       return !entry.pos.includes('suru') || isVerbSense(sense) === (usage === 'verb');
     if (usage === 'verb') return sense.pos.some(pos => /^(suru|godan|ichidan|irregular)$/.test(pos));
@@ -23,17 +33,57 @@ export function sensesFor(entry: Entry, usage: PartOfSpeech | 'verb'): readonly 
   return suited.length ? suited : entry.senses;
 }
 
+/**
+ * Where the translation has none of the lexicon's words, JMdict's longer lists of synonyms may recognise the sense.
+ * It is then shown in the lexicon's words if the lexicon has it.
+ */
+function senseThroughJmdict(
+  senses: readonly Sense[],
+  fuller: readonly Sense[],
+  context: Context,
+  at: number,
+): Sense | undefined {
+  const evidence = fuller
+    .slice(0, JMDICT_SENSES_HEARD)
+    .map(sense => (sense.rare ? 0 : translationEvidence(sense, context, at)));
+  const best = evidence.indexOf(Math.max(...evidence));
+  const found = fuller[best];
+  if (!found || (evidence[best] ?? 0) < CLEAR_EVIDENCE) return undefined;
+  return senses.find(sense => overlap(sense, found)) ?? (best > 0 ? found : undefined);
+}
+
 /** The sense that the grammar calls for, or else the one with the best evidence, or else the commonest. */
-export function chooseSense(entry: Entry, senses: readonly Sense[], context: Context, at: number): Sense | undefined {
-  if (senses.length < 2) return senses[0];
+export function chooseSense(
+  entry: Entry,
+  usage: PartOfSpeech | 'verb',
+  context: Context,
+  at: number,
+): Sense | undefined {
+  const senses = sensesFor(entry, usage);
   const called = context.decide(at, SENSE_RULES[entry.word] ?? []);
   const ruled = called && senseNamed({ ...entry, senses }, called);
   if (ruled) return ruled;
   // A number's senses are already ordered by its context.
   if (entry.source === 'number' && !entry.word.endsWith('日')) return senses[0];
+
+  const twin =
+    context.english.size && entry.source === 'lexicon' && !SENSE_RULES[entry.word]
+      ? context.words[at]?.matches.find(
+          other =>
+            other.entry.source === 'jmdict' &&
+            other.entry.reading === entry.reading &&
+            isListedSpelling(other.entry, entry.word),
+        )
+      : undefined;
+  if (senses.length < 2 && !twin) return senses[0];
+  const evidence = senses.map(sense => evidenceFor(sense, context, at));
+  if (twin && Math.max(...evidence) < FIRST_SENSE_LEAD) {
+    const found = senseThroughJmdict(senses, sensesFor(twin.entry, usage), context, at);
+    if (found) return found;
+  }
   const scores = senses.map((sense, nth) => {
     const handicap = (nth ? FIRST_SENSE_LEAD + nth * LEAD_PER_PLACE : 0) + (sense.rare ? RARE_SENSE_HANDICAP : 0);
-    return evidenceFor(sense, context, at) - handicap;
+    return (evidence[nth] ?? 0) - handicap;
   });
   return senses[scores.indexOf(Math.max(...scores))];
 }

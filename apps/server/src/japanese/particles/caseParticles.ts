@@ -185,6 +185,9 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
       ['and', { prev: '」 』', next: '「 『' }],
       ['quote', { prev: '」 』 か かな よ ね な ぞ ？ ！ @command @interjection @past でしょう だろう' }],
       ['result', { next: 'なる する 化す', prev: '@noun' }],
+      ['quote', { prev: '@edge' }],
+      ['when', { prev: '@finite', next: '@comma', english: 'when if whenever once' }],
+      ['quote', { prev: '@copula @auxiliary @i-adj @na-adj @wanting @must', next: '@comma', later: '@quoting' }],
       ['when', { prev: '@finite', next: '@comma いい' }],
       ['quote', { next: '@quoting&!話す&!約束&!笑う&!見る&!読む' }],
       ['quote', { prev: '@finite', next: '@quoting する は も の' }],
@@ -217,7 +220,7 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
       ['explain', { prev: '@finite な', next: '@end よ ね さ @copula かもしれない' }],
       ['one', { prev: '@i-adj&@dictionary&!ない @na-adj&@attributive', next: 'を も' }],
       ['nominal', { prev: '@finite な という' }],
-      ['one', { next: 'を が は も @copula' }],
+      ['one', { next: 'を が は も しか @copula' }],
       ['subject', { prev: '@noun', next: '@verb&@plain ない いい 多い 少ない', next2: '@noun' }],
       ['subject', { prev: '背 髪 気 頭 仲 色 天気 足 目', next: '@i-adj', next2: '@noun' }],
       [

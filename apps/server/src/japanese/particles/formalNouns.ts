@@ -121,7 +121,7 @@ export const FORMAL_NOUNS: readonly FunctionWord[] = [
       direction: 'direction, side',
     },
     rules: [
-      ['better', { prev: '@verb', next: 'が' }],
+      ['better', { prev: '@verb', next: 'が', next2: 'いい 良い' }],
       ['direction', { next: 'へ に を から で の' }],
     ],
   },

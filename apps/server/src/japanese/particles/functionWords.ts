@@ -15,7 +15,7 @@ interface Spelt {
   reading: string;
 }
 
-const GRAMMATICAL = /\/(助詞|助動詞|名詞,非自立|名詞,特殊|名詞,接尾,助動詞語幹)/;
+const GRAMMATICAL = /\/(助詞|助動詞|名詞,非自立|名詞,特殊|名詞,接尾,助動詞語幹)|^.\/(接続詞|フィラー)/;
 
 const byInitial = new Map<string, Spelt[]>();
 const rowOfEntry = new Map<Entry, FunctionWord>();

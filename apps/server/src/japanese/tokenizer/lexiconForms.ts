@@ -2,7 +2,7 @@ import { levelsAbove } from '@core/level';
 import { isListedSpelling, type Entry, type PartOfSpeech } from '../dictionary/entry';
 import type { SpeltEntry } from '../dictionary/lexiconIndex';
 import { conjugationOf } from '../inflection/conjugation';
-import { hasKanji, isHiragana } from '../script/kana';
+import { hasKanji, isHiragana, toHiragana } from '../script/kana';
 import type { DictionaryForm, Ipadic } from './ipadic';
 
 /** One form of a lexicon word, ready to stand in the lattice. */
@@ -97,6 +97,13 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
     }));
   }
 
+  /** The parts of a compound that IPADIC lacks show where its vowels meet across a seam: 子牛 is ko-ushi. */
+  function soundOf({ word, reading }: Entry): string {
+    const parts = ipadic.kuromoji.tokenize(word);
+    const isSame = toHiragana(parts.map(part => part.reading).join('')) === reading;
+    return isSame ? toHiragana(parts.map(part => part.pronunciation).join('')) : '';
+  }
+
   function make(word: SpeltEntry): LexiconForm[] {
     const { entry, spelling } = word;
     if (!standsInLattice(entry)) return [];
@@ -120,7 +127,9 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
     return entry.pos.flatMap(pos => {
       const [model, tag] = (isTime ? TIME_NOUN : MODELS[pos]) ?? [];
       const form = model && tag && ipadic.formsSpelt(model).find(candidate => candidate.pos.includes(tag));
-      return form ? [{ ...form, surface: spelling, lemma: spelling, reading: entry.reading, sound: '', cost }] : [];
+      return form
+        ? [{ ...form, surface: spelling, lemma: spelling, reading: entry.reading, sound: soundOf(entry), cost }]
+        : [];
     });
   }
 

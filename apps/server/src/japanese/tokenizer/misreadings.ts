@@ -1,21 +1,40 @@
-/** Morphemes that IPADIC favours where they cannot be meant: spellings, then what stands before and after them there. */
-const MISREADINGS: [spellings: string, before: RegExp, after: RegExp][] = [
-  ['ものの', /(?:)/, /^(?!、)/],
-  ['はいら はいり はいれ はいられ はいる', /(ずに|ばかり|[えけせてねべめれっいしん]て|[なん]で)$/, /(?:)/],
-  ['どうし', /(?:)/, /^(た|て|よう|ま[すしせ])/],
-  ['か', /[いなのる]$/, /^さ(?:[をがはのにもでと、。]|$)/],
-  ['でしょ', /(?:)/, /^うがな[いかく]/],
-  ['です', /(?:)/, /^ん[でだ]/],
-  ['みたい', /(楽し|たのし)$/, /(?:)/],
-  ['ので んで', /(?:)/, /^あ[るっろり](?!日|がと|かた)(?=[。、たうまかが]|$)/],
+import type { Features } from './ipadic';
+
+interface Misreading {
+  spellings: string;
+  /** The text on either side, and the morpheme's part of speech, in which it cannot be meant. */
+  before?: RegExp;
+  after?: RegExp;
+  pos?: string;
+}
+
+/** Morphemes that IPADIC favours in places where they are wrong. */
+const MISREADINGS: Misreading[] = [
+  { spellings: 'ものの', after: /^(?!、)/ },
+  { spellings: 'はいら はいり はいれ はいられ はいる', before: /(ずに|ばかり|[えけせてねべめれっいしん]て|[なん]で)$/ },
+  { spellings: 'どうし', after: /^(た|て|よう|ま[すしせ])/ },
+  { spellings: 'か', before: /[いなのる]$/, after: /^さ(?:[をがはのにもでと、。]|$)/ },
+  { spellings: 'それで', after: /^(いい|よ[いかろ]|良[いか]|十分|大丈夫|終わり|おしまい)/ },
+  { spellings: 'それに', after: /^(は|も、|気づ|気が|答え|対し|ついて)/ },
+  { spellings: 'の', before: /を\s?$/ },
+  { spellings: 'じゃ', before: /[んい]$/, after: /^(う|った|って|いま|わな)/ },
+  { spellings: 'でしょ', after: /^うがな[いかく]/ },
+  { spellings: 'です', after: /^ん[でだ]/ },
+  { spellings: 'みたい', before: /(楽し|たのし)$/ },
+  { spellings: 'ので んで', after: /^あ(る|った|ろう|り)(?=[。、まかが]|$)/ },
+  { spellings: 'よけれ', pos: '動詞', before: /(^|[^を])$/ },
+  { spellings: 'しろ', pos: '名詞', before: /を$/, after: /^[。！」よと]/ },
 ];
 
-const BY_SPELLING = new Map(
-  MISREADINGS.flatMap(([spellings, ...around]) => spellings.split(' ').map(spelling => [spelling, around])),
-);
+const BY_SPELLING = new Map(MISREADINGS.flatMap(row => row.spellings.split(' ').map(spelling => [spelling, row])));
 
-export function isMisreading(text: string, start: number, surface: string): boolean {
-  const [before, after] = BY_SPELLING.get(surface) ?? [];
+export function isMisreading(text: string, start: number, surface: string, features: () => Features): boolean {
+  const row = BY_SPELLING.get(surface);
   const end = start + surface.length;
-  return Boolean(before?.test(text.slice(Math.max(0, start - 4), start)) && after?.test(text.slice(end, end + 6)));
+  return (
+    row !== undefined &&
+    (row.before?.test(text.slice(Math.max(0, start - 4), start)) ?? true) &&
+    (row.after?.test(text.slice(end, end + 6)) ?? true) &&
+    (!row.pos || features().pos[0] === row.pos)
+  );
 }

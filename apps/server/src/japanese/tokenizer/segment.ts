@@ -1,5 +1,6 @@
 import type { Entry } from '../dictionary/entry';
 import type { LexiconIndex } from '../dictionary/lexiconIndex';
+import { conjugationOf } from '../inflection/conjugation';
 import { hasKanji, isHiragana, isKana, toHiragana } from '../script/kana';
 import type { DeclaredName, Morpheme, Range } from '../types';
 import type { DictionaryForm, Features, Ipadic, Lattice, LatticeNode } from './ipadic';
@@ -20,6 +21,8 @@ export type Segmenter = (text: string, fences: readonly Fence[], names: readonly
 
 const STRONG_PREFERENCE = -15000;
 const LAST_RESORT = 30000;
+// IPADIC has many obscure words in kana (こうえん as 高遠) or half in kana (病が for 病臥), which hide everyday ones.
+const MAY_MISLEAD = /^[ぁ-ゖー]+$|^.[がにでとはをものか]$/;
 const UNLISTED_KANA_PENALTY = 2500;
 // Kuromoji's lattice takes quadratic time, so a longer run is cut, at a comma where there is one.
 const LONGEST_RUN = 120;
@@ -39,6 +42,10 @@ function forTokenizer(text: string): string {
     .replace(/[\u{10000}-\u{10ffff}]/gu, char => (hasKanji(char) ? '龘龘' : '◆◆'))
     .replace(/[\p{Cc}\p{Cs}\s]/gu, '\u3000');
 }
+
+// An emoji made of several code points, or a letter with an accent, must stay in one token to be drawn as one.
+const CONTINUES_CHARACTER = /^[\p{M}\p{Emoji_Modifier}\u200d]/u;
+const isHalfAFlag = (...halves: string[]): boolean => halves.every(half => /^\p{Regional_Indicator}$/u.test(half));
 
 function runsOf(text: string, fences: readonly Fence[]): Range[] {
   const runs: Range[] = [];
@@ -110,7 +117,7 @@ export function createSegmenter(ipadic: Ipadic, lexicon: LexiconIndex): Segmente
           // IPADIC's own costs are better than a flat one, except for the kana that only beginners' text uses.
           const isCovered =
             twins.length > 0 && (!isBeginnersKana(word) || twins.some(twin => !isOpenClass(featuresOf(twin))));
-          if (isMeant || !isCovered) add(start, form.surface, form, isMeant ? STRONG_PREFERENCE : form.cost);
+          if (isMeant || !isCovered) add(start, form.surface, form, form.cost + (isMeant ? STRONG_PREFERENCE : 0));
         }
       }
       for (const { surface, reading } of names) {
@@ -135,8 +142,15 @@ export function createSegmenter(ipadic: Ipadic, lexicon: LexiconIndex): Segmente
       for (const node of nodes ?? []) {
         const start = node.start_pos - 1;
         if (cuts.some(cut => start < cut && cut < start + node.length)) node.cost += 100 * LAST_RESORT;
-        if (isMisreading(text, start, node.surface_form)) node.cost += LAST_RESORT;
-        const isUnlisted = !added.has(node) && !vouchedFor.has(node) && isHiragana(node.surface_form);
+        const fence = added.has(node)
+          ? undefined
+          : fences.find(range => range.start === start && range.end === start + node.length);
+        const mayBeMeant = fence?.entries.some(
+          entry => !conjugationOf(entry) && entry.reading === featuresOf(node).reading,
+        );
+        if (mayBeMeant && !featuresOf(node).conjugationType) node.cost += STRONG_PREFERENCE;
+        if (isMisreading(text, start, node.surface_form, () => featuresOf(node))) node.cost += LAST_RESORT;
+        const isUnlisted = !added.has(node) && !vouchedFor.has(node) && MAY_MISLEAD.test(node.surface_form);
         if (isUnlisted && isOpenClass(featuresOf(node)) && !lexicon.entriesSpelt(featuresOf(node).lemma).length) {
           node.cost += UNLISTED_KANA_PENALTY;
         }
@@ -149,6 +163,16 @@ export function createSegmenter(ipadic: Ipadic, lexicon: LexiconIndex): Segmente
     const pieces: Piece[] = [];
     function push(start: number, end: number, features: Features): void {
       const surface = text.slice(start, end);
+      const previous = pieces.at(-1);
+      if (
+        previous &&
+        (previous.surface.endsWith('\u200d') ||
+          CONTINUES_CHARACTER.test(surface) ||
+          isHalfAFlag(previous.surface, surface))
+      ) {
+        Object.assign(previous, { end, surface: previous.surface + surface });
+        return;
+      }
       const isSymbol = !/[\p{L}\p{N}\p{Cs}]/u.test(surface);
       const { pos, conjugationType, conjugationForm, lemma, reading, sound } =
         isSymbol && features.pos[0] !== '記号' && !features.pos.includes('助数詞') ? SYMBOL : features;

@@ -47,7 +47,7 @@ export function chunk(sources: Sources, passage: Passage, hints: readonly Hint[]
       if (
         match.entry.source === 'tokenizer' &&
         matchEnd > end &&
-        ranked.some(known => known.entry.senses.length && known.rank < 45)
+        ranked.some(known => known.entry.senses.length && known.rank < 60)
       )
         continue;
       ranked.push({ ...match, rank });

@@ -16,7 +16,6 @@ export function senseNamed({ senses }: Entry, name: string): Sense | undefined {
   const hasAll = (text: string): boolean => wanted.every(word => wordsOf(text).includes(word));
   return (
     senses.find(({ role }) => role === name.trim().toLowerCase()) ??
-    senses.find(({ gloss }) => hasAll(gloss.replace(/\(.*?\)/g, ''))) ??
     senses.find(({ gloss }) => hasAll(gloss)) ??
     senses.find(({ cues }) => hasAll(cues.join(' ')))
   );

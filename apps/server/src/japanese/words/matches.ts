@@ -72,7 +72,7 @@ function entriesByMorphemes({ lexicon, jmdict }: Sources, pieces: readonly Piece
   const found: SpeltEntry[] = [];
   let [written, read, hasParticle] = ['', '', false];
   for (const piece of pieces.slice(first, first + MOST_PIECES_IN_A_WORD)) {
-    if (isTagged(piece, '記号') && piece.surface !== '々') break;
+    if (isTagged(piece, '記号') && piece.surface !== '々' && !isTagged(piece, 'アルファベット')) break;
     const lemmas = new Set([piece.surface, piece.lemma]);
     if (piece.conjugationType === '一段') lemmas.add(plainOfPotential(piece.lemma) ?? piece.lemma);
     if (piece.conjugationType.includes('ズル')) lemmas.add(piece.lemma.replace(/ずる$/, 'じる'));

@@ -5,8 +5,9 @@ import { isTagged, type Match, type Word } from './word';
 
 const SPOKEN: Record<string, string> = { は: 'わ', へ: 'え' };
 /** Set phrases that end in the particle は, which IPADIC keeps whole. */
-const ENDS_IN_WA =
-  /^(こんにち|こんばん|で|それで|また|あるい|もしく|ないし|じつ|まず|ひいて|さらに|に|と|て|いま|ほんとう|おそらく|ねがわく|もと)は$/;
+const endsInWa = (piece: Piece): boolean =>
+  /[^は]は$/.test(piece.surface) &&
+  (isTagged(piece, '副詞', '接続詞', '感動詞', '助詞') || /^こん(にち|ばん)は$/.test(piece.reading));
 
 /** Gives each morpheme its share of the word's reading, once that has been settled. */
 export function shareReading({ pieces, match }: Word): void {
@@ -35,7 +36,7 @@ export function shareReading({ pieces, match }: Word): void {
 function soundOf(piece: Piece): string {
   const { surface, reading, sound } = piece;
   if (isTagged(piece, '助詞') && SPOKEN[surface]) return SPOKEN[surface];
-  if (ENDS_IN_WA.test(reading) && !isTagged(piece, '名詞')) return `${markLongVowels(reading.slice(0, -1))}わ`;
+  if (endsInWa(piece)) return `${markLongVowels(reading.slice(0, -1))}わ`;
   // The う of 追う and 食う is an ending of its own.
   if (piece.conjugationType.includes('ワ行') && reading.endsWith('う'))
     return `${markLongVowels(reading.slice(0, -1))}う`;

@@ -1,6 +1,7 @@
 import { levelsAbove } from '@core/level';
 import { isAnyOf, isListedSpelling, isVerb, type Entry } from '../dictionary/entry';
 import { conjugationOf, fixedPart } from '../inflection/conjugation';
+import { COUNTERS } from '../numbers/counters';
 import { fitsMorphemes } from '../particles/functionWords';
 import { hasKanji, isHiragana, isKatakana } from '../script/kana';
 import { standsInLattice } from '../tokenizer/lexiconForms';
@@ -30,7 +31,8 @@ const WRONG_CLASS = 45;
 const OTHER_READING = 8;
 const OTHER_LEMMA = 2;
 const KANA_FOR_KANJI = 8;
-const DERIVED_VERB = 12;
+const POTENTIAL_VERB = 12;
+const COMPOUND_VERB = 34;
 
 const FREE_AFFIX = /[おご御全各達中的達ら]/;
 
@@ -76,7 +78,7 @@ function classPenalty(match: Match, head: Piece, place: Place): number {
   if (isPredicate(head)) {
     if (steps.length) return hasKanji(head.surface) || head.surface.length > 2 ? WRONG_CLASS : IMPLAUSIBLE;
     const isAdverb = isAnyOf(entry, 'adverb', 'expression', 'interjection') && isListedSpelling(entry, match.spelling);
-    return isAdverb ? 4 : WRONG_CLASS;
+    return !isAdverb ? WRONG_CLASS : /^(なる|する)$/.test(place.after?.lemma ?? '') ? 8 : -4;
   }
   if (isTagged(head, '接尾') && !isAnyOf(entry, 'suffix', 'counter') && isBoundReading(match, head, place.before))
     return WRONG_CLASS;
@@ -115,11 +117,23 @@ function joins(match: Match, head: readonly Piece[], place: Place): boolean {
   const [first] = head;
   const last = head.at(-1);
   if (isLoosePhrase(match, place)) return false;
+  // The し of どうした belongs to what follows it.
+  if (
+    !conjugationOf(entry) &&
+    last?.pos[0] === '動詞' &&
+    isTagged(place.after, '助動詞', '接続助詞') &&
+    place.after?.lemma !== 'だ' &&
+    place.after?.lemma !== 'です' &&
+    !match.steps.length
+  )
+    return false;
   const isListed = isListedSpelling(entry, spelling);
-  const readsAlike = head.map(piece => piece.reading).join('') === entry.reading;
+  const readsAlike =
+    head.every(piece => piece.reading) &&
+    match.reading.startsWith(head.map(piece => piece.reading).join(''), match.prefix?.length);
 
   if (entry.source === 'jmdict') {
-    if (isGrammatical(first) || isTagged(first, '非自立', '接尾') || !isListed) return false;
+    if (isGrammatical(first) || !isListed || (isTagged(first, '接尾') && isNominal(place.before))) return false;
     // JMdict also lists plain sums of their parts (黒犬, 若く見える), which a learner is better shown as two words.
     const isOpaque =
       !readsAlike ||
@@ -137,9 +151,19 @@ function joins(match: Match, head: readonly Piece[], place: Place): boolean {
         !isTagged(first, '連体詞') &&
         !isTagged(last, '非自立')
       );
-    return entry.common === true && hasKanji(spelling) && readsAlike && !isAnyOf(entry, 'expression', 'interjection');
+    if (!entry.common || !hasKanji(spelling) || isAnyOf(entry, 'interjection')) return false;
+    return readsAlike
+      ? !isAnyOf(entry, 'expression') && !isTagged(first, '非自立')
+      : spelling.length > 3 || !isTagged(last, '助詞');
   }
-  if (isHiragana(spelling) && standsInLattice(entry) && !isAnyOf(entry, 'pronoun')) return false;
+  // The lattice has already weighed a short kana word against its parts.
+  if (
+    isHiragana(spelling) &&
+    standsInLattice(entry) &&
+    !isAnyOf(entry, 'pronoun') &&
+    (spelling !== entry.word || spelling.length < 4)
+  )
+    return false;
   if (entry.pos[0] === 'conjunction')
     return startsClause(place) || (!isGrammatical(first) && spelling.length > 3 && !isTagged(first, '非自立', '動詞'));
   if (entry.pos[0] === 'interjection') {
@@ -174,8 +198,19 @@ function formPenalty({ steps, spelling }: Match, { covered, after }: Place): num
   let penalty = steps.length;
   // A verb that the dictionary lists whole beats the same form built from a shorter one: 切れる, 見かける.
   const first = steps[0]?.ending;
-  if (first?.becomes && first.text.length > 0 && covered[0]?.lemma !== spelling && !first.text.startsWith('する')) {
-    penalty += first.base === 'potential' || first.base === 'stem' ? DERIVED_VERB : 4;
+  if (
+    first?.becomes &&
+    first.text.length > 0 &&
+    covered[0]?.lemma !== spelling &&
+    (covered[0]?.surface.length ?? 0) >= spelling.length &&
+    !first.text.startsWith('する')
+  ) {
+    penalty +=
+      first.base === 'stem' && covered[0]?.conjugationType
+        ? COMPOUND_VERB
+        : first.base === 'potential'
+          ? POTENTIAL_VERB
+          : 4;
   }
   if (last?.base === 'imperative' && !end?.conjugationForm.startsWith('命令')) {
     penalty += !after || isTagged(after, '句点', '括弧閉', '引用', '終助詞') ? 0 : 20;
@@ -206,7 +241,8 @@ function rankOfWord(match: Match, place: Place): number {
   )
     return IMPLAUSIBLE;
   // A listed phrase beats the same words built from their parts: 持っていく, 気になる.
-  rank += head.length === 1 ? classPenalty(match, first, place) : conjugationOf(entry) ? -8 : 0;
+  rank +=
+    head.length === 1 ? classPenalty(match, first, place) : conjugationOf(entry) || isAnyOf(entry, 'adverb') ? -8 : 0;
   if (entry.source === 'tokenizer') return rank;
   // ゆく has no て-form of its own.
   if (entry.reading.endsWith('ゆく') && match.steps[0]?.ending.base === 'te') return IMPLAUSIBLE;
@@ -237,15 +273,27 @@ function rankOfAmount({ entry, surface }: Match, { covered, before }: Place): nu
   ) {
     return covered.length === 1 && !isTagged(first, '固有名詞') ? 60 : IMPLAUSIBLE;
   }
+  if (
+    !isWritten &&
+    !COUNTERS.some(({ spelling }) => surface.endsWith(spelling)) &&
+    hasKanji(surface.slice(-1)) &&
+    isTagged(covered.at(-1), '助数詞')
+  )
+    return 35;
   // The table words dates and bare numbers by their context, which the lexicon's rows cannot.
   if (/[日月]$/.test(surface) || covered.every(piece => isTagged(piece, '数'))) return -6;
   return isWritten || isTagged(first, '数') || isTagged(before, '数接続') ? 0 : WRONG_CLASS / 2;
 }
 
+/** In わたしのです, の is "mine" and not the start of のです. */
+const isPossessive = ({ covered, before }: Place): boolean =>
+  covered.length > 1 && covered[0]?.surface === 'の' && isTagged(before, '名詞');
+
 /** How well a match fits the tokenizer's analysis of its place. Lower is better. */
 export function rankOf(match: Match, place: Place): number {
   const { source } = match.entry;
   if (source === 'declared') return BY_SOURCE.declared;
-  if (source === 'function') return fitsMorphemes(match, place) ? match.steps.length : IMPLAUSIBLE;
+  if (source === 'function')
+    return fitsMorphemes(match, place) && !isPossessive(place) ? match.steps.length : IMPLAUSIBLE;
   return BY_SOURCE[source] + (source === 'number' ? rankOfAmount(match, place) : rankOfWord(match, place));
 }

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createTestAnnotator } from '../testing';
+import { numeralAt } from './numerals';
+
+const { annotate, tokenIn } = await createTestAnnotator();
+
+test.each(
+  `二人:ふたり 2人:ふたり 四人:よにん 三本:さんぼん 一本:いっぽん 四本:よんほん 六個:ろっこ 八匹:はっぴき 何杯:なんばい 百回:ひゃっかい 三階:さんがい
+  一冊:いっさつ 十歳:じゅっさい 二十歳:はたち 四時:よじ 九時:くじ 七時半:しちじはん 三分:さんぷん 四分:よんぷん ３０分:さんじゅっぷん 4月:しがつ ９月:くがつ
+  14日:じゅうよっか 三日間:みっかかん 一ヶ月:いっかげつ 六か月:ろっかげつ 2024年:にせんにじゅうよねん 二〇二四年:にせんにじゅうよねん 四円:よえん
+  1,300円:せんさんびゃくえん ３万８千円:さんまんはっせんえん 一億人:いちおくにん 3.5キロ:さんてんごきろ 50%:ごじゅっぱーせんと 三分の一:さんぶんのいち
+  五つ:いつつ 二回目:にかいめ 数日:すうじつ 何百人:なんびゃくにん 五十さい:ごじゅっさい 三ぼん:さんぼん`
+    .split(/\s+/)
+    .map(pair => pair.split(':')),
+)('%s is one token, %s', (surface = '', reading) => {
+  expect(tokenIn(`それは${surface}です。`, surface).reading).toBe(reading);
+});
+
+test('一日 is a date after a month, and otherwise a day', () => {
+  const readings = annotate('五月一日は一日中雨だった。').tokens.map(({ reading }) => reading);
+  expect(readings.slice(0, 4)).toEqual(['ごがつ', 'ついたち', 'は', 'いちにちじゅう']);
+  expect(tokenIn('4月20日です。', '20日').gloss).toBe('the 20th (of the month)');
+  expect(tokenIn('20日かかった。', '20日').gloss).toBe('20 days');
+});
+
+test('an amount spelt in kana is found', () => {
+  expect(tokenIn('しちじにおきます。', 'しちじ')).toMatchObject({ lemma: '七時', gloss: "7 o'clock", pos: 'number' });
+});
+
+test('a number reads the same in either width, with or without commas', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 1e15 }), value => {
+      const wide = String(value).replace(/\d/g, digit => String.fromCharCode(0xff10 + Number(digit)));
+      const numerals = [String(value), wide, value.toLocaleString('en')].map(text => numeralAt(text, 0));
+      expect(numerals.map(numeral => numeral?.value)).toEqual([value, value, value]);
+      expect(new Set(numerals.map(numeral => numeral?.reading)).size).toBe(1);
+      expect(numerals[0]?.reading).toMatch(/^[ぁ-ん]+$/);
+    }),
+    { seed: 3 },
+  );
+});

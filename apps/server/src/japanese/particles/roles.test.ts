@@ -1,0 +1,73 @@
+import { expect, test } from 'vitest';
+import { createTestAnnotator } from '../testing';
+import { FUNCTION_WORDS } from './table';
+
+const { annotate, cut } = await createTestAnnotator();
+
+test('every rule names a role that its word has', () => {
+  const strays = FUNCTION_WORDS.flatMap(({ spellings, roles, rules = [] }) =>
+    rules.filter(([role]) => !(role in roles)).map(([role]) => `${spellings}: ${role}`),
+  );
+  expect(strays).toEqual([]);
+});
+
+// Each sentence must come out the same without its mark as with it.
+test.each([
+  '七時{に=time}起きる。',
+  '駅の前{に=place}小さいパン屋がある。',
+  '学校{に=destination}行く。',
+  '電車{に=put}傘を忘れた。',
+  '友達{に=to}手紙を送った。',
+  '祖母{に=from}もらった傘です。',
+  '先生{に=by}ほめられた。',
+  '先生{に=by}、それは短いと言われた。',
+  '弟{に=doer}掃除させた。',
+  '映画を見{に=purpose}行く。',
+  '医者{に=result}なる。',
+  '一週間{に=per}二回泳ぐ。',
+  'バス{に=ride}乗る。',
+  '公園{で=place}遊ぶ。',
+  'バス{で=means}行く。',
+  '風邪{で=cause}休んだ。',
+  '一人{で=state}行く。',
+  '三日{で=limit}終わる。',
+  'クラス{で=among}一番高い。',
+  '父は医者{で=is}、母は先生だ。',
+  '橋{を=path}渡る。',
+  '電車{を=from}降りる。',
+  '本{を=object}読む。',
+  '猫{が=object}好きだ。',
+  '猫{が=subject}寝ている。',
+  'すみません{が=link}、駅はどこですか。',
+  'パン{と=and}卵を買う。',
+  '母{と=with}映画を見る。',
+  '行く{と=quote}先生に言われた。',
+  '春になる{と=when}、花が咲く。',
+  '兄{と=compare}同じだ。',
+  '走る{の=nominal}が好きだ。',
+  '赤い{の=one}をください。',
+  '鏡{の=subject}ない村だ。',
+  '寒い{から=because}、帰る。',
+  '食べて{から=after}寝る。',
+  '十年{も=amount}話していない。',
+  '一回{も=either}話していない。',
+  '来る{か=whether}分からない。',
+  'お茶{でも=example}飲みましょう。',
+  '子供{でも=even}分かる。',
+  '行った{こと=experience}がある。',
+  '今、食べている{ところ=middle}だ。',
+  '忘れない{ように=so}書く。',
+  '泳げる{ように=change}なった。',
+  '合格する{ため=purpose}に勉強する。',
+  '雨だ{そうだ=hear}。',
+  '人{によって=depending}違う。',
+])('%s', marked => {
+  const glosses = (text: string): string[] => annotate(text).tokens.map(({ gloss }) => gloss);
+  expect(annotate(marked).doubts.filter(({ kind }) => kind === 'bad-hint')).toEqual([]);
+  expect(glosses(marked.replace(/\{(.+)=.+\}/, '$1'))).toEqual(glosses(marked));
+});
+
+test('a compound particle is one token, and the literal verb is not', () => {
+  expect(cut('雨について話す。')).toBe('雨|について|話す|。');
+  expect(cut('ペンを持っている。')).toBe('ペン|を|持っている|。');
+});

@@ -1,0 +1,35 @@
+import type { TidyText } from './script/tidy';
+import type { Annotation } from './types';
+
+/** An annotation of the tidied text, as an annotation of the text that was given. */
+export function restore(
+  { tokens, morphemes, doubts, grammar }: Annotation,
+  original: string,
+  { toOriginal }: TidyText,
+): Annotation {
+  const written = (start: number, length: number): string =>
+    original.slice(toOriginal(start), toOriginal(start + length));
+  let offset = 0;
+  return {
+    tokens: tokens.map(token => {
+      let at = offset;
+      const surface = written(offset, token.surface.length);
+      offset += token.surface.length;
+      const ruby = token.ruby?.map(part => {
+        const text = written(at, part.text.length);
+        at += part.text.length;
+        return { ...part, text };
+      });
+      return { ...token, surface, ...(ruby && { ruby }) };
+    }),
+    morphemes: morphemes.map(morpheme => {
+      const { start, end } = morpheme;
+      return { ...morpheme, surface: written(start, end - start), start: toOriginal(start), end: toOriginal(end) };
+    }),
+    doubts,
+    grammar: grammar.map(match => ({
+      ...match,
+      spans: match.spans.map(([start, end]) => [toOriginal(start), toOriginal(end)]),
+    })),
+  };
+}
