@@ -1,3 +1,4 @@
+import type { Token } from '@core/story';
 import { loadLexicon, type Lexicon } from './dictionary/lexicon';
 import { indexLexicon } from './dictionary/lexiconIndex';
 import { openJmdict } from './jmdict/open';
@@ -10,13 +11,13 @@ import { restore } from './restore';
 import { tidy } from './script/tidy';
 import { tokenOf } from './token';
 import { loadIpadic } from './tokenizer/ipadic';
-import { createSegmenter } from './tokenizer/segment';
-import type { Annotation, AnnotationContext, Annotator, GrammarMatch, Morpheme, WordAnalysis } from './types';
+import { PathFinder } from './tokenizer/lattice';
+import { segment } from './tokenizer/segment';
+import type { Annotation, AnnotationContext, Annotator, Doubt, GrammarMatch, WordAnalysis } from './types';
 import { chunk } from './words/chunk';
 import { fenceOf, usableHints } from './words/hints';
 import type { Sources } from './words/matches';
 import { shareReading } from './words/pronunciation';
-import type { Word } from './words/word';
 
 /** In UTF-16 units: about ten of the longest stories. */
 export const LONGEST_TEXT = 50_000;
@@ -36,34 +37,33 @@ export interface AnnotatorOptions {
   findGrammar?: (analysis: WordAnalysis) => GrammarMatch[];
 }
 
-function morphemesOf(words: readonly Word[]): Morpheme[] {
-  return words.flatMap(({ pieces }, token) =>
-    pieces.map(({ start, end, surface, lemma, reading, pos, conjugationType, conjugationForm }) => ({
-      ...{ start, end, surface, lemma, reading, pos, conjugationType, conjugationForm, token },
-    })),
-  );
-}
-
 export async function createAnnotator(options: AnnotatorOptions = {}): Promise<Annotator> {
   const lexicon = indexLexicon([...(options.lexicon ?? loadLexicon()).entries, ...everydayAmounts()]);
   const sources: Sources = { lexicon, jmdict: options.jmdictPath ? await openJmdict(options.jmdictPath) : undefined };
-  const segment = createSegmenter(await loadIpadic(), lexicon);
+  const finder = new PathFinder(await loadIpadic(), lexicon);
   const findGrammar = options.findGrammar ?? createGrammarMatcher(loadCatalogue());
 
   function annotateTidy(text: string, { translation = '', hints = [], names = [] }: AnnotationContext): Annotation {
     const marks = usableHints(text, hints);
     const pieces = segment(
+      finder,
       text,
       marks.map(hint => fenceOf(text, hint, lexicon)),
       names,
     );
-    const words = chunk(sources, { text, pieces, names }, marks);
+    const words = chunk(sources, text, pieces, marks, names);
     const context = new Context(words, translation);
     settleHomographs(context);
-    words.forEach(shareReading);
-    const tokens = words.map((word, at) => tokenOf(word, context, at));
-    const doubts = words.flatMap((word, at) => (tokens[at] ? doubtsAbout(word, tokens[at], at) : []));
-    const analysis = { tokens, morphemes: morphemesOf(words), doubts };
+    const tokens: Token[] = [];
+    const doubts: Doubt[] = [];
+    words.forEach((word, at) => {
+      shareReading(word);
+      for (const piece of word.pieces) piece.token = at;
+      const token = tokenOf(word, context, at);
+      tokens.push(token);
+      for (const doubt of doubtsAbout(word, token)) doubts.push({ token: at, ...doubt });
+    });
+    const analysis = { tokens, morphemes: pieces, doubts };
     return { ...analysis, grammar: findGrammar(analysis) };
   }
 

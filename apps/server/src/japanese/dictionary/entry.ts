@@ -39,7 +39,8 @@ export interface Dictionary {
 }
 
 export function isAnyOf(entry: Entry, ...pos: PartOfSpeech[]): boolean {
-  return entry.pos.some(own => pos.includes(own));
+  for (const own of entry.pos) if (pos.includes(own)) return true;
+  return false;
 }
 
 export const isVerb = (entry: Entry): boolean => isAnyOf(entry, 'godan', 'ichidan', 'irregular');

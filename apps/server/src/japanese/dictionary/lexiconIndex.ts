@@ -1,4 +1,5 @@
-import { conjugationOf, fixedPart } from '../inflection/conjugation';
+import { conjugationOf, fixedPart, type Conjugation } from '../inflection/conjugation';
+import { addTo } from '../memoize';
 import { hasKanji, isKatakana } from '../script/kana';
 import type { Dictionary, Entry } from './entry';
 
@@ -7,15 +8,26 @@ export interface SpeltEntry {
   spelling: string;
 }
 
+/** The spellings whose every form begins with `text`. */
+export interface Stem {
+  text: string;
+  words: SpeltEntry[];
+}
+
 export interface LexiconIndex extends Dictionary {
+  /** Shortest first. */
+  stemsAt(text: string, start: number): Stem[];
   /** Spellings that stand at `start`, or would once conjugated. */
   spellingsAt(text: string, start: number): SpeltEntry[];
 }
 
 interface TrieNode {
-  next?: Map<string, TrieNode>;
-  found?: SpeltEntry[];
+  next: Map<number, TrieNode> | undefined;
+  stem: Stem | undefined;
 }
+
+/** する, くる and いい change from their first kana on. */
+const FIRST_KANA: Partial<Record<Conjugation, string>> = { suru: 'さしすせ', kuru: 'きくこ', ii: 'いよ' };
 
 function spellingsOf({ source, word, reading, spellings }: Entry): Set<string> {
   if (source === 'number') return new Set([reading]);
@@ -24,42 +36,46 @@ function spellingsOf({ source, word, reading, spellings }: Entry): Set<string> {
   return new Set(isLoanword ? [word, ...spellings] : [word, ...spellings, reading]);
 }
 
-/** What a spelling can start with: itself, or for する, くる and いい each stem's first kana. */
-function beginnings({ entry, spelling }: SpeltEntry): string[] {
+function stemsOf({ entry, spelling }: SpeltEntry): string[] {
   const conjugation = conjugationOf(entry);
-  if (!conjugation) return [spelling];
-  const fixed = fixedPart(spelling, conjugation);
-  if (fixed) return [fixed];
-  return [...({ suru: 'さしすせ', kuru: 'きくこ' }[conjugation as string] ?? 'いよ')];
+  const fixed = conjugation ? fixedPart(spelling, conjugation) : spelling;
+  return fixed || !conjugation ? [fixed] : [...(FIRST_KANA[conjugation] ?? '')];
+}
+
+function insert(root: TrieNode, text: string, word: SpeltEntry): void {
+  let node = root;
+  for (let at = 0; at < text.length; at++) {
+    const children = (node.next ??= new Map<number, TrieNode>());
+    node = children.get(text.charCodeAt(at)) ?? { next: undefined, stem: undefined };
+    children.set(text.charCodeAt(at), node);
+  }
+  (node.stem ??= { text, words: [] }).words.push(word);
 }
 
 export function indexLexicon(entries: readonly Entry[]): LexiconIndex {
   const bySpelling = new Map<string, Entry[]>();
-  const root: TrieNode = {};
+  const root: TrieNode = { next: undefined, stem: undefined };
   for (const entry of entries) {
     for (const spelling of spellingsOf(entry)) {
-      bySpelling.set(spelling, [...(bySpelling.get(spelling) ?? []), entry]);
-      for (const beginning of beginnings({ entry, spelling })) {
-        let node = root;
-        for (const char of beginning.split('')) {
-          const children = (node.next ??= new Map<string, TrieNode>());
-          node = children.get(char) ?? {};
-          children.set(char, node);
-        }
-        (node.found ??= []).push({ entry, spelling });
-      }
+      addTo(bySpelling, spelling, entry);
+      const word = { entry, spelling };
+      for (const stem of stemsOf(word)) insert(root, stem, word);
     }
   }
+
+  function stemsAt(text: string, start: number): Stem[] {
+    const stems: Stem[] = [];
+    let node = root.next?.get(text.charCodeAt(start));
+    for (let at = start + 1; node; at++) {
+      if (node.stem) stems.push(node.stem);
+      node = at < text.length ? node.next?.get(text.charCodeAt(at)) : undefined;
+    }
+    return stems;
+  }
+
   return {
     entriesSpelt: spelling => bySpelling.get(spelling) ?? [],
-    spellingsAt(text, start) {
-      const found: SpeltEntry[] = [];
-      let node = root.next?.get(text.charAt(start));
-      for (let at = start + 1; node; at++) {
-        if (node.found) found.push(...node.found);
-        node = node.next?.get(text.charAt(at));
-      }
-      return found;
-    },
+    stemsAt,
+    spellingsAt: (text, start) => stemsAt(text, start).flatMap(stem => stem.words),
   };
 }

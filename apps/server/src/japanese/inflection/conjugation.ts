@@ -1,4 +1,5 @@
 import type { Entry } from '../dictionary/entry';
+import { memoizeByObject } from '../memoize';
 
 /** `iku`, `aru`, `tou` and `nasaru` are godan verbs with one irregular form each. */
 export type Conjugation =
@@ -20,7 +21,13 @@ export type Base =
   | 'causative';
 
 /** For each base, the kana that replace the end of the dictionary form. */
-type Paradigm = Partial<Record<Base, readonly string[]>>;
+type Bases = Partial<Record<Base, readonly string[]>>;
+
+/** The end of a dictionary form, and what replaces it. */
+export interface Paradigm {
+  ending: string;
+  bases: Bases;
+}
 
 const GODAN_ROWS = [
   'わいうえお',
@@ -35,7 +42,7 @@ const GODAN_ROWS = [
 ];
 const GODAN_TE = ['って', 'いて', 'いで', 'して', 'って', 'んで', 'んで', 'んで', 'って'];
 
-const GODAN = new Map<string, Paradigm>(
+const GODAN = new Map<string, Bases>(
   GODAN_ROWS.map(([a = '', i = '', u = '', e = '', o = ''], row) => [
     u,
     {
@@ -45,7 +52,7 @@ const GODAN = new Map<string, Paradigm>(
   ]),
 );
 
-function vowelStem(dictionary: string, nai: string, stem: string, own: Paradigm): Paradigm {
+function vowelStem(dictionary: string, nai: string, stem: string, own: Bases): Bases {
   return {
     ...{ dictionary: [dictionary], nai: [nai], zu: [nai], stem: [stem], masu: [stem], te: [`${stem}て`] },
     ...{ ba: [`${dictionary.slice(0, -1)}れ`], volitional: [`${nai}よう`], passive: [`${nai}ら`] },
@@ -57,7 +64,7 @@ const ICHIDAN = vowelStem('る', '', '', { imperative: ['ろ', 'よ'], potential
 const KURU_IN_KANJI = vowelStem('る', '', '', { imperative: ['い'], potential: ['れ'] });
 
 /** The ending of the dictionary form, and its paradigm. */
-const FIXED: Partial<Record<Conjugation, [string, Paradigm]>> = {
+const FIXED: Partial<Record<Conjugation, [string, Bases]>> = {
   iku: ['く', { ...GODAN.get('く'), te: ['って'] }],
   aru: ['る', { ...GODAN.get('る'), nai: [], potential: [] }],
   tou: ['う', { ...GODAN.get('う'), te: ['うて'] }],
@@ -77,22 +84,29 @@ const FIXED: Partial<Record<Conjugation, [string, Paradigm]>> = {
   'na-adj': ['', { dictionary: [''], stem: [''] }],
 };
 
-function paradigmOf(form: string, conjugation: Conjugation): [string, Paradigm] {
-  if (conjugation === 'kuru' && form.endsWith('来る')) return ['る', KURU_IN_KANJI];
+const paradigm = ([ending, bases]: [string, Bases]): Paradigm => ({ ending, bases });
+const BY_CONJUGATION = new Map(Object.entries(FIXED).map(([name, row]) => [name, paradigm(row)]));
+const BY_LAST_KANA = new Map([...GODAN].map(row => [row[0], paradigm(row)]));
+const KANJI_KURU = paradigm(['る', KURU_IN_KANJI]);
+const UNCHANGING = paradigm(['', { dictionary: [''] }]);
+
+export function paradigmOf(form: string, conjugation: Conjugation): Paradigm {
+  if (conjugation === 'kuru' && form.endsWith('来る')) return KANJI_KURU;
   if (conjugation === 'ii' && !form.endsWith('いい')) return paradigmOf(form, 'i-adj');
-  const [ending, paradigm] = FIXED[conjugation] ?? [form.slice(-1), GODAN.get(form.slice(-1)) ?? {}];
-  return form.endsWith(ending) ? [ending, paradigm] : ['', { dictionary: [''] }];
+  const found =
+    conjugation === 'godan' ? BY_LAST_KANA.get(form.charAt(form.length - 1)) : BY_CONJUGATION.get(conjugation);
+  return found && form.endsWith(found.ending) ? found : UNCHANGING;
 }
 
 /** The part of a dictionary form that no ending changes. */
 export function fixedPart(form: string, conjugation: Conjugation): string {
-  return form.slice(0, form.length - paradigmOf(form, conjugation)[0].length);
+  return form.slice(0, form.length - paradigmOf(form, conjugation).ending.length);
 }
 
 export function basesOf(form: string, conjugation: Conjugation, base: Base): string[] {
-  const [ending, paradigm] = paradigmOf(form, conjugation);
+  const { ending, bases } = paradigmOf(form, conjugation);
   const fixed = form.slice(0, form.length - ending.length);
-  return (paradigm[base] ?? []).map(kana => fixed + kana);
+  return (bases[base] ?? []).map(kana => fixed + kana);
 }
 
 const GODAN_EXCEPTIONS: [RegExp, Conjugation][] = [
@@ -102,19 +116,20 @@ const GODAN_EXCEPTIONS: [RegExp, Conjugation][] = [
   [/(くださる|下さる|なさる|いらっしゃる|おっしゃる|仰る|ござる|御座る)$/, 'nasaru'],
 ];
 
-function classify({ word, reading, pos }: Entry): Conjugation | undefined {
+function classify({ word, reading, pos }: Entry): Conjugation {
   if (pos.includes('godan')) return GODAN_EXCEPTIONS.find(([pattern]) => pattern.test(word))?.[1] ?? 'godan';
   if (reading.endsWith('ずる') && (pos.includes('ichidan') || pos.includes('irregular'))) return 'zuru';
   if (pos.includes('ichidan')) return 'ichidan';
   if (pos.includes('irregular')) return reading.endsWith('くる') ? 'kuru' : 'suru';
-  if (!pos.includes('i-adj')) return undefined;
   return /(いい|[良好善]い)$/.test(word) && reading.endsWith('いい') && !reading.endsWith('かわいい') ? 'ii' : 'i-adj';
 }
 
-const classified = new WeakMap<Entry, Conjugation | undefined>();
+const classified = memoizeByObject(classify);
 
 /** How a verb or an い adjective changes. A noun that takes する or な does not change itself, and has none. */
 export function conjugationOf(entry: Entry): Conjugation | undefined {
-  if (!classified.has(entry)) classified.set(entry, classify(entry));
-  return classified.get(entry);
+  for (const pos of entry.pos) {
+    if (pos === 'godan' || pos === 'ichidan' || pos === 'irregular' || pos === 'i-adj') return classified(entry);
+  }
+  return undefined;
 }

@@ -1,5 +1,6 @@
+import { addTo } from '../memoize';
 import { voiceFirst } from '../script/kana';
-import { basesOf, fixedPart, type Base, type Conjugation } from './conjugation';
+import { basesOf, fixedPart, paradigmOf, type Base, type Conjugation, type Paradigm } from './conjugation';
 import { I_ADJECTIVE_ENDINGS, NA_ADJECTIVE_ENDINGS, VERB_ENDINGS, type Ending } from './endings';
 
 export interface Step {
@@ -23,18 +24,43 @@ export interface Inflectable {
   endings?: readonly Ending[];
 }
 
+/** What replaces the end of a dictionary form for one ending: for 書く and ている, いている. */
+interface Tail {
+  text: string;
+  /** The part of it that no further ending changes. */
+  fixed: string;
+  ending: Ending;
+  /** Which of the base's variants it attaches to. */
+  variant: number;
+}
+
 const MOST_STEPS = 7;
+const NO_STEPS: readonly Step[] = [];
 
-const groups = new WeakMap<readonly Ending[], Map<Base, Ending[]>>();
+function attach(stem: string, base: Base, text: string): string {
+  if (base !== 'te') return stem + text;
+  return stem.slice(0, -1) + (stem.endsWith('で') ? voiceFirst(text).replace(/^ぢ/, 'じ') : text);
+}
 
-function groupedByBase(endings: readonly Ending[]): Map<Base, Ending[]> {
-  let grouped = groups.get(endings);
-  if (!grouped) {
-    grouped = new Map();
-    for (const ending of endings) grouped.set(ending.base, [...(grouped.get(ending.base) ?? []), ending]);
-    groups.set(endings, grouped);
+const tailTables = new Map<Paradigm, Map<readonly Ending[], Map<string, Tail[]>>>();
+
+/** By their first character, so that a look at the text leaves only a few to try. */
+function tailsOf(paradigm: Paradigm, endings: readonly Ending[]): Map<string, Tail[]> {
+  const known = tailTables.get(paradigm)?.get(endings);
+  if (known) return known;
+  const tails = new Map<string, Tail[]>();
+  for (const ending of endings) {
+    for (const [variant, kana] of (paradigm.bases[ending.base] ?? []).entries()) {
+      const text = attach(kana, ending.base, ending.text);
+      const fixed = ending.becomes ? fixedPart(text, ending.becomes) : text;
+      addTo(tails, fixed.charAt(0), { text, fixed, ending, variant });
+    }
   }
-  return grouped;
+  tailTables.set(
+    paradigm,
+    (tailTables.get(paradigm) ?? new Map<readonly Ending[], Map<string, Tail[]>>()).set(endings, tails),
+  );
+  return tails;
 }
 
 function usualEndings(conjugation: Conjugation): readonly Ending[] {
@@ -42,46 +68,47 @@ function usualEndings(conjugation: Conjugation): readonly Ending[] {
   return conjugation === 'i-adj' || conjugation === 'ii' ? I_ADJECTIVE_ENDINGS : VERB_ENDINGS;
 }
 
-function attach(stem: string, base: Base, text: string): string {
-  if (base !== 'te') return stem + text;
-  return stem.slice(0, -1) + (stem.endsWith('で') ? voiceFirst(text).replace(/^ぢ/, 'じ') : text);
+/** Combinations that the tables allow and the language does not. */
+function isBlocked(form: string, { text, base }: Ending, previous?: Ending): boolean {
+  if (text === 'さそう' || text === 'さすぎる') return !/[なよ無良い]い$/.test(form);
+  if (text === 'そう') return /^(いい|よい|良い|ない)$/.test(form);
+  if (text === 'される') return /す$|する$/.test(form);
+  if (base === 'imperative') return previous?.tags.includes('potential') ?? false;
+  return base === 'potential' && (previous?.base === 'potential' || previous?.base === 'passive');
 }
 
-/** Combinations that the tables allow and the language does not. */
-function isBlocked(form: string, ending: Ending, before: readonly Step[]): boolean {
-  const previous = before.at(-1)?.ending;
-  if (/^さ(そう|すぎる)/.test(ending.text)) return !/([なよ無良い]い)$/.test(form);
-  if (ending.text === 'そう' && /^(いい|よい|良い|ない)$/.test(form)) return true;
-  if (ending.base === 'imperative' && previous?.tags.includes('potential')) return true;
-  if (ending.base === 'potential' && (previous?.base === 'potential' || previous?.base === 'passive')) return true;
-  return ending.text === 'される' && /[すさ]$|する$/.test(form);
+function extend(text: string, start: number, word: Inflectable, steps: readonly Step[], found: Inflection[]): void {
+  const { form, reading, conjugation } = word;
+  const paradigm = paradigmOf(form, conjugation);
+  const stem = form.slice(0, form.length - paradigm.ending.length);
+  if (steps.length >= MOST_STEPS || !text.startsWith(stem, start)) return;
+  const at = start + stem.length;
+  const tails = tailsOf(paradigm, word.endings ?? usualEndings(conjugation));
+
+  for (const initial of at < text.length ? ['', text.charAt(at)] : ['']) {
+    for (const { text: tail, fixed, ending, variant } of tails.get(initial) ?? []) {
+      if (!text.startsWith(fixed, at) || isBlocked(form, ending, steps[steps.length - 1]?.ending)) continue;
+      const base = basesOf(reading, conjugation, ending.base)[variant] ?? reading;
+      const step = { ending, form: stem + tail, reading: attach(base, ending.base, ending.reading) };
+      const path = [...steps, step];
+      if (text.startsWith(tail, at)) found.push({ surface: step.form, reading: step.reading, steps: path });
+      if (ending.becomes)
+        extend(
+          text,
+          start,
+          { form: step.form, reading: step.reading, conjugation: ending.becomes, endings: undefined },
+          path,
+          found,
+        );
+    }
+  }
 }
 
 /** Every form of the word that the text has at `start`, its dictionary form included. */
 export function inflectionsAt(text: string, start: number, word: Inflectable): Inflection[] {
-  const found: Inflection[] = [];
-
-  function extend({ form, reading, conjugation, endings }: Inflectable, steps: readonly Step[]): void {
-    if (steps.length >= MOST_STEPS || !text.startsWith(fixedPart(form, conjugation), start)) return;
-    for (const [base, group] of groupedByBase(endings ?? usualEndings(conjugation))) {
-      for (const [nth, stem] of basesOf(form, conjugation, base).entries()) {
-        if (!text.startsWith(base === 'te' ? stem.slice(0, -1) : stem, start)) continue;
-        const stemReading = basesOf(reading, conjugation, base)[nth] ?? reading;
-        for (const ending of group) {
-          const next = attach(stem, base, ending.text);
-          const stands = text.startsWith(next, start);
-          const canGoOn = ending.becomes && text.startsWith(fixedPart(next, ending.becomes), start);
-          if (!(stands || canGoOn) || isBlocked(form, ending, steps)) continue;
-          const step = { ending, form: next, reading: attach(stemReading, base, ending.reading) };
-          const path = [...steps, step];
-          if (stands) found.push({ surface: next, reading: step.reading, steps: path });
-          if (ending.becomes) extend({ form: next, reading: step.reading, conjugation: ending.becomes }, path);
-        }
-      }
-    }
-  }
-
-  if (text.startsWith(word.form, start)) found.push({ surface: word.form, reading: word.reading, steps: [] });
-  extend(word, []);
+  const found = text.startsWith(word.form, start)
+    ? [{ surface: word.form, reading: word.reading, steps: NO_STEPS }]
+    : [];
+  extend(text, start, word, NO_STEPS, found);
   return found;
 }

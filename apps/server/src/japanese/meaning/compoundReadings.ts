@@ -1,3 +1,4 @@
+import { addTo } from '../memoize';
 import type { Condition } from './context';
 import { SUFFIXED, type ReadingRule } from './readingRules';
 
@@ -17,9 +18,9 @@ const READINGS: [Condition, string][] = [
 ];
 
 /** How a word is read as the last part of a compound that no dictionary lists: 動員数, ローヌ川, 水分不足. */
-export const COMPOUND_RULES: Record<string, ReadingRule[]> = {};
+export const COMPOUND_RULES = new Map<string, ReadingRule[]>();
 for (const [condition, pairs] of READINGS) {
   for (const [spelling = '', reading = ''] of pairs.split(/\s+/).map(pair => pair.split(':'))) {
-    (COMPOUND_RULES[spelling] ??= []).push([reading, condition]);
+    addTo(COMPOUND_RULES, spelling, [reading, condition]);
   }
 }

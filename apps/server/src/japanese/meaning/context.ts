@@ -1,12 +1,9 @@
-import { isTagged, type Word } from '../words/word';
-import { usageOf } from '../words/usage';
+import { memoizeByObject } from '../memoize';
+import type { Word } from '../words/word';
 import { stemsOf } from './english';
-import { classesOf } from './wordClasses';
+import { compilePattern, EDGE, tagsOf, type Tags } from './tags';
 
-/**
- * Each field is a list of alternatives joined by spaces. An alternative is a word (surface or dictionary form) or an
- * `@tag`, or several joined by `&`, and `!` negates one. `@edge` is punctuation or the end of the text.
- */
+/** Each field but `english` is a pattern, as `compilePattern` reads it. `@edge` is punctuation or the end of the text. */
 export interface Condition {
   self?: string;
   prev?: string;
@@ -22,84 +19,68 @@ export interface Condition {
   english?: string;
 }
 
+export type Rule<Outcome> = readonly [Outcome, Condition];
+
+type Test = (context: Context, at: number, governor: number) => boolean;
+
 const REACH = 14;
 const MOST_PLACES = 8;
-const EDGE: ReadonlySet<string> = new Set(['@edge', '@end']);
-/** Tags that say how a word ends, so that only its last step gives them. */
-const FINAL_TAGS = new Set(
-  'te stem linking conditional tari temo attributive adverbial nominal command volitional'.split(' '),
-);
-const UNFINISHED = ['@te', '@linking', '@conditional', '@tari', '@temo', '@nominal'];
+const NO_WORD = -1;
 
-type Term = [tag: string, wanted: boolean];
-const parsed = new Map<string, Term[][]>();
-
-function alternativesOf(pattern: string): Term[][] {
-  let alternatives = parsed.get(pattern);
-  if (!alternatives) {
-    alternatives = pattern
-      .trim()
-      .split(/\s+/)
-      .map(alternative => alternative.split('&').map((term): Term => [term.replace(/^!/, ''), !term.startsWith('!')]));
-    parsed.set(pattern, alternatives);
+function testOf(field: keyof Condition, pattern: string): Test {
+  if (field === 'english') {
+    const stems = stemsOf(pattern);
+    return context => stems.some(stem => context.english.has(stem));
   }
-  return alternatives;
+  const fits = compilePattern(pattern);
+  if (field === 'self') return (context, at) => fits(context.tags(at));
+  if (field === 'verb') return (context, _, governor) => fits(context.tags(governor));
+  const direction = field === 'earlier' || field.startsWith('prev') ? -1 : 1;
+  if (field === 'earlier' || field === 'later')
+    return (context, at) => context.around(at, direction).some(other => fits(context.tags(other)));
+  if (field.endsWith('2'))
+    return (context, at) => fits(context.tags(context.beside(context.beside(at, direction), direction)));
+  return (context, at) => fits(context.tags(context.beside(at, direction)));
 }
 
-const fits = (tags: ReadonlySet<string>, pattern: string): boolean =>
-  alternativesOf(pattern).some(terms => terms.every(([tag, wanted]) => tags.has(tag) === wanted));
-
-function tagsOf(word: Word, previous?: Word, next?: Word): Set<string> {
-  const { match, pieces } = word;
-  const { entry, steps, surface } = match;
-  const usage = usageOf(match, word, previous, next);
-  const tags = new Set([surface, entry.word, match.spelling, `@${usage}`, ...classesOf(word)]);
-  for (const tag of pieces[0]?.pos ?? []) tags.add(`@${tag}`);
-  for (const [at, { ending }] of steps.entries()) {
-    for (const tag of ending.tags) if (at === steps.length - 1 || !FINAL_TAGS.has(tag)) tags.add(`@${tag}`);
-  }
-  if (usage === 'punctuation') {
-    tags.add('@edge').add(/[、，,]/.test(surface) ? '@comma' : /[「『（(]/.test(surface) ? '@open' : '@end');
-  }
-  if (
-    ['noun', 'suru', 'pronoun', 'name', 'number', 'suffix', 'counter', 'foreign'].includes(usage) ||
-    tags.has('@nominal')
-  )
-    tags.add('@noun');
-  if (usage === 'copula' || usage === 'auxiliary') {
-    if (/ない|なかっ|なく|ません/.test(surface)) tags.add('@negative');
-    if (/です|でし|ませ|ます/.test(surface)) tags.add('@polite');
-    if (surface.endsWith('た')) tags.add('@past');
-  }
-  if (['verb', 'i-adj', 'na-adj', 'copula', 'auxiliary'].includes(usage) && !tags.has('@nominal')) {
-    tags.add('@predicate');
-    if (!UNFINISHED.some(tag => tags.has(tag))) tags.add('@finite');
-    if (tags.has('@finite') && !tags.has('@polite') && !tags.has('@command')) tags.add('@plain');
-    if (!steps.length) tags.add('@dictionary');
-  }
-  return tags;
-}
+const compile = memoizeByObject((rules: readonly Rule<unknown>[]) => ({
+  needsVerb: rules.some(([, { verb }]) => verb),
+  tests: rules.map(([, condition]) =>
+    (Object.entries(condition) as [keyof Condition, string][]).map(([field, pattern]) => testOf(field, pattern)),
+  ),
+}));
 
 /** What rules can ask about the words of a text and its translation. */
 export class Context {
   /** The translation's words as stems, each with the places where it stands. */
   readonly english = new Map<string, number[]>();
-  private readonly cache: (ReadonlySet<string> | undefined)[] = [];
+  /** For each of those, the Japanese words whose first sense it translates. Filled when first needed. */
+  owners: Map<string, number[]> | undefined;
+  private readonly cache: (Tags | undefined)[];
 
   constructor(
     readonly words: readonly Word[],
     translation: string,
   ) {
-    for (const [place, stem] of stemsOf(translation).entries()) {
-      const places = this.english.get(stem) ?? [];
-      if (places.length < MOST_PLACES) places.push(place);
-      this.english.set(stem, places);
-    }
+    this.cache = words.map(() => undefined);
+    stemsOf(translation).forEach((stem, place) => {
+      const places = this.english.get(stem);
+      if (!places) this.english.set(stem, [place]);
+      else if (places.length < MOST_PLACES) places.push(place);
+    });
   }
 
-  tags(at: number): ReadonlySet<string> {
-    const word = this.words[at];
-    return word ? (this.cache[at] ??= tagsOf(word, this.words[at - 1], this.words[at + 1])) : EDGE;
+  word(at: number): Word | undefined {
+    return at < 0 ? undefined : this.words[at];
+  }
+
+  tags(at: number): Tags {
+    const word = this.word(at);
+    return word ? (this.cache[at] ??= tagsOf(word, this.word(at - 1), this.word(at + 1))) : EDGE;
+  }
+
+  is(at: number, tag: string): boolean {
+    return this.tags(at).includes(tag);
   }
 
   /** Call after a word's match has changed. */
@@ -110,16 +91,16 @@ export class Context {
   /** The nearest word in that direction, past the spaces that beginners' text puts between words. */
   beside(at: number, direction: 1 | -1): number {
     let other = at + direction;
-    while (isTagged(this.words[other]?.pieces[0], '空白')) other += direction;
+    while (this.word(other)?.pieces[0]?.pos[1] === '空白') other += direction;
     return other;
   }
 
   /** Words in one direction within the sentence, the nearest first. */
-  around(at: number, direction: 1 | -1): number[] {
+  around(at: number, direction: 1 | -1, reach: number = REACH): number[] {
     const found: number[] = [];
-    for (let other = at + direction; found.length < REACH; other += direction) {
-      const word = this.words[other];
-      if (!word || /[。！？!?\n]/.test(word.match.surface)) break;
+    for (let other = at + direction; found.length < reach; other += direction) {
+      const match = this.word(other)?.match;
+      if (!match || (!match.reading && /[。！？!?\n]/.test(match.surface))) break;
       found.push(other);
     }
     return found;
@@ -129,41 +110,24 @@ export class Context {
   private governors(at: number): number[] {
     const found: number[] = [];
     const passedOver: number[] = [];
-    const isSetOff = this.tags(at + 1).has('@comma');
     for (const other of this.around(at, 1)) {
-      const tags = this.tags(other);
-      if (!tags.has('@predicate') || tags.has('@adverbial')) continue;
+      if (!this.is(other, '@predicate') || this.is(other, '@adverbial')) continue;
       const describesNoun =
-        tags.has('@attributive') || (tags.has('@plain') && this.tags(this.beside(other, 1)).has('@noun'));
-      const isAdjacent = other === this.beside(at, 1) && this.tags(at).has('が');
-      (describesNoun && (isSetOff || !(tags.has('@verb') || isAdjacent)) ? passedOver : found).push(other);
-      if (!describesNoun && !(tags.has('@te') && found.length === 1)) break;
+        this.is(other, '@attributive') || (this.is(other, '@plain') && this.is(this.beside(other, 1), '@noun'));
+      const takesParticle = this.is(other, '@verb') || (other === this.beside(at, 1) && this.is(at, 'が'));
+      (describesNoun && (!takesParticle || this.is(at + 1, '@comma')) ? passedOver : found).push(other);
+      if (!describesNoun && !(this.is(other, '@te') && found.length === 1)) break;
     }
-    return [...found, ...passedOver];
-  }
-
-  private holds(at: number, condition: Condition, governor: number): boolean {
-    const { self, prev, prev2, next, next2, verb, earlier, later, english } = condition;
-    const test = (other: number, pattern: string): boolean => fits(this.tags(other), pattern);
-    return (
-      (!self || test(at, self)) &&
-      (!prev || test(this.beside(at, -1), prev)) &&
-      (!next || test(this.beside(at, 1), next)) &&
-      (!prev2 || test(this.beside(this.beside(at, -1), -1), prev2)) &&
-      (!next2 || test(this.beside(this.beside(at, 1), 1), next2)) &&
-      (!verb || test(governor, verb)) &&
-      (!english || stemsOf(english).some(stem => this.english.has(stem))) &&
-      (!earlier || this.around(at, -1).some(other => test(other, earlier))) &&
-      (!later || this.around(at, 1).some(other => test(other, later)))
-    );
+    return found.length + passedOver.length ? found.concat(passedOver) : [NO_WORD];
   }
 
   /** The outcome of the first rule that holds for a word. */
-  decide<Outcome>(at: number, rules: readonly (readonly [Outcome, Condition])[]): Outcome | undefined {
-    const governors = rules.some(([, { verb }]) => verb) ? this.governors(at) : [];
-    for (const governor of governors.length ? governors : [-1]) {
-      const rule = rules.find(([, condition]) => this.holds(at, condition, governor));
-      if (rule) return rule[0];
+  decide<Outcome>(at: number, rules: readonly Rule<Outcome>[] | undefined): Outcome | undefined {
+    if (!rules) return undefined;
+    const { needsVerb, tests } = compile(rules);
+    for (const governor of needsVerb ? this.governors(at) : [NO_WORD]) {
+      const holding = tests.findIndex(all => all.every(test => test(this, at, governor)));
+      if (holding >= 0) return rules[holding]?.[0];
     }
     return undefined;
   }

@@ -1,4 +1,5 @@
 import { stemmer } from 'stemmer';
+import { memoize } from '../memoize';
 
 /** Each group is a word and the forms that a stemmer cannot trace to it. */
 const IRREGULAR_FORMS = `be am is are was were been, have has had, do does did done, go goes went gone, come came,
@@ -28,6 +29,8 @@ const BASE_FORMS = new Map(
   }),
 );
 
+const stemOf = memoize(word => stemmer(BASE_FORMS.get(word) ?? word));
+
 /** Words that say nothing of a sense. */
 export const EMPTY_WORDS: ReadonlySet<string> = new Set(
   stemsOf(
@@ -53,5 +56,5 @@ export function stemsOf(text: string): string[] {
       .replace(/\bca not\b/g, 'can not')
       .replace(/\bwo not\b/g, 'will not')
       .match(/[a-z]+/g) ?? [];
-  return words.map(word => stemmer(BASE_FORMS.get(word) ?? word));
+  return words.map(stemOf);
 }

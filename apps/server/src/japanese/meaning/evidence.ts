@@ -1,4 +1,5 @@
 import type { Sense } from '../dictionary/entry';
+import { addTo, memoizeByObject } from '../memoize';
 import { isJapanese } from '../script/kana';
 import type { Context } from './context';
 import { EMPTY_WORDS, LIGHT_VERBS, PHRASAL_PARTICLES, stemsOf } from './english';
@@ -17,6 +18,9 @@ interface Clues {
   asides: string[];
 }
 
+const WHOLE_PHRASE = 1.1;
+const WITHOUT_PARTICLE = 0.8;
+const LIGHT_VERB_ALONE = 0.25;
 const PART_OF_PHRASE = 0.55;
 const PHRASE_SPREAD = 3;
 const ENGLISH_CUE = 0.9;
@@ -25,8 +29,6 @@ const CUE_BESIDE = 1.6;
 const CUE_NEARBY = 0.8;
 /** What is left of an English word's weight when another word of the sentence accounts for it. */
 const SPOKEN_FOR = 0.25;
-
-const cluesBySense = new WeakMap<Sense, Clues>();
 
 function phraseOf(text: string): Phrase {
   const stems = stemsOf(text.replace(/^\s*to /, ''));
@@ -37,84 +39,78 @@ function phraseOf(text: string): Phrase {
     : { words: particles.filter(stem => !EMPTY_WORDS.has(stem)), particles: [] };
 }
 
-function cluesOf(sense: Sense): Clues {
-  let clues = cluesBySense.get(sense);
-  if (!clues) {
-    const { gloss, cues, synonyms = [] } = sense;
-    const plain = [gloss, ...synonyms].join().replace(/\(.*?\)/g, '');
-    clues = {
-      phrases: plain
-        .split(/[,;]/)
-        .map(phraseOf)
-        .filter(({ words }) => words.length),
-      englishCues: cues.filter(cue => !isJapanese(cue)).flatMap(stemsOf),
-      japaneseCues: cues.filter(isJapanese),
-      asides: phraseOf((gloss.match(/\(.*?\)/g) ?? []).join(' ')).words,
-    };
-    cluesBySense.set(sense, clues);
-  }
-  return clues;
+const cluesOf = memoizeByObject(({ gloss, cues, synonyms = [] }: Sense): Clues => {
+  const plain = [gloss, ...synonyms].join().replace(/\(.*?\)/g, '');
+  return {
+    phrases: plain
+      .split(/[,;]/)
+      .map(phraseOf)
+      .filter(({ words }) => words.length),
+    englishCues: cues.filter(cue => !isJapanese(cue)).flatMap(stemsOf),
+    japaneseCues: cues.filter(isJapanese),
+    asides: phraseOf((gloss.match(/\(.*?\)/g) ?? []).join(' ')).words,
+  };
+});
+
+function findOwners({ words, english }: Context): Map<string, number[]> {
+  const owners = new Map<string, number[]>();
+  words.forEach(({ match: { entry } }, at) => {
+    const first = entry.source === 'function' ? undefined : entry.senses[0];
+    for (const phrase of first ? cluesOf(first).phrases : []) {
+      if (phrase.words.every(stem => english.has(stem))) for (const stem of phrase.words) addTo(owners, stem, at);
+    }
+  });
+  return owners;
 }
 
-const ownersByContext = new WeakMap<Context, Map<string, number[]>>();
-
-/** For each English word, the Japanese words whose first sense it translates: in 答えが出た, "answer" is 答え's. */
-function ownersIn(context: Context): Map<string, number[]> {
-  let owners = ownersByContext.get(context);
-  if (owners) return owners;
-  owners = new Map();
-  for (const [at, { match }] of context.words.entries()) {
-    const [first] = match.entry.senses;
-    if (!first || match.entry.source === 'function' || !context.english.size) continue;
-    for (const { words } of cluesOf(first).phrases) {
-      if (!words.every(stem => context.english.has(stem))) continue;
-      for (const stem of words) owners.set(stem, [...(owners.get(stem) ?? []).slice(-3), at]);
-    }
-  }
-  ownersByContext.set(context, owners);
-  return owners;
+/** An English word counts for less where it translates another word: in 答えが出た, "answer" is 答え's. */
+function weightOf(stem: string, context: Context, at: number): number {
+  if (!context.english.has(stem)) return 0;
+  return ((context.owners ??= findOwners(context)).get(stem)?.includes(at) ?? true) ? 1 : SPOKEN_FOR;
 }
 
 /** "Looked at the box after work" does not have "look after". */
 function standTogether([first = '', ...rest]: readonly string[], { english }: Context): boolean {
-  const isNear = (stem: string, place: number): boolean =>
-    english.get(stem)?.some(other => Math.abs(other - place) <= PHRASE_SPREAD) ?? false;
-  return english.get(first)?.some(place => rest.every(stem => isNear(stem, place))) ?? false;
+  const places = english.get(first) ?? [];
+  return places.some(place =>
+    rest.every(stem => english.get(stem)?.some(other => Math.abs(other - place) <= PHRASE_SPREAD)),
+  );
 }
+
+const isLight = (stem: string): boolean => LIGHT_VERBS.has(stem);
+const tellingWords = (sense: Sense): string[] =>
+  cluesOf(sense).phrases.flatMap(({ words }) => (words.length > 1 ? words.filter(stem => !isLight(stem)) : words));
 
 /** Whether two senses share a word, and so are likely to be one meaning in two dictionaries' words. */
 export function overlap(a: Sense, b: Sense): boolean {
-  const wordsOf = (sense: Sense): string[] =>
-    cluesOf(sense).phrases.flatMap(({ words }) =>
-      words.length > 1 ? words.filter(stem => !LIGHT_VERBS.has(stem)) : words,
+  const own = tellingWords(a);
+  return tellingWords(b).some(stem => own.includes(stem));
+}
+
+function phraseEvidence({ words, particles }: Phrase, hasAside: boolean, context: Context, at: number): number {
+  if (!words.some(stem => context.english.has(stem))) return 0;
+  if (!standTogether(words, context)) {
+    const telling = words.filter(stem => !isLight(stem));
+    return (
+      (PART_OF_PHRASE * telling.reduce((sum, stem) => sum + weightOf(stem, context, at), 0)) / (telling.length || 1)
     );
-  const own = wordsOf(a);
-  return wordsOf(b).some(stem => own.includes(stem));
+  }
+  const weight = Math.max(...words.map(stem => weightOf(stem, context, at)));
+  if (!standTogether([...words, ...particles], context))
+    return weight * (words.every(isLight) ? LIGHT_VERB_ALONE : WITHOUT_PARTICLE);
+  if (words.length + particles.length > 1) return weight * WHOLE_PHRASE;
+  // "To take (a seat)" needs more than a "take" somewhere in the translation.
+  return weight * (hasAside && words.every(isLight) ? LIGHT_VERB_ALONE : 1);
 }
 
 /** From 0 to 1: how clearly the translation has this sense. */
 export function translationEvidence(sense: Sense, context: Context, at: number): number {
   if (!context.english.size) return 0;
   const { phrases, englishCues, asides } = cluesOf(sense);
-  const owners = ownersIn(context);
-  const weight = (stem: string): number => {
-    if (!context.english.has(stem)) return 0;
-    return (owners.get(stem)?.includes(at) ?? true) ? 1 : SPOKEN_FOR;
-  };
-  const fit = ({ words, particles }: Phrase): number => {
-    const isLight = (stem: string): boolean => LIGHT_VERBS.has(stem);
-    if (!standTogether(words, context)) {
-      const telling = words.filter(stem => !isLight(stem));
-      return (PART_OF_PHRASE * telling.reduce((sum, stem) => sum + weight(stem), 0)) / (telling.length || 1);
-    }
-    // "To take (a seat)" needs more than a "take" somewhere in the translation.
-    const isVague = words.every(isLight) && !particles.length && asides.length > 0;
-    const whole = Math.max(...words.map(weight)) * (isVague ? SPOKEN_FOR : 1);
-    if (standTogether([...words, ...particles], context))
-      return whole * (words.length + particles.length > 1 ? 1.1 : 1);
-    return whole * (words.every(isLight) ? 0.2 : 0.8);
-  };
-  const translated = Math.max(0, ...phrases.map(fit), ...englishCues.map(stem => ENGLISH_CUE * weight(stem)));
+  let translated = 0;
+  for (const phrase of phrases)
+    translated = Math.max(translated, phraseEvidence(phrase, asides.length > 0, context, at));
+  for (const stem of englishCues) translated = Math.max(translated, ENGLISH_CUE * weightOf(stem, context, at));
   return translated + (asides.some(stem => context.english.has(stem)) ? ASIDE : 0);
 }
 
@@ -122,15 +118,12 @@ function neighbourEvidence(sense: Sense, context: Context, at: number): number {
   const { japaneseCues } = cluesOf(sense);
   let evidence = 0;
   for (const direction of japaneseCues.length ? ([-1, 1] as const) : []) {
-    for (const [distance, other] of context
-      .around(at, direction)
-      .slice(0, direction < 0 ? 6 : 3)
-      .entries()) {
+    for (const [distance, other] of context.around(at, direction, direction < 0 ? 6 : 3).entries()) {
       const tags = context.tags(other);
-      if (japaneseCues.some(cue => tags.has(cue)))
+      if (japaneseCues.some(cue => tags.includes(cue)))
         evidence = Math.max(evidence, distance < 2 ? CUE_BESIDE : CUE_NEARBY);
       // A cue counts only within the word's own clause.
-      if (tags.has('@comma') || tags.has('@verb')) break;
+      if (tags.includes('@comma') || tags.includes('@verb')) break;
     }
   }
   return evidence;

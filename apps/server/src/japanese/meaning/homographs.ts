@@ -1,132 +1,126 @@
 import { levelsAbove } from '@core/level';
 import { isListedSpelling } from '../dictionary/entry';
-import { hasKanji } from '../script/kana';
+import { hasKanji, unvoice } from '../script/kana';
+import { isBoundReading } from '../words/classFit';
 import { describeMatch } from '../words/hints';
-import { isBoundReading } from '../words/rank';
-import { isTagged, type RankedMatch, type Word } from '../words/word';
+import type { Match, Word } from '../words/word';
 import { COMPOUND_RULES } from './compoundReadings';
 import type { Context } from './context';
-import { KANA_RULES, SHARED_FORM_RULES } from './kanaRules';
-import { READING_RULES, type ReadingRule } from './readingRules';
 import { evidenceFor } from './evidence';
+import { KANA_RULES, SHARED_FORM_RULES } from './kanaRules';
+import { READING_RULES } from './readingRules';
 
 /** Matches ranked within this of the best are its rivals, and within `CLOSE` they leave it in doubt. */
 const WITHIN_REACH = 32;
 const CLOSE = 15;
+const RANKS_PER_EVIDENCE = 40;
 const CLEAR_EVIDENCE = 0.75;
 
-function rulesFor({ match, matches }: Word): readonly ReadingRule[] {
-  const shared = matches.length > 2 ? SHARED_FORM_RULES.find(([form]) => form.test(match.surface))?.[1] : undefined;
-  return [
-    ...(COMPOUND_RULES[match.spelling] ?? []),
-    ...(shared ?? READING_RULES[match.spelling] ?? KANA_RULES[match.spelling] ?? []),
-  ];
+function choiceByRule(
+  { match: { surface, spelling }, matches }: Word,
+  context: Context,
+  at: number,
+): string | undefined {
+  const shared = matches.length > 1 ? SHARED_FORM_RULES.find(([form]) => form.test(surface))?.[1] : undefined;
+  return (
+    context.decide(at, COMPOUND_RULES.get(spelling)) ??
+    context.decide(at, shared ?? READING_RULES.get(spelling) ?? KANA_RULES.get(spelling))
+  );
 }
 
-function matchChosenBy(choice: string, word: Word): RankedMatch | undefined {
-  const known = word.matches.filter(({ entry }) => entry.source !== 'tokenizer');
-  const found =
-    known.find(({ entry }) => entry.word === choice && !hasKanji(word.match.surface)) ??
-    known.find(({ entry }) => entry.word === choice && hasKanji(choice)) ??
-    known.find(({ entry }) => entry.reading === choice && hasKanji(word.match.surface));
-  const { match } = word;
+/** A rule names a headword or, for a word in kanji, a reading. */
+function matchChosenBy(choice: string, { match, matches, hint }: Word): Match | undefined {
+  const known = matches.filter(({ entry }) => entry.source !== 'tokenizer');
+  if (hasKanji(choice) || !hasKanji(match.surface)) return known.find(({ entry }) => entry.word === choice);
+  const found = known.find(({ entry }) => entry.reading === choice);
+  if (found) return found;
   // A suffix that is voiced, such as the び of 記念日, is still the same word.
-  const unvoiced = choice.normalize('NFD').replace(/\u3099/, '');
-  const voiced = known.find(
-    ({ entry, steps }) => entry.reading === unvoiced && !steps.length && hasKanji(match.surface),
-  );
-  if (found || voiced) return found ?? (voiced && { ...voiced, reading: choice });
-  return match.steps.length || hasKanji(choice) || !hasKanji(match.surface) || word.hint
+  const voiced = known.find(({ entry, steps }) => entry.reading === unvoice(choice) && !steps.length);
+  if (voiced) return { ...voiced, reading: choice };
+  return match.steps.length || hint
     ? undefined
     : { ...match, reading: choice, entry: { ...match.entry, reading: choice } };
 }
 
-/** Whether a learner at the level of the chosen word could be expected to meet the rival in this spelling. */
-function isSeriousRival(rival: RankedMatch, chosen: RankedMatch): boolean {
-  if (rival.entry.source !== 'lexicon' || chosen.entry.source !== 'lexicon' || rival.rank - chosen.rank > CLOSE)
-    return false;
-  const harder = levelsAbove(rival.entry.level, chosen.entry.level ?? 'N1');
-  if (hasKanji(chosen.surface))
-    return rival.reading !== chosen.reading && harder <= 2 && rival.steps.length <= chosen.steps.length;
-  const isSpeltSo = (match: RankedMatch): boolean => match.entry.word === match.spelling;
-  if (isSpeltSo(chosen) !== isSpeltSo(rival)) return isSpeltSo(rival) ? harder <= 2 : harder < 0;
-  return (
-    harder <= 1 &&
-    rival.steps.length <= chosen.steps.length + 1 &&
-    (rival.entry.pos[0] === chosen.entry.pos[0] || rival.rank - chosen.rank <= 4)
-  );
-}
+const isHeadword = ({ entry, spelling }: Match): boolean => entry.word === spelling;
+const levelsHarder = (rival: Match, than: Match): number => levelsAbove(rival.entry.level, than.entry.level ?? 'N1');
 
-function competes(rival: RankedMatch, best: RankedMatch, context: Context): boolean {
+/** Whether the translation and the neighbours are allowed to prefer the rival. */
+function competes(rival: Match, best: Match, context: Context): boolean {
   const { entry, rank, steps } = rival;
   if (entry.source === 'function' || !entry.senses.length || rank - best.rank > WITHIN_REACH) return false;
-  if (
-    entry.source === 'jmdict' &&
-    best.entry.source !== 'jmdict' &&
-    (hasKanji(best.surface) || best.entry.word === best.spelling)
-  )
+  if (entry.source === 'jmdict' && best.entry.source !== 'jmdict' && (hasKanji(best.surface) || isHeadword(best)))
     return false;
-  const isFarFetched =
-    entry.source === 'lexicon' &&
-    !isListedSpelling(entry, rival.spelling) &&
-    levelsAbove(entry.level, best.entry.level ?? 'N1') > 1;
-  if (isFarFetched) return false;
-  // 見える is not 見る with an ending, but 取れる may be 取る's potential.
-  const isDerived =
-    steps.length > best.steps.length &&
-    (steps[0]?.ending.becomes !== undefined || (best.entry.pos[0] === 'adverb' && entry.pos.includes('na-adj')));
-  return !isDerived || (steps[0]?.ending.base === 'potential' && context.english.has('can'));
+  if (entry.source === 'lexicon' && !isListedSpelling(entry, rival.spelling) && levelsHarder(rival, best) > 1)
+    return false;
+  // 見える is not 見る with an ending, nor 確かに a form of 確か, but 取れる may be 取る's potential.
+  const first = steps.length > best.steps.length ? steps[0]?.ending : undefined;
+  const isDerived = first && (first.becomes || (best.entry.pos[0] === 'adverb' && entry.pos.includes('na-adj')));
+  return !isDerived || (first.base === 'potential' && context.english.has('can'));
 }
 
-function settle(word: Word, context: Context, at: number): void {
-  const { match, hint } = word;
-  if (match.entry.source === 'declared' || match.entry.source === 'function' || hint?.reading || hint?.lemma) return;
-  const choice = context.decide(at, rulesFor(word));
-  const ruled = choice === undefined ? undefined : matchChosenBy(choice, word);
-  if (ruled) {
-    word.match = ruled;
-    return;
-  }
+/** Whether a learner at the level of the chosen word could be expected to meet the rival in this spelling. */
+function isSeriousRival(rival: Match, chosen: Match): boolean {
+  if (rival.entry.source !== 'lexicon' || chosen.entry.source !== 'lexicon' || rival.rank - chosen.rank > CLOSE)
+    return false;
+  const harder = levelsHarder(rival, chosen);
+  if (hasKanji(chosen.surface))
+    return rival.reading !== chosen.reading && harder <= 2 && rival.steps.length <= chosen.steps.length;
+  if (isHeadword(chosen) !== isHeadword(rival)) return isHeadword(rival) ? harder <= 2 : harder < 0;
+  const isAlike = rival.entry.pos[0] === chosen.entry.pos[0] || rival.rank - chosen.rank <= 4;
+  return isAlike && harder <= 1 && rival.steps.length <= chosen.steps.length + 1;
+}
 
-  const [head] = word.pieces;
+function doubtBoundReading({ match, pieces, hint, doubts }: Word, previous?: Word): void {
+  const [head] = pieces;
   if (
-    head &&
-    isTagged(head, '接尾') &&
-    match.entry.source === 'lexicon' &&
-    !hint &&
-    word.pieces.length === 1 &&
-    !match.entry.pos.includes('suffix') &&
-    isBoundReading(match, head, context.words[at - 1]?.pieces.at(-1))
-  ) {
-    const message = `${match.surface} may end a compound here, read ${head.reading}. Add the compound to the lexicon, or mark {${match.surface}:${match.reading}}.`;
-    word.doubts.push({ kind: 'unsettled-reading', message });
-  }
+    !head ||
+    hint ||
+    pieces.length > 1 ||
+    match.entry.source !== 'lexicon' ||
+    !isBoundReading(match, head, previous?.pieces.at(-1))
+  )
+    return;
+  const fix = `Add the compound to the lexicon, or mark {${match.surface}:${match.reading}}.`;
+  doubts.push({
+    kind: 'unsettled-reading',
+    message: `${match.surface} may end a compound here, read ${head.reading}. ${fix}`,
+  });
+}
 
-  const rivals = word.matches.filter(rival => rival === match || competes(rival, match, context));
-  if (rivals.length < 2 || !match.entry.senses.length) return;
+function chooseByEvidence(word: Word, context: Context, at: number): Match {
+  const { match, matches, hint } = word;
+  const rivals = matches.filter(rival => rival === match || competes(rival, match, context));
+  if (rivals.length < 2 || !match.entry.senses.length) return match;
   const evidence = rivals.map(({ entry }) => Math.max(...entry.senses.map(sense => evidenceFor(sense, context, at))));
-  const scores = rivals.map(({ rank }, nth) => (evidence[nth] ?? 0) - (rank - match.rank) / 40);
+  const scores = rivals.map(({ rank }, nth) => (evidence[nth] ?? 0) - rank / RANKS_PER_EVIDENCE);
   const best = scores.indexOf(Math.max(...scores));
-  const chosen = (word.match = rivals[best] ?? match);
+  const chosen = rivals[best] ?? match;
+
   const unsettled = rivals.filter(
     (rival, nth) =>
-      rival !== chosen &&
-      isSeriousRival(rival, chosen) &&
-      (evidence[best] ?? 0) - (evidence[nth] ?? 0) < CLEAR_EVIDENCE,
+      nth !== best && isSeriousRival(rival, chosen) && (evidence[best] ?? 0) - (evidence[nth] ?? 0) < CLEAR_EVIDENCE,
   );
-  if (!unsettled.length || hint?.gloss) return;
-  const mark = hasKanji(chosen.surface)
-    ? `{${chosen.surface}:${chosen.reading}}`
-    : `{${chosen.surface}>${chosen.entry.word}}`;
-  const message = `${chosen.surface} can be ${[chosen, ...unsettled].map(describeMatch).join(' or ')}. Mark the one meant, as in ${mark}.`;
-  word.doubts.push({ kind: 'unsettled-reading', message });
+  if (unsettled.length && !hint?.gloss) {
+    const { surface, reading, entry } = chosen;
+    const mark = hasKanji(surface) ? `{${surface}:${reading}}` : `{${surface}>${entry.word}}`;
+    const message = `${surface} can be ${[chosen, ...unsettled].map(describeMatch).join(' or ')}. Mark the one meant, as in ${mark}.`;
+    word.doubts.push({ kind: 'unsettled-reading', message });
+  }
+  return chosen;
 }
 
 /** Chooses between words that share a spelling: by rule, then by the translation and the neighbours. */
 export function settleHomographs(context: Context): void {
-  for (const [at, word] of context.words.entries()) {
-    const before = word.match;
-    settle(word, context, at);
-    if (word.match !== before) context.refresh(at);
-  }
+  context.words.forEach((word, at) => {
+    const { match, hint } = word;
+    if (match.entry.source === 'declared' || match.entry.source === 'function' || hint?.reading || hint?.lemma) return;
+    const choice = choiceByRule(word, context, at);
+    const ruled = choice === undefined ? undefined : matchChosenBy(choice, word);
+    if (!ruled) doubtBoundReading(word, context.word(at - 1));
+    const settled = ruled ?? (word.matches.length > 1 ? chooseByEvidence(word, context, at) : match);
+    if (settled === match) return;
+    word.match = settled;
+    context.refresh(at);
+  });
 }

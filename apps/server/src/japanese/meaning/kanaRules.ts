@@ -1,7 +1,7 @@
 import { usually, type ReadingRule } from './readingRules';
 
 /** Kana spellings of several everyday words. The choice is a headword. */
-export const KANA_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
+const TABLE: Record<string, readonly ReadingRule[]> = {
   あめ: [
     ['飴', { english: 'candy sweet' }],
     ['飴', { verb: 'なめる 食べる 買う もらう あげる くれる', next: 'を' }],
@@ -58,6 +58,8 @@ export const KANA_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
       .map(([spelling = '', word = '']) => [spelling, [usually(word)]]),
   ),
 };
+
+export const KANA_RULES: ReadonlyMap<string, readonly ReadingRule[]> = new Map(Object.entries(TABLE));
 
 const THINGS_WORN = '服 シャツ コート セーター 着物 上着 浴衣 制服 スーツ ドレス 洋服 ふく';
 

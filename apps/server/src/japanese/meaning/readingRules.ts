@@ -8,7 +8,7 @@ export const usually = (choice: string): ReadingRule => [choice, {}];
 export const SUFFIXED = { prev: '@noun&!@time&!@pronoun&!@number&!@副詞可能&!@nominal' };
 
 /** Rules by the dictionary form as spelt. The first that holds settles the word; where none does, it is in doubt. */
-export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
+const TABLE: Record<string, readonly ReadingRule[]> = {
   方: [
     ['かた', { prev: '@stem @verb&@linking' }],
     ['がた', { prev: 'あなた 先生 皆様 様 さん' }],
@@ -270,9 +270,11 @@ export const READING_RULES: Readonly<Record<string, readonly ReadingRule[]>> = {
   ],
   ...Object.fromEntries(
     `明日:あした 明後日:あさって 昨夜:さくや 私:わたし 日本:にほん 毎年:まいとし 毎月:まいつき 言う:いう 魚:さかな 身体:からだ 皆:みな 音:おと 工場:こうじょう
-    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 玩具:おもちゃ 行き:いき 居る:いる 行く:いく 円:えん 良い:よい`
+    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 玩具:おもちゃ 行き:いき 居る:いる 行く:いく 一言:ひとこと 円:えん 良い:よい`
       .split(/\s+/)
       .map(pair => pair.split(':'))
       .map(([spelling = '', reading = '']) => [spelling, [usually(reading)]]),
   ),
 };
+
+export const READING_RULES: ReadonlyMap<string, readonly ReadingRule[]> = new Map(Object.entries(TABLE));

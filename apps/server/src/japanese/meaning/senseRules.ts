@@ -4,7 +4,7 @@ import type { Condition } from './context';
 export type SenseRule = readonly [sense: string, Condition];
 
 /** Senses of everyday words that the sentence's structure decides more surely than its translation does. */
-export const SENSE_RULES: Readonly<Record<string, readonly SenseRule[]>> = {
+const TABLE: Record<string, readonly SenseRule[]> = {
   する: [
     ['decide', { prev: 'に', prev2: 'こと どれ これ それ 何' }],
     ['try', { prev: 'と', prev2: '@volitional' }],
@@ -90,3 +90,5 @@ export const SENSE_RULES: Readonly<Record<string, readonly SenseRule[]>> = {
   ください: [['give', { prev: 'を @number' }]],
   そう: [['right', { next: 'です だ', prev: '@edge ああ はい ええ' }]],
 };
+
+export const SENSE_RULES: ReadonlyMap<string, readonly SenseRule[]> = new Map(Object.entries(TABLE));

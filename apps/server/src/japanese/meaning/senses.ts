@@ -1,5 +1,6 @@
-import { isAnyOf, isListedSpelling, type Entry, type PartOfSpeech, type Sense } from '../dictionary/entry';
+import { isAnyOf, isListedSpelling, type Entry, type Sense } from '../dictionary/entry';
 import { senseNamed } from '../words/hints';
+import type { Usage } from '../words/usage';
 import type { Context } from './context';
 import { evidenceFor, overlap, translationEvidence } from './evidence';
 import { SENSE_RULES } from './senseRules';
@@ -15,21 +16,27 @@ const RARE_SENSE_HANDICAP = 0.5;
 const ENGLISH_NOUN = /^\w+(ity|ness|ion|ury|ety|[ae]nce|th|dom|ment|ship|cy)\b/;
 const ENGLISH_ADJECTIVE = /^\w+(ous|ful|ive|ble|less|ic|ish|ary|[^e]ed)\b/;
 
+const VERB_CLASSES = new Set(['suru', 'godan', 'ichidan', 'irregular']);
+
 const isVerbSense = ({ gloss }: Sense): boolean => /^(\(.*?\) )?to /.test(gloss);
 
+function suits(sense: Sense, entry: Entry, usage: Usage): boolean {
+  if (entry.source === 'jmdict' && sense.pos) {
+    return usage === 'verb'
+      ? sense.pos.some(pos => VERB_CLASSES.has(pos))
+      : sense.pos.includes(usage === 'suru' ? 'noun' : usage);
+  }
+  if (entry.pos.includes('na-adj') && isAnyOf(entry, 'noun', 'suru')) {
+    const unlike = usage === 'na-adj' ? ENGLISH_NOUN : usage === 'noun' ? ENGLISH_ADJECTIVE : undefined;
+    if (unlike?.test(sense.gloss)) return false;
+  }
+  return !entry.pos.includes('suru') || isVerbSense(sense) === (usage === 'verb');
+}
+
 /** The senses that suit the word's use: 勉強 is "study" and 勉強する "to study". */
-export function sensesFor(entry: Entry, usage: PartOfSpeech | 'verb'): readonly Sense[] {
-  const suits = (sense: Sense): boolean => {
-    if (entry.source === 'lexicon' && entry.pos.includes('na-adj') && isAnyOf(entry, 'noun', 'suru')) {
-      const unlike = usage === 'na-adj' ? ENGLISH_NOUN : usage === 'noun' ? ENGLISH_ADJECTIVE : undefined;
-      if (unlike?.test(sense.gloss)) return false;
-    }
-    if (entry.source !== 'jmdict' || !sense.pos)
-      return !entry.pos.includes('suru') || isVerbSense(sense) === (usage === 'verb');
-    if (usage === 'verb') return sense.pos.some(pos => /^(suru|godan|ichidan|irregular)$/.test(pos));
-    return sense.pos.includes(usage === 'suru' ? 'noun' : usage);
-  };
-  const suited = entry.senses.filter(suits);
+export function sensesFor(entry: Entry, usage: Usage): readonly Sense[] {
+  if (entry.senses.length < 2 || (entry.pos.length < 2 && entry.pos[0] !== 'suru')) return entry.senses;
+  const suited = entry.senses.filter(sense => suits(sense, entry, usage));
   return suited.length ? suited : entry.senses;
 }
 
@@ -53,21 +60,16 @@ function senseThroughJmdict(
 }
 
 /** The sense that the grammar calls for, or else the one with the best evidence, or else the commonest. */
-export function chooseSense(
-  entry: Entry,
-  usage: PartOfSpeech | 'verb',
-  context: Context,
-  at: number,
-): Sense | undefined {
+export function chooseSense(entry: Entry, usage: Usage, context: Context, at: number): Sense | undefined {
   const senses = sensesFor(entry, usage);
-  const called = context.decide(at, SENSE_RULES[entry.word] ?? []);
-  const ruled = called && senseNamed({ ...entry, senses }, called);
+  const called = context.decide(at, SENSE_RULES.get(entry.word));
+  const ruled = called && senseNamed(senses, called);
   if (ruled) return ruled;
   // A number's senses are already ordered by its context.
   if (entry.source === 'number' && !entry.word.endsWith('日')) return senses[0];
 
   const twin =
-    context.english.size && entry.source === 'lexicon' && !SENSE_RULES[entry.word]
+    context.english.size && entry.source === 'lexicon' && !SENSE_RULES.has(entry.word)
       ? context.words[at]?.matches.find(
           other =>
             other.entry.source === 'jmdict' &&

@@ -1,4 +1,5 @@
 import type { Entry } from '../dictionary/entry';
+import { memoizeByObject } from '../memoize';
 import { isTagged, type Word } from '../words/word';
 
 /** Kinds of word that rules name as `@tag`. A word belongs by its headword, its ending or its first meaning. */
@@ -124,12 +125,10 @@ function classesOfEntry({ source, word, pos, senses }: Entry): string[] {
   ].map(({ tag }) => tag);
 }
 
-const known = new WeakMap<Entry, string[]>();
+const classesOfListed = memoizeByObject(classesOfEntry);
 
 export function classesOf({ match: { entry }, pieces: [head] }: Word): readonly string[] {
   if (entry.source === 'tokenizer' && isTagged(head, '固有名詞'))
     return [isTagged(head, '人名') ? '@person' : '@place'];
-  let classes = known.get(entry);
-  if (!classes) known.set(entry, (classes = classesOfEntry(entry)));
-  return classes;
+  return classesOfListed(entry);
 }

@@ -1,5 +1,5 @@
 import type { Entry } from '../dictionary/entry';
-import { halfVoiceFirst, hasKanji, isHiragana, isKatakana } from '../script/kana';
+import { halfVoiceFirst, hasKanji, isHiragana, isKatakana, unvoice } from '../script/kana';
 import { COUNTERS, COUNTER_SUFFIXES, type Counter } from './counters';
 import { clip, numeralAt, type Numeral } from './numerals';
 
@@ -109,6 +109,7 @@ for (const counter of COUNTERS) {
 function countersInKana(text: string, at: number, numeral: Numeral): Counter[] {
   if (!isHiragana(text.charAt(at))) return [];
   return EVERYDAY_COUNTERS.flatMap(counter => {
+    if (unvoice(text.charAt(at)) !== unvoice(counter.reading.charAt(0))) return [];
     const inKana = readAmount(numeral, counter).slice(-counter.reading.length);
     const isRegular = !counter.whole?.[numeral.value ?? NaN];
     return isRegular && text.startsWith(inKana, at) ? [{ ...counter, inKana }] : [];

@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 export interface Numeral {
   text: string;
   /** Undefined for 何 and 数, and for a string of digits that is read one by one. */
@@ -28,6 +30,8 @@ const VAGUE: Record<string, [string, string]> = {
   幾: ['いく', 'how many'],
 };
 const AFTER_NAN: Record<string, string> = { 百: 'びゃく', 千: 'ぜん' };
+
+const WITH_COMMAS = new Intl.NumberFormat('en', { maximumFractionDigits: 20 });
 
 const DIGIT = '[0-9０-９]';
 const ARABIC = `(?:${DIGIT}{1,3}(?:[,，]${DIGIT}{3})+(?!${DIGIT})|${DIGIT}+)(?:[.．]${DIGIT}+)?`;
@@ -79,7 +83,7 @@ function parse(text: string): Numeral {
     const readUnit = (unit: string): string =>
       LARGE_UNITS[unit]?.[1] ?? ((start === 'なん' && AFTER_NAN[unit]) || readInteger(SMALL_UNITS[unit] ?? 0));
     const size = valueOf(text.slice(1));
-    const amount = size === 10 ? 'dozens of' : `${size.toLocaleString('en')}s of`;
+    const amount = size === 10 ? 'dozens of' : `${WITH_COMMAS.format(size)}s of`;
     return { text, reading: start + units.map(readUnit).join(''), english: units.length ? amount : english };
   }
 
@@ -95,10 +99,7 @@ function parse(text: string): Numeral {
   if (/^0\d/.test(plain) || value >= Number.MAX_SAFE_INTEGER)
     return { text, reading: readOneByOne(plain), english: plain };
 
-  const english = value.toLocaleString('en', {
-    useGrouping: value >= 1e4 || /[,，]/.test(text),
-    maximumFractionDigits: 20,
-  });
+  const english = value >= 1e4 || /[,，]/.test(text) ? WITH_COMMAS.format(value) : String(value);
   const [, whole, fraction = '', unit = ''] = /^(\d+)\.(\d+)(.*)$/.exec(plain) ?? [];
   if (whole === undefined) {
     const reading = readInteger(value);
@@ -113,9 +114,11 @@ function parse(text: string): Numeral {
   };
 }
 
+const parsed = memoize(parse);
+
 /** The number written at `start`, in kanji, in digits of either width, or in both. */
 export function numeralAt(text: string, start: number): Numeral | undefined {
   NUMERAL.lastIndex = start;
   const [written] = NUMERAL.exec(text) ?? [];
-  return written ? parse(written) : undefined;
+  return written ? parsed(written) : undefined;
 }

@@ -2,9 +2,10 @@ import type { Entry, Sense } from '../dictionary/entry';
 import { fixedPart } from '../inflection/conjugation';
 import { inflectionsAt } from '../inflection/inflect';
 import type { Context } from '../meaning/context';
+import { addTo, memoizeByObject } from '../memoize';
 import type { Piece } from '../tokenizer/segment';
-import type { Place } from '../words/rank';
-import type { Match } from '../words/word';
+import { plainMatch } from '../words/forms';
+import { isGrammatical, matchOf, type Match, type Place } from '../words/word';
 import type { FunctionWord } from './functionWord';
 import { FUNCTION_WORDS } from './table';
 
@@ -13,11 +14,13 @@ interface Spelt {
   entry: Entry;
   spelling: string;
   reading: string;
+  /** The part of the spelling that no ending changes. */
+  fixed: string;
 }
 
-const GRAMMATICAL = /\/(助詞|助動詞|名詞,非自立|名詞,特殊|名詞,接尾,助動詞語幹)|^.\/(接続詞|フィラー)/;
+const GRAMMATICAL = /\/(名詞,非自立|名詞,特殊|名詞,接尾,助動詞語幹)|^.\/(接続詞|フィラー)/;
 
-const byInitial = new Map<string, Spelt[]>();
+const byBeginning = new Map<string, Spelt[]>();
 const rowOfEntry = new Map<Entry, FunctionWord>();
 
 for (const row of FUNCTION_WORDS) {
@@ -35,19 +38,27 @@ for (const row of FUNCTION_WORDS) {
   };
   rowOfEntry.set(entry, row);
   for (const [spelling = '', reading = spelling] of pairs) {
-    const initial = spelling.charAt(0);
-    byInitial.set(initial, [...(byInitial.get(initial) ?? []), { row, entry, spelling, reading }]);
+    const fixed = row.inflects ? fixedPart(spelling, row.inflects) : spelling;
+    addTo(byBeginning, fixed.slice(0, 2), { row, entry, spelling, reading, fixed });
   }
 }
 
 export function functionWordsAt(text: string, start: number): Match[] {
   const matches: Match[] = [];
-  for (const { row, entry, spelling, reading } of byInitial.get(text.charAt(start)) ?? []) {
-    if (!text.startsWith(row.inflects ? fixedPart(spelling, row.inflects) : spelling, start)) continue;
-    const forms = row.inflects
-      ? inflectionsAt(text, start, { form: spelling, reading, conjugation: row.inflects })
-      : [{ surface: spelling, reading, steps: [] }];
-    matches.push(...forms.map(form => ({ ...form, entry, spelling })));
+  for (let length = 1; length <= 2 && start + length <= text.length; length++) {
+    for (const { row, entry, spelling, reading, fixed } of byBeginning.get(text.slice(start, start + length)) ?? []) {
+      if (!text.startsWith(fixed, start)) continue;
+      if (!row.inflects) matches.push(plainMatch(entry, spelling, reading));
+      else {
+        const forms = inflectionsAt(text, start, {
+          form: spelling,
+          reading,
+          conjugation: row.inflects,
+          endings: undefined,
+        });
+        for (const form of forms) matches.push(matchOf(entry, spelling, form));
+      }
+    }
   }
   return matches;
 }
@@ -58,13 +69,16 @@ export function isFunctionWord(surface: string, role?: string): boolean {
   );
 }
 
+const joinedTags = memoizeByObject((pos: readonly string[]) => pos.join());
 const written = (piece?: Piece): string =>
-  piece ? `${piece.surface}/${piece.pos.join(',')}/${piece.conjugationForm}` : '/記号,句点/';
+  piece ? `${piece.surface}/${joinedTags(piece.pos)}/${piece.conjugationForm}` : '/記号,句点/';
 
 export function fitsMorphemes({ entry }: Match, { covered, before, after }: Place): boolean {
   const row = rowOfEntry.get(entry);
   return (
-    (row?.head ?? GRAMMATICAL).test(written(covered[0])) &&
+    (row?.head
+      ? row.head.test(written(covered[0]))
+      : isGrammatical(covered[0]) || GRAMMATICAL.test(written(covered[0]))) &&
     (row?.after?.test(written(before)) ?? true) &&
     (row?.before?.test(written(after)) ?? true)
   );
@@ -72,6 +86,6 @@ export function fitsMorphemes({ entry }: Match, { covered, before, after }: Plac
 
 /** What a function word does in its place. */
 export function roleOf(entry: Entry, context: Context, at: number): Sense | undefined {
-  const role = context.decide(at, rowOfEntry.get(entry)?.rules ?? []);
+  const role = context.decide(at, rowOfEntry.get(entry)?.rules);
   return entry.senses.find(sense => sense.role === role) ?? entry.senses[0];
 }

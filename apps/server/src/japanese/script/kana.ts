@@ -6,11 +6,11 @@ export function toHiragana(text: string): string {
   return text.replace(/[ァ-ヶ]/g, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
 }
 
-export const hasKanji = (text: string): boolean => KANJI.test(text);
+export const hasKanji = (text: string): boolean => /[^ぁ-ー]/.test(text) && KANJI.test(text);
 export const isHiragana = (text: string): boolean => /^[ぁ-ゖー]+$/.test(text);
 export const isKatakana = (text: string): boolean => /^[ァ-ヺー]+$/.test(text);
 export const isKana = (text: string): boolean => /^[ぁ-ゖァ-ヺ][ぁ-ゖァ-ヺー]*$/.test(text);
-export const isJapanese = (text: string): boolean => hasKanji(text) || /[ぁ-ゖァ-ヺ]/.test(text);
+export const isJapanese = (text: string): boolean => /[ぁ-ゖァ-ヺ一-鿿]/.test(text) || hasKanji(text);
 
 /** か becomes が. A kana that has no voiced form stays as it is. */
 export function voiceFirst(kana: string, mark: '\u3099' | '\u309a' = '\u3099'): string {
@@ -19,3 +19,6 @@ export function voiceFirst(kana: string, mark: '\u3099' | '\u309a' = '\u3099'): 
 }
 
 export const halfVoiceFirst = (kana: string): string => voiceFirst(kana, '\u309a');
+
+/** び becomes ひ, as a word is read when it stands alone. */
+export const unvoice = (kana: string): string => kana.charAt(0).normalize('NFD').charAt(0) + kana.slice(1);

@@ -2,13 +2,14 @@ import { levelsAbove } from '@core/level';
 import { isListedSpelling, type Entry, type PartOfSpeech } from '../dictionary/entry';
 import type { SpeltEntry } from '../dictionary/lexiconIndex';
 import { conjugationOf } from '../inflection/conjugation';
+import { memoize, memoizeByObject } from '../memoize';
 import { hasKanji, isHiragana, toHiragana } from '../script/kana';
-import type { DictionaryForm, Ipadic } from './ipadic';
+import { markLongVowels } from '../script/romaji';
+import type { Form, Ipadic } from './ipadic';
 
 /** One form of a lexicon word, ready to stand in the lattice. */
-export interface LexiconForm extends DictionaryForm {
+export interface LexiconForm extends Form {
   surface: string;
-  cost: number;
 }
 
 /** IPADIC words that behave as each class does. A lexicon word borrows their forms and connection classes. */
@@ -68,10 +69,10 @@ export function standsInLattice(entry: Entry): boolean {
 export type FormsOf = (word: SpeltEntry) => readonly LexiconForm[];
 
 export function createLexiconForms(ipadic: Ipadic): FormsOf {
-  const paradigms = new Map<string, [ending: string, form: DictionaryForm][]>();
-  const made = new WeakMap<SpeltEntry, LexiconForm[]>();
+  const formsSpelt = memoize(ipadic.formsSpelt);
+  const paradigms = new Map<string, [ending: string, form: Form][]>();
 
-  function paradigmOf(model: string): [string, DictionaryForm][] {
+  function paradigmOf(model: string): [string, Form][] {
     const paradigm =
       paradigms.get(model) ??
       MODEL_ENDINGS.flatMap(ending =>
@@ -80,7 +81,7 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
           .filter(
             form => form.lemma === model && form.pos[1] === '自立' && !/文語|縮約|特殊/.test(form.conjugationForm),
           )
-          .map((form): [string, DictionaryForm] => [ending, form]),
+          .map((form): [string, Form] => [ending, form]),
       );
     paradigms.set(model, paradigm);
     return paradigm;
@@ -99,6 +100,7 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
 
   /** The parts of a compound that IPADIC lacks show where its vowels meet across a seam: 子牛 is ko-ushi. */
   function soundOf({ word, reading }: Entry): string {
+    if (word.length < 2 || markLongVowels(reading) === reading) return '';
     const parts = ipadic.kuromoji.tokenize(word);
     const isSame = toHiragana(parts.map(part => part.reading).join('')) === reading;
     return isSame ? toHiragana(parts.map(part => part.pronunciation).join('')) : '';
@@ -126,16 +128,12 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
     );
     return entry.pos.flatMap(pos => {
       const [model, tag] = (isTime ? TIME_NOUN : MODELS[pos]) ?? [];
-      const form = model && tag && ipadic.formsSpelt(model).find(candidate => candidate.pos.includes(tag));
+      const form = model && tag && formsSpelt(model).find(candidate => candidate.pos.includes(tag));
       return form
         ? [{ ...form, surface: spelling, lemma: spelling, reading: entry.reading, sound: soundOf(entry), cost }]
         : [];
     });
   }
 
-  return word => {
-    let forms = made.get(word);
-    if (!forms) made.set(word, (forms = make(word)));
-    return forms;
-  };
+  return memoizeByObject(make);
 }

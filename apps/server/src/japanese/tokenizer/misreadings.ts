@@ -1,5 +1,3 @@
-import type { Features } from './ipadic';
-
 interface Misreading {
   spellings: string;
   /** The text on either side, and the morpheme's part of speech, in which it cannot be meant. */
@@ -28,13 +26,10 @@ const MISREADINGS: Misreading[] = [
 
 const BY_SPELLING = new Map(MISREADINGS.flatMap(row => row.spellings.split(' ').map(spelling => [spelling, row])));
 
-export function isMisreading(text: string, start: number, surface: string, features: () => Features): boolean {
+export function misreadingAt(text: string, start: number, surface: string): Misreading | undefined {
   const row = BY_SPELLING.get(surface);
+  if (!row) return undefined;
   const end = start + surface.length;
-  return (
-    row !== undefined &&
-    (row.before?.test(text.slice(Math.max(0, start - 4), start)) ?? true) &&
-    (row.after?.test(text.slice(end, end + 6)) ?? true) &&
-    (!row.pos || features().pos[0] === row.pos)
-  );
+  const fitsBefore = row.before?.test(text.slice(Math.max(0, start - 4), start)) ?? true;
+  return fitsBefore && (row.after?.test(text.slice(end, end + 6)) ?? true) ? row : undefined;
 }

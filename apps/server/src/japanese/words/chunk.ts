@@ -1,75 +1,99 @@
 import type { Piece } from '../tokenizer/segment';
-import type { Hint } from '../types';
+import type { DeclaredName, Hint } from '../types';
+import { IMPLAUSIBLE } from './classFit';
 import { applyHint } from './hints';
-import { matchesAt, tokenizerEntry, type Passage, type Sources } from './matches';
-import { IMPLAUSIBLE, rankOf } from './rank';
-import type { RankedMatch, Word } from './word';
+import { matchesAt, type Passage, type Sources } from './matches';
+import { rankOf } from './rank';
+import { unlistedForms, unlistedWord } from './unlisted';
+import type { Match, Word } from './word';
 
-/** The morphemes as one unknown word. */
-function unknownWord(covered: readonly Piece[], head: Piece): RankedMatch {
-  const surface = covered.map(piece => piece.surface).join('');
-  const reading = covered.every(piece => piece.reading) ? covered.map(piece => piece.reading).join('') : '';
-  const entry = tokenizerEntry({ ...head, surface, reading }, surface);
-  return { entry, spelling: surface, surface, reading, steps: [], rank: 3 * IMPLAUSIBLE };
+/** A known word ranked better than this is never given up for a longer unknown one. */
+const TRUSTED = 60;
+
+/** Where a word may end: at `end` exactly if it is marked, and otherwise anywhere up to the next mark. */
+interface Bounds {
+  first: number;
+  start: number;
+  end: number;
+  isMarked: boolean;
 }
 
-function bestPerEntry(matches: RankedMatch[]): RankedMatch[] {
-  const sorted = matches.sort((a, b) => a.rank - b.rank);
-  return sorted.filter((match, at) => sorted.findIndex(({ entry }) => entry === match.entry) === at);
+/** Of the matches that fit the morphemes, those that reach furthest, the likeliest first and one for each entry. */
+function longestFitting(
+  matches: Match[],
+  { pieces, endingAt }: Passage,
+  { first, start, end, isMarked }: Bounds,
+): Match[] {
+  if (matches.length > 1) matches.sort((a, b) => b.surface.length - a.surface.length);
+  const fitting: Match[] = [];
+  for (const match of matches) {
+    const reach = start + match.surface.length;
+    if (fitting[0] && match.surface.length < fitting[0].surface.length) break;
+    const last = endingAt[reach];
+    if (last === undefined || (isMarked ? reach !== end : reach > end)) continue;
+    match.rank = rankOf(match, {
+      covered: pieces.slice(first, last + 1),
+      before: pieces[first - 1],
+      after: pieces[last + 1],
+    });
+    if (isMarked || match.rank < IMPLAUSIBLE) fitting.push(match);
+  }
+  if (fitting.length < 2) return fitting;
+  fitting.sort((a, b) => a.rank - b.rank);
+  return fitting.filter((match, at) => fitting.findIndex(({ entry }) => entry === match.entry) === at);
+}
+
+function wordAt(sources: Sources, passage: Passage, head: Piece, bounds: Bounds, hint?: Hint): Word {
+  const { text, pieces, endingAt } = passage;
+  const { first, start } = bounds;
+  const candidates = matchesAt(sources, passage, first, bounds.isMarked);
+  let matches = longestFitting(candidates, passage, bounds);
+  if (hint || (matches[0]?.rank ?? TRUSTED) >= TRUSTED) {
+    matches = longestFitting([...matches, ...unlistedForms(text, head)], passage, bounds);
+  }
+  const end = matches[0] ? start + matches[0].surface.length : (hint?.end ?? head.end);
+  const covered = pieces.slice(first, (endingAt[end] ?? first) + 1);
+  const surface = text.slice(start, covered[covered.length - 1]?.end);
+  const match = matches[0] ?? unlistedWord(surface, covered, head);
+  const word = {
+    start,
+    end: start + surface.length,
+    pieces: covered,
+    match,
+    matches: matches.length ? matches : [match],
+    hint,
+    doubts: [],
+  };
+  if (hint) applyHint(word, hint, unlistedWord(surface, covered, head));
+  return word;
 }
 
 /** Groups morphemes into learner-sized words: at each one, the longest word that fits the analysis. */
-export function chunk(sources: Sources, passage: Passage, hints: readonly Hint[]): Word[] {
-  const { pieces } = passage;
-  const pieceEndingAt = new Map(pieces.map((piece, at) => [piece.end, at]));
+export function chunk(
+  sources: Sources,
+  text: string,
+  pieces: readonly Piece[],
+  hints: readonly Hint[],
+  names: readonly DeclaredName[],
+): Word[] {
+  const endingAt = new Array<number | undefined>(text.length + 1).fill(undefined);
+  pieces.forEach((piece, at) => (endingAt[piece.end] = at));
+  const passage = { text, pieces, endingAt, names };
   const words: Word[] = [];
-  let upcoming = 0;
-
-  for (let first = 0, head = pieces[0]; head; head = pieces[first]) {
+  for (let first = 0, upcoming = 0, head = pieces[0]; head; head = pieces[first]) {
     const { start } = head;
     while ((hints[upcoming]?.start ?? Infinity) < start) upcoming++;
-    const nextHint = hints[upcoming];
-    const hint = nextHint?.start === start ? nextHint : undefined;
-
-    const ranked: RankedMatch[] = [];
-    let end = hint?.end ?? head.end;
-    for (const match of matchesAt(sources, passage, first)) {
-      const matchEnd = start + match.surface.length;
-      const last = pieceEndingAt.get(matchEnd);
-      if (last === undefined || matchEnd < end || matchEnd > (hint?.end ?? nextHint?.start ?? Infinity)) continue;
-      const rank = rankOf(match, {
-        covered: pieces.slice(first, last + 1),
-        before: pieces[first - 1],
-        after: pieces[last + 1],
-      });
-      if (rank >= IMPLAUSIBLE && !hint) continue;
-      // An unknown word takes its endings, but never at the cost of a known one.
-      if (
-        match.entry.source === 'tokenizer' &&
-        matchEnd > end &&
-        ranked.some(known => known.entry.senses.length && known.rank < 60)
-      )
-        continue;
-      ranked.push({ ...match, rank });
-      end = matchEnd;
-    }
-
-    const last = pieceEndingAt.get(end) ?? first;
-    const covered = pieces.slice(first, last + 1);
-    const unknown = unknownWord(covered, head);
-    const matches = bestPerEntry([...ranked.filter(match => match.surface === unknown.surface), unknown]);
-    const word: Word = {
-      start,
-      end: start + unknown.surface.length,
-      pieces: covered,
-      matches,
-      match: matches[0] ?? unknown,
+    const next = hints[upcoming];
+    const hint = next?.start === start ? next : undefined;
+    const word = wordAt(
+      sources,
+      passage,
+      head,
+      { first, start, end: hint?.end ?? next?.start ?? text.length, isMarked: hint !== undefined },
       hint,
-      doubts: [],
-    };
-    if (hint) applyHint(word, hint);
+    );
     words.push(word);
-    first = last + 1;
+    first += word.pieces.length;
   }
   return words;
 }

@@ -1,23 +1,24 @@
-import { isListedSpelling, type Entry, type Sense } from '../dictionary/entry';
+import { isListedSpelling, type Sense } from '../dictionary/entry';
 import type { LexiconIndex } from '../dictionary/lexiconIndex';
+import { memoize } from '../memoize';
 import { isFunctionWord } from '../particles/functionWords';
 import { hasKanji, isKana, toHiragana, voiceFirst } from '../script/kana';
 import { alignReading } from '../script/ruby';
-import type { Fence } from '../tokenizer/segment';
+import type { Fence } from '../tokenizer/lattice';
 import type { Hint } from '../types';
-import { formsAt } from './matches';
-import type { Match, RankedMatch, Word } from './word';
+import { formsAt } from './forms';
+import type { Match, Word } from './word';
 
-const wordsOf = (text: string): string[] => text.toLowerCase().match(/[\p{L}\p{N}'-]+/gu) ?? [];
+const wordsOf = memoize((text): string[] => text.toLowerCase().match(/[\p{L}\p{N}'-]+/gu) ?? []);
+const hasAll = (text: string, wanted: readonly string[]): boolean => wanted.every(word => wordsOf(text).includes(word));
 
 /** A role by its key, or else the first sense that has all the words. */
-export function senseNamed({ senses }: Entry, name: string): Sense | undefined {
+export function senseNamed(senses: readonly Sense[], name: string): Sense | undefined {
   const wanted = wordsOf(name);
-  const hasAll = (text: string): boolean => wanted.every(word => wordsOf(text).includes(word));
   return (
     senses.find(({ role }) => role === name.trim().toLowerCase()) ??
-    senses.find(({ gloss }) => hasAll(gloss)) ??
-    senses.find(({ cues }) => hasAll(cues.join(' ')))
+    senses.find(({ gloss }) => hasAll(gloss, wanted)) ??
+    senses.find(({ cues }) => hasAll(cues.join(' '), wanted))
   );
 }
 
@@ -60,17 +61,17 @@ export function fenceOf(text: string, hint: Hint, lexicon: LexiconIndex): Fence 
     .filter(match => match.surface.length === end - start)
     .filter(match => (!lemma || hasLemma(match, lemma)) && (!reading || hasReading(match, reading)))
     .map(({ entry }) => entry)
-    .filter(entry => !sense || senseNamed(entry, sense));
+    .filter(entry => !sense || senseNamed(entry.senses, sense));
   return { start, end, entries };
 }
 
 /** Narrows a marked word's matches to those that the mark allows. A part of the mark that none fits is a doubt. */
-export function applyHint(word: Word, hint: Hint): void {
+export function applyHint(word: Word, hint: Hint, asWritten: Match): void {
   const { lemma, reading, sense, gloss } = hint;
   const { surface } = word.match;
   let matches = word.matches.filter(({ entry }) => entry.senses.length > 0);
 
-  function narrow(fits: (match: RankedMatch) => boolean, problem: () => string): void {
+  function narrow(fits: (match: Match) => boolean, problem: () => string): void {
     const fitting = matches.filter(fits);
     if (fitting.length || gloss) matches = fitting;
     else if (matches.length) word.doubts.push({ kind: 'bad-hint', message: problem() });
@@ -93,7 +94,7 @@ export function applyHint(word: Word, hint: Hint): void {
   }
   if (sense) {
     narrow(
-      ({ entry }) => senseNamed(entry, sense) !== undefined,
+      ({ entry }) => senseNamed(entry.senses, sense) !== undefined,
       () => {
         const senses = matches.slice(0, 2).flatMap(({ entry }) => entry.senses);
         return `${surface} has no sense or role "${sense}". Choose from: ${senses.map(own => (own.role ? `${own.role} = ${own.gloss}` : own.gloss)).join('; ')}.`;
@@ -101,7 +102,7 @@ export function applyHint(word: Word, hint: Hint): void {
     );
   }
 
-  const unlisted = word.matches.find(({ entry }) => entry.source === 'tokenizer') ?? word.match;
+  const unlisted = word.matches.find(({ entry }) => entry.source === 'tokenizer') ?? asWritten;
   word.matches = matches.length ? matches : [unlisted];
   word.match = word.matches[0] ?? unlisted;
   if (!reading) return;

@@ -1,5 +1,4 @@
-import type { Place } from './rank';
-import { isTagged, type Match } from './word';
+import { isTagged, type Match, type Place } from './word';
 
 const followedBy =
   (pattern: RegExp) =>

@@ -1,7 +1,7 @@
 import { hasKanji } from '../script/kana';
 import { markLongVowels, romanize } from '../script/romaji';
 import type { Piece } from '../tokenizer/segment';
-import { isTagged, type Match, type Word } from './word';
+import { isTagged, readingOf, type Match, type Word } from './word';
 
 const SPOKEN: Record<string, string> = { は: 'わ', へ: 'え' };
 /** Set phrases that end in the particle は, which IPADIC keeps whole. */
@@ -12,7 +12,7 @@ const endsInWa = (piece: Piece): boolean =>
 /** Gives each morpheme its share of the word's reading, once that has been settled. */
 export function shareReading({ pieces, match }: Word): void {
   let rest = match.reading;
-  if (!rest || pieces.map(piece => piece.reading).join('') === rest) return;
+  if (!rest || readingOf(pieces) === rest) return;
   let [from, to] = [0, pieces.length - 1];
   for (
     let piece = pieces[to];
@@ -29,7 +29,8 @@ export function shareReading({ pieces, match }: Word): void {
     rest = rest.slice(piece.reading.length);
   }
   for (const piece of pieces.slice(from, to + 1)) {
-    [piece.reading, piece.sound, rest] = [rest, '', ''];
+    piece.reading = rest;
+    piece.sound = rest = '';
   }
 }
 
@@ -41,7 +42,7 @@ function soundOf(piece: Piece): string {
   if (piece.conjugationType.includes('ワ行') && reading.endsWith('う'))
     return `${markLongVowels(reading.slice(0, -1))}う`;
   const marked = markLongVowels(reading);
-  if (!hasKanji(surface) || sound.length !== marked.length) return marked;
+  if (marked === reading || marked === sound || !hasKanji(surface) || sound.length !== marked.length) return marked;
   // IPADIC's pronunciation knows where two vowels meet across a seam, as in 子牛 and 場合.
   return [...marked].map((kana, at) => (kana === 'ー' && sound[at] !== 'ー' ? reading[at] : kana)).join('');
 }

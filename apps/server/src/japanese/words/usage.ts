@@ -1,18 +1,20 @@
 import { isAnyOf, isVerb, type PartOfSpeech } from '../dictionary/entry';
 import { conjugationOf } from '../inflection/conjugation';
-import { isTagged, isVerbalNoun, type Match, type Word } from './word';
+import { isTagged, isVerbalNoun, type Word } from './word';
+
+export type Usage = PartOfSpeech | 'verb';
 
 const LABELS: Partial<Record<PartOfSpeech, string>> = {
   suru: 'noun',
   'i-adj': 'adjective',
   'na-adj': 'adjective',
-  foreign: 'foreign',
 };
 
 /** Which of its entry's parts of speech a word is here. */
-export function usageOf(match: Match, word: Word, previous?: Word, next?: Word): PartOfSpeech | 'verb' {
+export function usageOf(word: Word, previous?: Word, next?: Word): Usage {
+  const { match } = word;
   const { entry, steps } = match;
-  const [usual = 'noun'] = entry.pos;
+  const usual = entry.pos[0] ?? 'noun';
   if (entry.source === 'function' || entry.source === 'number') return usual;
   if (isVerbalNoun(match) || isVerb(entry)) return 'verb';
   if (conjugationOf(entry)) return 'i-adj';
@@ -37,6 +39,6 @@ export function usageOf(match: Match, word: Word, previous?: Word, next?: Word):
 }
 
 /** The plain English word that a learner sees. */
-export function labelOf(usage: PartOfSpeech | 'verb'): string {
+export function labelOf(usage: Usage): string {
   return usage === 'verb' ? usage : (LABELS[usage] ?? usage);
 }

@@ -8,33 +8,55 @@ export interface Match extends Inflection {
   entry: Entry;
   /** The entry's dictionary form as this text spells it. */
   spelling: string;
-  /** A polite お or ご that is not part of the entry. */
-  prefix?: string;
-}
-
-export interface RankedMatch extends Match {
+  /** A polite お or ご that is not part of the entry, or else empty. */
+  prefix: string;
   /** Lower is likelier, before the context is heard. */
   rank: number;
 }
 
+/** The morphemes that a match covers, and those on either side. */
+export interface Place {
+  covered: readonly Piece[];
+  before?: Piece;
+  after?: Piece;
+}
+
 /** A token in the making. */
 export interface Word extends Range {
-  pieces: Piece[];
-  match: RankedMatch;
+  pieces: readonly Piece[];
+  match: Match;
   /** Every entry that fits exactly this range, the likeliest first. */
-  matches: RankedMatch[];
+  matches: Match[];
   hint?: Hint;
   doubts: Omit<Doubt, 'token'>[];
 }
 
+export function matchOf(entry: Entry, spelling: string, { surface, reading, steps }: Inflection, prefix = ''): Match {
+  return { entry, spelling, surface, reading, steps, prefix, rank: 0 };
+}
+
 /** True for a noun such as 勉強 with する, できる or the like attached. */
-export function isVerbalNoun({ entry, steps }: Match): boolean {
-  const text = steps[0]?.ending.text ?? '';
+export function isVerbalNoun({ entry, steps: [first] }: Match): boolean {
   return (
-    entry.pos.includes('suru') && /^(する|できる|出来る|いたす|致す|なさる|くださ|下さ|いただく|頂く|になる)/.test(text)
+    first !== undefined &&
+    entry.pos.includes('suru') &&
+    /^(する|できる|出来る|いたす|致す|なさる|くださ|下さ|いただく|頂く)/.test(first.ending.text)
   );
 }
 
 export function isTagged(piece: Piece | undefined, ...tags: string[]): boolean {
-  return piece?.pos.some(tag => tags.includes(tag)) ?? false;
+  for (const tag of tags) if (piece?.pos.includes(tag)) return true;
+  return false;
+}
+
+export const isGrammatical = (piece?: Piece): boolean => piece?.pos[0] === '助詞' || piece?.pos[0] === '助動詞';
+export const isPredicate = (piece?: Piece): boolean => piece?.pos[0] === '動詞' || piece?.pos[0] === '形容詞';
+export const isNominal = (piece?: Piece): boolean =>
+  piece?.pos[0] === '名詞' || piece?.pos[0] === '接頭詞' || piece?.surface === '々';
+export const isSymbol = (piece?: Piece): boolean => piece?.pos[0] === '記号';
+
+export function readingOf(pieces: readonly Piece[]): string {
+  let reading = '';
+  for (const piece of pieces) reading += piece.reading;
+  return reading;
 }

@@ -1,0 +1,156 @@
+import type { Entry } from '../dictionary/entry';
+import type { LexiconIndex } from '../dictionary/lexiconIndex';
+import { conjugationOf } from '../inflection/conjugation';
+import { isHiragana } from '../script/kana';
+import type { DeclaredName, Range } from '../types';
+import type { Form, Ipadic, Lattice } from './ipadic';
+import { misreadingAt } from './misreadings';
+import { createVocabulary, forIpadic, type Vocabulary } from './vocabulary';
+
+/** A range that no morpheme may cross, with the words that its author may mean. */
+export interface Fence extends Range {
+  entries: readonly Entry[];
+}
+
+export interface PlacedForm extends Range {
+  form: Form;
+}
+
+const STRONG_PREFERENCE = -15_000;
+const LAST_RESORT = 30_000;
+const NAME_COST = -2000;
+const SHORT_NAME_COST = 2500;
+
+/** Kuromoji's lattice for one run of text, filled here so that the lexicon, names and marks take part in its search. */
+class Candidates {
+  private readonly forms: Form[] = [];
+
+  constructor(
+    private readonly lattice: Lattice,
+    private readonly fences: readonly Fence[],
+  ) {
+    // The lattice of an empty text is its start and its end, and the end is put back last.
+    lattice.nodes_end_at.length = 1;
+    lattice.eos_pos = 1;
+  }
+
+  isReached(at: number): boolean {
+    return this.lattice.nodes_end_at[at] !== undefined;
+  }
+
+  add(start: number, length: number, form: Form, cost: number): void {
+    const end = start + length;
+    for (const fence of this.fences) {
+      if ((start < fence.start && fence.start < end) || (start < fence.end && fence.end < end)) return;
+    }
+    this.lattice.append({
+      name: this.forms.push(form) - 1,
+      cost,
+      start_pos: start + 1,
+      length,
+      left_id: form.leftId,
+      right_id: form.rightId,
+      prev: null,
+      surface_form: '',
+      shortest_cost: Number.MAX_VALUE,
+      type: 'KNOWN',
+    });
+  }
+
+  bestPath({ kuromoji }: Ipadic): PlacedForm[] {
+    this.lattice.appendEos();
+    return kuromoji.viterbi_searcher.search(this.lattice).map(({ name, start_pos, length }) => ({
+      start: start_pos - 1,
+      end: start_pos - 1 + length,
+      form: this.forms[name] as Form,
+    }));
+  }
+}
+
+export class PathFinder {
+  private readonly vocabulary: Vocabulary;
+  private readonly nameForm: Form;
+  private readonly unknownNoun: Form;
+
+  constructor(
+    private readonly ipadic: Ipadic,
+    private readonly lexicon: LexiconIndex,
+  ) {
+    const name = ipadic.formsSpelt('太郎').find(form => form.pos.includes('人名'));
+    const [noun] = ipadic.formsSpelt('公園');
+    if (!name || !noun) throw new Error("The tokenizer's dictionary is not IPADIC.");
+    this.vocabulary = createVocabulary(ipadic, lexicon);
+    this.nameForm = name;
+    this.unknownNoun = { ...noun, lemma: '', reading: '', sound: '' };
+  }
+
+  /** The likeliest morphemes, which tile the text. */
+  find(text: string, fences: readonly Fence[], names: readonly DeclaredName[]): PlacedForm[] {
+    const candidates = new Candidates(this.ipadic.kuromoji.getLattice(''), fences);
+    const normal = forIpadic(text);
+    const bytes = Buffer.from(normal);
+    for (let start = 0, byte = 0; start < text.length; start++) {
+      if (candidates.isReached(start)) {
+        const lengths = this.ipadic.lengthsAt(bytes, byte);
+        this.addGuesses(candidates, normal, start, lengths.length > 0);
+        this.vocabulary.addLexiconLengths(text, start, lengths);
+        for (const length of lengths) this.addWords(candidates, text, start, length);
+        for (const name of names) this.addName(candidates, text, start, name);
+        if (fences.length) this.addFenced(candidates, text, start, fences);
+      }
+      const code = normal.charCodeAt(start);
+      byte += code < 0x80 ? 1 : code < 0x800 ? 2 : 3;
+    }
+    return candidates.bestPath(this.ipadic);
+  }
+
+  private addWords(candidates: Candidates, text: string, start: number, length: number): void {
+    const surface = text.slice(start, start + length);
+    const misreading = misreadingAt(text, start, surface);
+    for (const form of this.vocabulary.formsSpelt(surface)) {
+      const isMisread = misreading && (!misreading.pos || misreading.pos === form.pos[0]);
+      candidates.add(start, length, form, form.cost + (isMisread ? LAST_RESORT : 0));
+    }
+  }
+
+  private addGuesses(candidates: Candidates, text: string, start: number, startsWord: boolean): void {
+    const guesses = this.ipadic.guessesFor(text.charAt(start));
+    if (startsWord && !guesses.isAlwaysTried) return;
+    let end = start + 1;
+    while (guesses.spansRun && end < text.length && this.ipadic.guessesFor(text.charAt(end)) === guesses) end++;
+    for (const form of guesses.forms) candidates.add(start, end - start, form, form.cost);
+  }
+
+  private addName(candidates: Candidates, text: string, start: number, { surface, reading }: DeclaredName): void {
+    if (!surface || !text.startsWith(surface, start)) return;
+    // A short name is often also a word or part of one.
+    const cost = surface.length > (isHiragana(surface) ? 2 : 1) ? NAME_COST : SHORT_NAME_COST;
+    candidates.add(start, surface.length, { ...this.nameForm, lemma: surface, reading, sound: '' }, cost);
+  }
+
+  /** Favours the words that a mark may mean, and keeps a way open up to each fence and through it. */
+  private addFenced(candidates: Candidates, text: string, start: number, fences: readonly Fence[]): void {
+    const fence = fences.find(({ end }) => end > start);
+    const nextCut = fence && (fence.start > start ? fence.start : fence.end);
+    candidates.add(
+      start,
+      (nextCut ?? start + 1) - start,
+      this.unknownNoun,
+      LAST_RESORT * ((nextCut ?? start + 1) - start),
+    );
+    if (fence?.start !== start) return;
+
+    for (const word of this.lexicon.spellingsAt(text, start)) {
+      if (!fence.entries.includes(word.entry)) continue;
+      for (const form of this.vocabulary.formsOf(word)) {
+        if (text.startsWith(form.surface, start))
+          candidates.add(start, form.surface.length, form, form.cost + STRONG_PREFERENCE);
+      }
+    }
+    for (const form of this.ipadic.formsSpelt(text.slice(start, fence.end))) {
+      const mayBeMeant =
+        !form.conjugationType && fence.entries.some(entry => !conjugationOf(entry) && entry.reading === form.reading);
+      if (mayBeMeant) candidates.add(start, fence.end - start, form, form.cost + STRONG_PREFERENCE);
+    }
+  }
+}

@@ -1,0 +1,80 @@
+import { isAnyOf, isListedSpelling, isVerb, type Entry, type PartOfSpeech } from '../dictionary/entry';
+import { conjugationOf } from '../inflection/conjugation';
+import { hasKanji, isKatakana, unvoice } from '../script/kana';
+import type { Piece } from '../tokenizer/segment';
+import { isGrammatical, isNominal, isPredicate, isTagged, type Match, type Place } from './word';
+
+/** A match ranked this low stands only where an author's mark asks for it. */
+export const IMPLAUSIBLE = 1000;
+/** Enough for a JMdict word of the right class to beat a lexicon word of the wrong one. */
+export const WRONG_CLASS = 45;
+const NEIGHBOURING_CLASS = 12;
+const DOUBTFUL_CLASS = 20;
+
+const CLOSED_CLASSES: Record<string, PartOfSpeech> = {
+  感動詞: 'interjection',
+  接続詞: 'conjunction',
+  連体詞: 'determiner',
+  副詞: 'adverb',
+  代名詞: 'pronoun',
+};
+
+const isOnly = ({ pos }: Entry, ...classes: PartOfSpeech[]): boolean => pos.every(own => classes.includes(own));
+
+/** Whether IPADIC reads the kanji as the end of a compound (天然林), and the entry is the free word (はやし). */
+export function isBoundReading({ entry, reading }: Match, head: Piece, before?: Piece): boolean {
+  const followsNoun = isTagged(before, '名詞') && !isTagged(before, '副詞可能', '代名詞', '数', '助数詞', '人名');
+  const isSuffix = head.surface.length === 1 && isTagged(head, '接尾');
+  return isSuffix && followsNoun && !isAnyOf(entry, 'suffix', 'counter') && unvoice(head.reading) !== unvoice(reading);
+}
+
+/** 森さん and ミナ are people, although 森 and みな are also words. */
+function isPersonsName({ entry, spelling }: Match, head: Piece, { before, after }: Place): boolean {
+  if (head.pos[1] !== '固有名詞' || entry.source === 'tokenizer' || isAnyOf(entry, 'name')) return false;
+  if (isKatakana(spelling) && !isListedSpelling(entry, spelling)) return true;
+  return isTagged(head, '人名') && (isTagged(after, '人名') || (isTagged(before, '姓') && isTagged(head, '名')));
+}
+
+function asConjugating({ entry, steps, prefix }: Match, head: Piece, { covered }: Place): number {
+  if (isPredicate(head)) {
+    if (isVerb(entry) === (head.pos[0] === '動詞')) return 0;
+    return hasKanji(head.surface) && steps.length ? DOUBTFUL_CLASS : IMPLAUSIBLE;
+  }
+  if (prefix && isVerb(entry)) return 0;
+  if (isGrammatical(head)) return head.lemma === entry.reading ? 5 : IMPLAUSIBLE;
+  // A stem that serves as a noun, such as 帰り, or a form that IPADIC lists as a word, such as 決まって.
+  return covered.at(-1) === head || isTagged(covered[1], '助動詞') ? WRONG_CLASS + DOUBTFUL_CLASS : IMPLAUSIBLE;
+}
+
+/** 早く and 決して are adverbs of their own, except in 早くなる. */
+function asFrozenForm({ entry, spelling, steps }: Match, head: Piece, { after }: Place): number {
+  if (steps.length) return hasKanji(head.surface) || head.surface.length > 2 ? WRONG_CLASS : IMPLAUSIBLE;
+  if (!isAnyOf(entry, 'adverb', 'expression', 'interjection') || !isListedSpelling(entry, spelling)) return WRONG_CLASS;
+  return after?.lemma === 'なる' || after?.lemma === 'する' ? 8 : -4;
+}
+
+function asNominal(match: Match, head: Piece, { before, after }: Place): number {
+  const { entry } = match;
+  if (head.pos[1] === '接尾') {
+    if (isBoundReading(match, head, before)) return WRONG_CLASS;
+    return isAnyOf(entry, 'suffix') ? 0 : isAnyOf(entry, 'counter') ? NEIGHBOURING_CLASS / 2 : NEIGHBOURING_CLASS;
+  }
+  if (head.pos[0] === '接頭詞') return isAnyOf(entry, 'prefix') ? 0 : NEIGHBOURING_CLASS;
+  if (isOnly(entry, 'suffix', 'counter')) return isNominal(before) ? NEIGHBOURING_CLASS : WRONG_CLASS + 15;
+  if (isOnly(entry, 'prefix')) return isNominal(after) ? NEIGHBOURING_CLASS + 2 : WRONG_CLASS;
+  if (isOnly(entry, 'particle', 'auxiliary')) return WRONG_CLASS;
+  const closed = CLOSED_CLASSES[head.pos[0] ?? ''] ?? CLOSED_CLASSES[head.pos[1] ?? ''];
+  if (closed ? !isAnyOf(entry, closed) : isOnly(entry, 'interjection', 'conjunction')) return 10;
+  return !closed && isAnyOf(entry, 'number') && !isTagged(head, '数') && entry.reading.length < 3 ? DOUBTFUL_CLASS : 0;
+}
+
+/** How badly an entry's part of speech disagrees with the tag of its one morpheme. */
+export function classPenalty(match: Match, head: Piece, place: Place): number {
+  const { entry, steps } = match;
+  if (isPersonsName(match, head, place)) return IMPLAUSIBLE;
+  if (conjugationOf(entry) && (steps.length || !isAnyOf(entry, 'noun', 'adverb', 'interjection')))
+    return asConjugating(match, head, place);
+  if (isGrammatical(head))
+    return isAnyOf(entry, 'particle', 'expression', 'suffix', 'auxiliary', 'conjunction') ? 0 : 2 * WRONG_CLASS;
+  return isPredicate(head) ? asFrozenForm(match, head, place) : asNominal(match, head, place);
+}

@@ -1,0 +1,77 @@
+import { isAnyOf, isListedSpelling } from '../dictionary/entry';
+import { conjugationOf } from '../inflection/conjugation';
+import { hasKanji, isHiragana } from '../script/kana';
+import { standsInLattice } from '../tokenizer/lexiconForms';
+import type { Piece } from '../tokenizer/segment';
+import { isLoosePhrase } from './loosePhrases';
+import { isGrammatical, isNominal, isPredicate, isTagged, readingOf, type Match, type Place } from './word';
+
+/** Affixes that go with any noun, and so make no new word. */
+const FREE_AFFIX = /[おご御全各達中的ら]/;
+
+const startsClause = ({ before }: Place): boolean => !before || isTagged(before, '記号', '接続詞', '感動詞');
+
+const readsAlike = ({ reading, prefix }: Match, head: readonly Piece[]): boolean =>
+  head.every(piece => piece.reading) && reading.startsWith(readingOf(head), prefix.length);
+
+/** JMdict also lists plain sums of their parts (電話番号 beside 若く見える), which a learner is better shown apart. */
+function isMoreThanItsParts(match: Match, head: readonly Piece[]): boolean {
+  if (match.entry.common || (head.length === 2 && head.every(piece => piece.pos[0] === '動詞'))) return true;
+  if (conjugationOf(match.entry) && head.some(isPredicate)) return false;
+  const isBound = head.some(
+    piece => isTagged(piece, '固有名詞') || (piece.surface.length === 1 && !FREE_AFFIX.test(piece.surface)),
+  );
+  return isBound || !readsAlike(match, head);
+}
+
+function joinsInJmdict(match: Match, head: readonly Piece[], { before }: Place): boolean {
+  const { entry, spelling } = match;
+  const [first] = head;
+  const last = head.at(-1);
+  if (isGrammatical(first) || (isTagged(first, '接尾') && isNominal(before))) return false;
+  if (!isListedSpelling(entry, spelling) || !isMoreThanItsParts(match, head)) return false;
+  if (head.every(isNominal)) return !isHiragana(spelling);
+  if (!hasKanji(spelling)) return false;
+  if (!head.some(isGrammatical))
+    return (!conjugationOf(entry) || isPredicate(last)) && !isTagged(first, '連体詞') && !isTagged(last, '非自立');
+  if (!entry.common || isAnyOf(entry, 'interjection')) return false;
+  if (readsAlike(match, head)) return !isAnyOf(entry, 'expression') && !isTagged(first, '非自立');
+  return spelling.length > 3 || !isTagged(last, '助詞');
+}
+
+function joinsInLexicon(match: Match, head: readonly Piece[], place: Place): boolean {
+  const { entry, spelling } = match;
+  const [first] = head;
+  const last = head.at(-1);
+  const isListed = isListedSpelling(entry, spelling);
+  const hasParticle = head.some(isGrammatical);
+  // The lattice has already weighed a short kana word against its parts.
+  const wasWeighed = isHiragana(spelling) && standsInLattice(entry) && !isAnyOf(entry, 'pronoun');
+  if (wasWeighed && (spelling !== entry.word || spelling.length < 4)) return false;
+
+  if (entry.pos[0] === 'conjunction')
+    return startsClause(place) || (spelling.length > 3 && !isGrammatical(first) && !isTagged(first, '非自立', '動詞'));
+  if (entry.pos[0] === 'interjection') {
+    if (spelling.length > 4)
+      return startsClause(place) || !hasKanji(spelling) || !hasParticle || readsAlike(match, head);
+    return startsClause(place) && (!place.after || isTagged(place.after, '記号', '終助詞'));
+  }
+  if (isGrammatical(first))
+    return startsClause(place) || (isAnyOf(entry, 'expression', 'particle') && isListed && spelling.length > 2);
+  if (conjugationOf(entry)) return isPredicate(last) || isTagged(last, '助動詞') || hasKanji(spelling);
+  if (hasParticle && !isListed && !hasKanji(spelling))
+    return spelling.length > 3 || startsClause(place) || isTagged(first, '代名詞');
+  return !(hasParticle && isTagged(first, '接尾', '非自立'));
+}
+
+/** The し of どうした belongs to the た that follows it, and not to どうし. */
+function strandsAnEnding({ entry, steps }: Match, head: readonly Piece[], { after }: Place): boolean {
+  const isEnding = isTagged(after, '助動詞', '接続助詞') && after?.lemma !== 'だ' && after?.lemma !== 'です';
+  return isEnding && !steps.length && !conjugationOf(entry) && head.at(-1)?.pos[0] === '動詞';
+}
+
+/** Whether several morphemes are this one entry, rather than ordinary syntax that happens to spell it. */
+export function joins(match: Match, head: readonly Piece[], place: Place): boolean {
+  if (isLoosePhrase(match, place) || strandsAnEnding(match, head, place)) return false;
+  return match.entry.source === 'jmdict' ? joinsInJmdict(match, head, place) : joinsInLexicon(match, head, place);
+}
