@@ -30,3 +30,9 @@ export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item)
   if (group) group.push(item);
   else groups.set(key, [item]);
 }
+
+/**
+ * The engine's one copy of a string, which it keeps for property names. Rules compare tags and spellings millions of
+ * times, and two such copies compare by address.
+ */
+export const intern = (text: string): string => Object.keys({ [text]: true })[0] ?? text;

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { LEVELS } from '@core/level';
 import { contentDirectory } from '../../paths';
+import { intern } from '../memoize';
 import { PARTS_OF_SPEECH, type Entry, type Sense } from './entry';
 
 export interface LexiconEntry extends Entry {
@@ -29,7 +30,7 @@ const COLUMNS = ['word', 'reading', 'pos', 'level', 'meanings', 'spellings', 'no
 const listOf = (cell: string, separator: RegExp): string[] =>
   cell
     .split(separator)
-    .map(item => item.trim())
+    .map(item => intern(item.trim()))
     .filter(Boolean);
 
 function parseSense(text: string): Sense {
@@ -48,7 +49,7 @@ const rowSchema = z.object({
 });
 
 function parseRow(text: string, file: string, line: number): LexiconEntry | LexiconProblem {
-  const cells = text.split('\t').map(cell => cell.trim());
+  const cells = text.split('\t').map(cell => intern(cell.trim()));
   if (cells.length > COLUMNS.length) return { file, line, message: `more than ${COLUMNS.length} tab-separated cells` };
   const [word, reading = '', pos = '', level, meanings = '', spellings = '', note] = cells;
   // A semicolon inside round brackets belongs to its sense.

@@ -15,6 +15,8 @@ export interface Stem {
 }
 
 export interface LexiconIndex extends Dictionary {
+  /** Has no words where longer stems merely begin so, and is undefined where none does. */
+  stemSpelt(text: string): Stem | undefined;
   /** Shortest first. */
   stemsAt(text: string, start: number): Stem[];
   /** Spellings that stand at `start`, or would once conjugated. */
@@ -75,6 +77,11 @@ export function indexLexicon(entries: readonly Entry[]): LexiconIndex {
 
   return {
     entriesSpelt: spelling => bySpelling.get(spelling) ?? [],
+    stemSpelt(text) {
+      let node: TrieNode | undefined = root;
+      for (let at = 0; at < text.length; at++) node = node?.next?.get(text.charCodeAt(at));
+      return node && (node.stem ?? { text, words: [] });
+    },
     stemsAt,
     spellingsAt: (text, start) => stemsAt(text, start).flatMap(stem => stem.words),
   };

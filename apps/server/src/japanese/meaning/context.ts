@@ -43,12 +43,20 @@ function testOf(field: keyof Condition, pattern: string): Test {
   return (context, at) => fits(context.tags(context.beside(at, direction)));
 }
 
+/** Tests of a neighbour come first, since they are the cheapest and most often fail. */
+const FIELDS = ['self', 'prev', 'next', 'prev2', 'next2', 'english', 'verb', 'earlier', 'later'] as const;
+
 const compile = memoizeByObject((rules: readonly Rule<unknown>[]) => ({
   needsVerb: rules.some(([, { verb }]) => verb),
   tests: rules.map(([, condition]) =>
-    (Object.entries(condition) as [keyof Condition, string][]).map(([field, pattern]) => testOf(field, pattern)),
+    FIELDS.flatMap(field => (condition[field] ? testOf(field, condition[field]) : [])),
   ),
 }));
+
+function allHold(tests: readonly Test[], context: Context, at: number, governor: number): boolean {
+  for (const test of tests) if (!test(context, at, governor)) return false;
+  return true;
+}
 
 /** What rules can ask about the words of a text and its translation. */
 export class Context {
@@ -95,14 +103,16 @@ export class Context {
     return other;
   }
 
+  private endsSentence(at: number): boolean {
+    const match = this.word(at)?.match;
+    return !match || (!match.reading && /[。！？!?\n]/.test(match.surface));
+  }
+
   /** Words in one direction within the sentence, the nearest first. */
   around(at: number, direction: 1 | -1, reach: number = REACH): number[] {
     const found: number[] = [];
-    for (let other = at + direction; found.length < reach; other += direction) {
-      const match = this.word(other)?.match;
-      if (!match || (!match.reading && /[。！？!?\n]/.test(match.surface))) break;
+    for (let other = at + direction; found.length < reach && !this.endsSentence(other); other += direction)
       found.push(other);
-    }
     return found;
   }
 
@@ -110,7 +120,7 @@ export class Context {
   private governors(at: number): number[] {
     const found: number[] = [];
     const passedOver: number[] = [];
-    for (const other of this.around(at, 1)) {
+    for (let other = at + 1; other <= at + REACH && !this.endsSentence(other); other++) {
       if (!this.is(other, '@predicate') || this.is(other, '@adverbial')) continue;
       const describesNoun =
         this.is(other, '@attributive') || (this.is(other, '@plain') && this.is(this.beside(other, 1), '@noun'));
@@ -126,8 +136,8 @@ export class Context {
     if (!rules) return undefined;
     const { needsVerb, tests } = compile(rules);
     for (const governor of needsVerb ? this.governors(at) : [NO_WORD]) {
-      const holding = tests.findIndex(all => all.every(test => test(this, at, governor)));
-      if (holding >= 0) return rules[holding]?.[0];
+      for (let nth = 0; nth < tests.length; nth++)
+        if (allHold(tests[nth] ?? [], this, at, governor)) return rules[nth]?.[0];
     }
     return undefined;
   }

@@ -1,5 +1,5 @@
 import { stemmer } from 'stemmer';
-import { memoize } from '../memoize';
+import { intern, memoize } from '../memoize';
 
 /** Each group is a word and the forms that a stemmer cannot trace to it. */
 const IRREGULAR_FORMS = `be am is are was were been, have has had, do does did done, go goes went gone, come came,
@@ -29,7 +29,7 @@ const BASE_FORMS = new Map(
   }),
 );
 
-const stemOf = memoize(word => stemmer(BASE_FORMS.get(word) ?? word));
+const stemOf = memoize(word => intern(stemmer(BASE_FORMS.get(word) ?? word)));
 
 /** Words that say nothing of a sense. */
 export const EMPTY_WORDS: ReadonlySet<string> = new Set(

@@ -116,8 +116,9 @@ export function translationEvidence(sense: Sense, context: Context, at: number):
 
 function neighbourEvidence(sense: Sense, context: Context, at: number): number {
   const { japaneseCues } = cluesOf(sense);
+  if (!japaneseCues.length) return 0;
   let evidence = 0;
-  for (const direction of japaneseCues.length ? ([-1, 1] as const) : []) {
+  for (const direction of [-1, 1] as const) {
     for (const [distance, other] of context.around(at, direction, direction < 0 ? 6 : 3).entries()) {
       const tags = context.tags(other);
       if (japaneseCues.some(cue => tags.includes(cue)))

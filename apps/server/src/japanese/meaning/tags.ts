@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { intern, memoize, memoizeByObject } from '../memoize';
 import { usageOf, type Usage } from '../words/usage';
 import type { Word } from '../words/word';
 import { classesOf } from './wordClasses';
@@ -16,7 +16,8 @@ const FINAL = new Set(
 );
 const UNFINISHED = new Set(['@te', '@linking', '@conditional', '@tari', '@temo']);
 
-const tagOf = memoize(name => `@${name}`);
+const tagOf = memoize(name => intern(`@${name}`));
+const tagsOfPos = memoizeByObject((pos: readonly string[]) => pos.map(tagOf));
 
 /** The copula's forms are listed whole, with no steps to tell what they are. */
 function addCopulaTags(surface: string, tags: string[]): void {
@@ -35,8 +36,8 @@ export function tagsOf(word: Word, previous?: Word, next?: Word): Tags {
   const tags = [surface, tagOf(usage)];
   if (entry.word !== surface) tags.push(entry.word);
   if (spelling !== entry.word) tags.push(spelling);
-  for (const tag of classesOf(word)) tags.push(tag);
-  for (const tag of pieces[0]?.pos ?? []) tags.push(tagOf(tag));
+  if (usage !== 'particle') for (const tag of classesOf(word)) tags.push(tag);
+  for (const tag of tagsOfPos(pieces[0]?.pos ?? EDGE)) tags.push(tag);
   for (const step of steps) {
     for (const tag of step.ending.tags) if (step === steps[steps.length - 1] || !FINAL.has(tag)) tags.push(tagOf(tag));
   }
@@ -57,12 +58,12 @@ export function tagsOf(word: Word, previous?: Word, next?: Word): Tags {
  * and `!` negates one.
  */
 export function compilePattern(pattern: string): (tags: Tags) => boolean {
-  const alternatives = pattern.trim().split(/\s+/);
+  const alternatives = pattern.trim().split(/\s+/).map(intern);
   const single = new Set(alternatives.filter(alternative => !/[&!]/.test(alternative)));
   const compound = alternatives
     .filter(alternative => !single.has(alternative))
     .map(alternative =>
-      alternative.split('&').map(term => ({ tag: term.replace(/^!/, ''), isWanted: !term.startsWith('!') })),
+      alternative.split('&').map(term => ({ tag: intern(term.replace(/^!/, '')), isWanted: !term.startsWith('!') })),
     );
   return tags => {
     if (single.size) for (const tag of tags) if (single.has(tag)) return true;

@@ -1,5 +1,5 @@
 import type { Entry } from '../dictionary/entry';
-import { memoizeByObject } from '../memoize';
+import { intern, memoizeByObject } from '../memoize';
 import { isTagged, type Word } from '../words/word';
 
 /** Kinds of word that rules name as `@tag`. A word belongs by its headword, its ending or its first meaning. */
@@ -84,10 +84,10 @@ const VERB_CLASSES: Record<string, string> = {
 const listed = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
 const NOUNS = Object.entries(NOUN_CLASSES).map(([name, kind]) => ({
   ...kind,
-  tag: `@${name}`,
+  tag: intern(`@${name}`),
   words: listed(kind.words),
 }));
-const VERBS = Object.entries(VERB_CLASSES).map(([name, words]) => ({ tag: `@${name}`, words: listed(words) }));
+const VERBS = Object.entries(VERB_CLASSES).map(([name, words]) => ({ tag: intern(`@${name}`), words: listed(words) }));
 
 /** Tags of a number, by its counter. */
 const AMOUNTS: [string, RegExp][] = [

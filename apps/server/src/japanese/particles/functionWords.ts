@@ -2,7 +2,7 @@ import type { Entry, Sense } from '../dictionary/entry';
 import { fixedPart } from '../inflection/conjugation';
 import { inflectionsAt } from '../inflection/inflect';
 import type { Context } from '../meaning/context';
-import { addTo, memoizeByObject } from '../memoize';
+import { addTo, intern, memoizeByObject } from '../memoize';
 import type { Piece } from '../tokenizer/segment';
 import { plainMatch } from '../words/forms';
 import { isGrammatical, matchOf, type Match, type Place } from '../words/word';
@@ -24,7 +24,7 @@ const byBeginning = new Map<string, Spelt[]>();
 const rowOfEntry = new Map<Entry, FunctionWord>();
 
 for (const row of FUNCTION_WORDS) {
-  const pairs = row.spellings.split(' ').map(pair => pair.split('='));
+  const pairs = row.spellings.split(' ').map(pair => pair.split('=').map(intern));
   const [headword = '', headReading = headword] = row.lemma?.split('=') ?? pairs[0] ?? [];
   const entry: Entry = {
     ...{ source: 'function', word: headword, reading: headReading, pos: [row.pos ?? 'particle'], level: row.level },
@@ -43,8 +43,11 @@ for (const row of FUNCTION_WORDS) {
   }
 }
 
+const INITIALS = new Set([...byBeginning.keys()].map(beginning => beginning.charCodeAt(0)));
+
 export function functionWordsAt(text: string, start: number): Match[] {
   const matches: Match[] = [];
+  if (!INITIALS.has(text.charCodeAt(start))) return matches;
   for (let length = 1; length <= 2 && start + length <= text.length; length++) {
     for (const { row, entry, spelling, reading, fixed } of byBeginning.get(text.slice(start, start + length)) ?? []) {
       if (!text.startsWith(fixed, start)) continue;

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { TokenizerBuilder } from '@patdx/kuromoji';
 import NodeDictionaryLoader from '@patdx/kuromoji/node';
-import { memoize } from '../memoize';
+import { intern, memoize } from '../memoize';
 import { toHiragana } from '../script/kana';
 
 export type Kuromoji = Awaited<ReturnType<TokenizerBuilder['build']>>;
@@ -33,16 +33,20 @@ export interface Guesses {
 export interface Ipadic {
   kuromoji: Kuromoji;
   formsSpelt(surface: string): Form[];
-  /** Lengths of the dictionary's words that start at a byte of the UTF-8 text, in characters. */
-  lengthsAt(bytes: Uint8Array, start: number): number[];
+  /** Whether any of the dictionary's words begins with this text. */
+  hasWordStarting(text: string): boolean;
   /** The same object for all characters of a kind. */
-  guessesFor(char: string): Guesses;
+  guessesFor(code: number): Guesses;
 }
 
 const TRIE_ROOT = 0;
-const TRIE_WORD_END = 0;
 
-const partsOfSpeech = memoize(tags => tags.split(',').filter(tag => tag !== '*'));
+const partsOfSpeech = memoize(tags =>
+  tags
+    .split(',')
+    .filter(tag => tag !== '*')
+    .map(intern),
+);
 
 function formOf(dictionary: Kuromoji['token_info_dictionary'], id: number): Form {
   const cells = dictionary.getFeatures(String(id)).split(',');
@@ -51,10 +55,10 @@ function formOf(dictionary: Kuromoji['token_info_dictionary'], id: number): Form
     .map(cell => (cell === '*' ? '' : cell));
   return {
     pos: partsOfSpeech(cells.slice(1, 5).join()),
-    conjugationType,
-    conjugationForm,
-    lemma,
-    reading: toHiragana(reading),
+    conjugationType: intern(conjugationType),
+    conjugationForm: intern(conjugationForm),
+    lemma: intern(lemma),
+    reading: intern(toHiragana(reading)),
     sound: toHiragana(sound),
     leftId: dictionary.dictionary.getShort(id),
     rightId: dictionary.dictionary.getShort(id + 2),
@@ -72,29 +76,26 @@ async function load(): Promise<Ipadic> {
     viterbi_builder: { trie },
   } = kuromoji;
   const guessesByKind: Guesses[] = [];
+  const guessesByCode = new Array<Guesses | undefined>(2 ** 16).fill(undefined);
+
+  function guessesOfKind(char: string): Guesses {
+    const { class_id: kind = 0, is_always_invoke, is_grouping } = unknown.lookup(char) ?? {};
+    return (guessesByKind[kind] ??= {
+      forms: (unknown.target_map[kind] ?? []).map(id => formOf(unknown, id)),
+      isAlwaysTried: Boolean(is_always_invoke),
+      spansRun: Boolean(is_grouping),
+    });
+  }
 
   return {
     kuromoji,
     formsSpelt: surface => (known.target_map[trie.lookup(surface)] ?? []).map(id => formOf(known, id)),
-    lengthsAt(bytes, start) {
-      const lengths: number[] = [];
-      let length = 0;
-      for (let at = start, node = TRIE_ROOT; at < bytes.length; at++) {
-        node = trie.traverse(node, bytes[at] ?? 0);
-        if (node < 0) break;
-        const endsCharacter = ((bytes[at + 1] ?? 0) & 0xc0) !== 0x80;
-        if (endsCharacter && ++length && trie.traverse(node, TRIE_WORD_END) >= 0) lengths.push(length);
-      }
-      return lengths;
+    hasWordStarting(text) {
+      let node = TRIE_ROOT;
+      for (const byte of Buffer.from(text)) if ((node = trie.traverse(node, byte)) < 0) return false;
+      return true;
     },
-    guessesFor: memoize(char => {
-      const { class_id: kind = 0, is_always_invoke, is_grouping } = unknown.lookup(char) ?? {};
-      return (guessesByKind[kind] ??= {
-        forms: (unknown.target_map[kind] ?? []).map(id => formOf(unknown, id)),
-        isAlwaysTried: Boolean(is_always_invoke),
-        spansRun: Boolean(is_grouping),
-      });
-    }),
+    guessesFor: code => (guessesByCode[code] ??= guessesOfKind(String.fromCharCode(code))),
   };
 }
 

@@ -3,9 +3,9 @@ import type { LexiconIndex } from '../dictionary/lexiconIndex';
 import { conjugationOf } from '../inflection/conjugation';
 import { isHiragana } from '../script/kana';
 import type { DeclaredName, Range } from '../types';
-import type { Form, Ipadic, Lattice } from './ipadic';
-import { misreadingAt } from './misreadings';
-import { createVocabulary, forIpadic, type Vocabulary } from './vocabulary';
+import type { Form, Guesses, Ipadic, Lattice } from './ipadic';
+import { holdsAround } from './misreadings';
+import { forIpadic, Vocabulary, type Branch } from './vocabulary';
 
 /** A range that no morpheme may cross, with the words that its author may mean. */
 export interface Fence extends Range {
@@ -14,6 +14,8 @@ export interface Fence extends Range {
 
 export interface PlacedForm extends Range {
   form: Form;
+  /** Empty where it is not a word of the vocabulary. */
+  surface: string;
 }
 
 const STRONG_PREFERENCE = -15_000;
@@ -38,7 +40,7 @@ class Candidates {
     return this.lattice.nodes_end_at[at] !== undefined;
   }
 
-  add(start: number, length: number, form: Form, cost: number): void {
+  add(start: number, length: number, form: Form, cost: number, surface = ''): void {
     const end = start + length;
     for (const fence of this.fences) {
       if ((start < fence.start && fence.start < end) || (start < fence.end && fence.end < end)) return;
@@ -51,7 +53,7 @@ class Candidates {
       left_id: form.leftId,
       right_id: form.rightId,
       prev: null,
-      surface_form: '',
+      surface_form: surface,
       shortest_cost: Number.MAX_VALUE,
       type: 'KNOWN',
     });
@@ -59,12 +61,20 @@ class Candidates {
 
   bestPath({ kuromoji }: Ipadic): PlacedForm[] {
     this.lattice.appendEos();
-    return kuromoji.viterbi_searcher.search(this.lattice).map(({ name, start_pos, length }) => ({
+    return kuromoji.viterbi_searcher.search(this.lattice).map(({ name, start_pos, length, surface_form }) => ({
       start: start_pos - 1,
       end: start_pos - 1 + length,
       form: this.forms[name] as Form,
+      surface: surface_form,
     }));
   }
+}
+
+function addGuesses(candidates: Candidates, guesses: readonly Guesses[], start: number): void {
+  const kind = guesses[start];
+  let end = start + 1;
+  while (kind?.spansRun && guesses[end] === kind) end++;
+  for (const form of kind?.forms ?? []) candidates.add(start, end - start, form, form.cost);
 }
 
 export class PathFinder {
@@ -79,7 +89,7 @@ export class PathFinder {
     const name = ipadic.formsSpelt('太郎').find(form => form.pos.includes('人名'));
     const [noun] = ipadic.formsSpelt('公園');
     if (!name || !noun) throw new Error("The tokenizer's dictionary is not IPADIC.");
-    this.vocabulary = createVocabulary(ipadic, lexicon);
+    this.vocabulary = new Vocabulary(ipadic, lexicon);
     this.nameForm = name;
     this.unknownNoun = { ...noun, lemma: '', reading: '', sound: '' };
   }
@@ -88,37 +98,37 @@ export class PathFinder {
   find(text: string, fences: readonly Fence[], names: readonly DeclaredName[]): PlacedForm[] {
     const candidates = new Candidates(this.ipadic.kuromoji.getLattice(''), fences);
     const normal = forIpadic(text);
-    const bytes = Buffer.from(normal);
-    for (let start = 0, byte = 0; start < text.length; start++) {
-      if (candidates.isReached(start)) {
-        const lengths = this.ipadic.lengthsAt(bytes, byte);
-        this.addGuesses(candidates, normal, start, lengths.length > 0);
-        this.vocabulary.addLexiconLengths(text, start, lengths);
-        for (const length of lengths) this.addWords(candidates, text, start, length);
-        for (const name of names) this.addName(candidates, text, start, name);
-        if (fences.length) this.addFenced(candidates, text, start, fences);
-      }
-      const code = normal.charCodeAt(start);
-      byte += code < 0x80 ? 1 : code < 0x800 ? 2 : 3;
+    const guesses: Guesses[] = [];
+    for (let at = 0; at < normal.length; at++) guesses.push(this.ipadic.guessesFor(normal.charCodeAt(at)));
+    const { root } = this.vocabulary;
+    for (let start = 0; start < text.length; start++) {
+      if (!candidates.isReached(start)) continue;
+      const startsWord = this.addWords(candidates, text, start, root);
+      if (!startsWord || guesses[start]?.isAlwaysTried) addGuesses(candidates, guesses, start);
+      for (const name of names) this.addName(candidates, text, start, name);
+      if (fences.length) this.addFenced(candidates, text, start, fences);
     }
     return candidates.bestPath(this.ipadic);
   }
 
-  private addWords(candidates: Candidates, text: string, start: number, length: number): void {
-    const surface = text.slice(start, start + length);
-    const misreading = misreadingAt(text, start, surface);
-    for (const form of this.vocabulary.formsSpelt(surface)) {
-      const isMisread = misreading && (!misreading.pos || misreading.pos === form.pos[0]);
-      candidates.add(start, length, form, form.cost + (isMisread ? LAST_RESORT : 0));
+  /** Returns whether IPADIC itself has any of them. */
+  private addWords(candidates: Candidates, text: string, start: number, root: Branch): boolean {
+    let isInIpadic = false;
+    let branch: Branch | null = root;
+    for (
+      let end = start + 1;
+      end <= text.length && (branch = this.vocabulary.follow(branch, text.charCodeAt(end - 1)));
+      end++
+    ) {
+      const { misreading } = branch;
+      const mayBeMisread = misreading && holdsAround(misreading, text, start, end);
+      for (const form of branch.forms) {
+        const isMisread = mayBeMisread && (!misreading.pos || misreading.pos === form.pos[0]);
+        candidates.add(start, end - start, form, form.cost + (isMisread ? LAST_RESORT : 0), branch.text);
+      }
+      isInIpadic ||= branch.isInIpadic;
     }
-  }
-
-  private addGuesses(candidates: Candidates, text: string, start: number, startsWord: boolean): void {
-    const guesses = this.ipadic.guessesFor(text.charAt(start));
-    if (startsWord && !guesses.isAlwaysTried) return;
-    let end = start + 1;
-    while (guesses.spansRun && end < text.length && this.ipadic.guessesFor(text.charAt(end)) === guesses) end++;
-    for (const form of guesses.forms) candidates.add(start, end - start, form, form.cost);
+    return isInIpadic;
   }
 
   private addName(candidates: Candidates, text: string, start: number, { surface, reading }: DeclaredName): void {
@@ -147,7 +157,7 @@ export class PathFinder {
           candidates.add(start, form.surface.length, form, form.cost + STRONG_PREFERENCE);
       }
     }
-    for (const form of this.ipadic.formsSpelt(text.slice(start, fence.end))) {
+    for (const form of this.ipadic.formsSpelt(forIpadic(text.slice(start, fence.end)))) {
       const mayBeMeant =
         !form.conjugationType && fence.entries.some(entry => !conjugationOf(entry) && entry.reading === form.reading);
       if (mayBeMeant) candidates.add(start, fence.end - start, form, form.cost + STRONG_PREFERENCE);

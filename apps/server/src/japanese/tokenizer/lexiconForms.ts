@@ -50,7 +50,7 @@ function costOf({ entry, spelling }: SpeltEntry, conjugates: boolean): number {
 }
 
 /** Phrases and words made with particles stay out, so that their parts reach the grammar matcher as IPADIC cuts them. */
-export function standsInLattice(entry: Entry): boolean {
+export const standsInLattice = memoizeByObject((entry: Entry): boolean => {
   const [usual] = entry.pos;
   if (usual === 'number') return entry.reading.length > 2;
   if (usual === 'adverb' || usual === 'pronoun')
@@ -64,6 +64,18 @@ export function standsInLattice(entry: Entry): boolean {
       !/.ない$/.test(entry.word)
     );
   return usual !== undefined && usual in MODELS;
+});
+
+function formLike(
+  model: Form,
+  surface: string,
+  lemma: string,
+  reading: string,
+  sound: string,
+  cost: number,
+): LexiconForm {
+  const { pos, conjugationType, conjugationForm, leftId, rightId } = model;
+  return { pos, conjugationType, conjugationForm, lemma, reading, sound, leftId, rightId, cost, surface };
 }
 
 export type FormsOf = (word: SpeltEntry) => readonly LexiconForm[];
@@ -88,14 +100,16 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
   }
 
   function conjugated(spelling: string, reading: string, model: string, cost: number): LexiconForm[] {
-    return paradigmOf(model).map(([ending, form]) => ({
-      ...form,
-      surface: spelling.slice(0, -1) + ending,
-      lemma: spelling,
-      reading: reading.slice(0, -1) + ending,
-      sound: '',
-      cost: cost + (form.conjugationForm.startsWith('命令') ? COMMAND_COST : 0),
-    }));
+    return paradigmOf(model).map(([ending, form]) =>
+      formLike(
+        form,
+        spelling.slice(0, -1) + ending,
+        spelling,
+        reading.slice(0, -1) + ending,
+        '',
+        cost + (form.conjugationForm.startsWith('命令') ? COMMAND_COST : 0),
+      ),
+    );
   }
 
   /** The parts of a compound that IPADIC lacks show where its vowels meet across a seam: 子牛 is ko-ushi. */
@@ -129,9 +143,7 @@ export function createLexiconForms(ipadic: Ipadic): FormsOf {
     return entry.pos.flatMap(pos => {
       const [model, tag] = (isTime ? TIME_NOUN : MODELS[pos]) ?? [];
       const form = model && tag && formsSpelt(model).find(candidate => candidate.pos.includes(tag));
-      return form
-        ? [{ ...form, surface: spelling, lemma: spelling, reading: entry.reading, sound: soundOf(entry), cost }]
-        : [];
+      return form ? [formLike(form, spelling, spelling, entry.reading, soundOf(entry), cost)] : [];
     });
   }
 

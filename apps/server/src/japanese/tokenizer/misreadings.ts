@@ -1,4 +1,4 @@
-interface Misreading {
+export interface Misreading {
   spellings: string;
   /** The text on either side, and the morpheme's part of speech, in which it cannot be meant. */
   before?: RegExp;
@@ -7,7 +7,7 @@ interface Misreading {
 }
 
 /** Morphemes that IPADIC favours in places where they are wrong. */
-const MISREADINGS: Misreading[] = [
+const ROWS: Misreading[] = [
   { spellings: 'ものの', after: /^(?!、)/ },
   { spellings: 'はいら はいり はいれ はいられ はいる', before: /(ずに|ばかり|[えけせてねべめれっいしん]て|[なん]で)$/ },
   { spellings: 'どうし', after: /^(た|て|よう|ま[すしせ])/ },
@@ -24,12 +24,11 @@ const MISREADINGS: Misreading[] = [
   { spellings: 'しろ', pos: '名詞', before: /を$/, after: /^[。！」よと]/ },
 ];
 
-const BY_SPELLING = new Map(MISREADINGS.flatMap(row => row.spellings.split(' ').map(spelling => [spelling, row])));
+export const MISREADINGS: ReadonlyMap<string, Misreading> = new Map(
+  ROWS.flatMap(row => row.spellings.split(' ').map(spelling => [spelling, row])),
+);
 
-export function misreadingAt(text: string, start: number, surface: string): Misreading | undefined {
-  const row = BY_SPELLING.get(surface);
-  if (!row) return undefined;
-  const end = start + surface.length;
-  const fitsBefore = row.before?.test(text.slice(Math.max(0, start - 4), start)) ?? true;
-  return fitsBefore && (row.after?.test(text.slice(end, end + 6)) ?? true) ? row : undefined;
+export function holdsAround({ before, after }: Misreading, text: string, start: number, end: number): boolean {
+  const fitsBefore = before?.test(text.slice(Math.max(0, start - 4), start)) ?? true;
+  return fitsBefore && (after?.test(text.slice(end, end + 6)) ?? true);
 }

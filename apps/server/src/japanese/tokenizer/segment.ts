@@ -67,11 +67,12 @@ export function segment(
     const inside = fences
       .filter(fence => fence.start >= run.start && fence.end <= run.end)
       .map(fence => ({ ...fence, start: fence.start - run.start, end: fence.end - run.start }));
-    for (const { end, form } of finder.find(text.slice(run.start, run.end), inside, names)) {
+    for (const { end, form, surface: listed } of finder.find(text.slice(run.start, run.end), inside, names)) {
       const previous = pieces[pieces.length - 1];
       const start = previous?.end ?? 0;
       const splitsPair = (text.codePointAt(run.start + end - 1) ?? 0) > 0xffff;
-      const surface = text.slice(start, run.start + end + (splitsPair ? 1 : 0));
+      const length = run.start + end + (splitsPair ? 1 : 0) - start;
+      const surface = listed.length === length ? listed : text.slice(start, start + length);
       if (!surface) continue;
       if (previous && continuesCharacter(previous.surface, surface)) {
         previous.surface += surface;

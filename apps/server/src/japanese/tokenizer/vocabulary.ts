@@ -1,20 +1,42 @@
-import type { LexiconIndex, SpeltEntry, Stem } from '../dictionary/lexiconIndex';
-import { addTo, memoize, memoizeByObject } from '../memoize';
+import type { LexiconIndex, SpeltEntry } from '../dictionary/lexiconIndex';
+import { intern } from '../memoize';
 import { hasKanji } from '../script/kana';
 import type { Form, Ipadic } from './ipadic';
-import { createLexiconForms, isBeginnersKana, type FormsOf } from './lexiconForms';
+import { createLexiconForms, isBeginnersKana, type FormsOf, type LexiconForm } from './lexiconForms';
+import { MISREADINGS, type Misreading } from './misreadings';
 
-/** IPADIC and the lexicon as one list of morphemes. */
-export interface Vocabulary {
-  formsSpelt(surface: string): readonly Form[];
-  /** Adds the lengths of the lexicon's forms that stand at `start`. */
-  addLexiconLengths(text: string, start: number, lengths: number[]): void;
-  formsOf: FormsOf;
+/** A place in the trie of IPADIC and the lexicon together, which grows as texts reach into it. */
+export interface Branch {
+  text: string;
+  /** The morphemes spelt exactly so. */
+  forms: readonly Form[];
+  isInIpadic: boolean;
+  misreading: Misreading | undefined;
+  /** The lexicon's longer forms that begin so, from stems passed on the way here. */
+  pending: readonly Candidate[];
+  /** By character code. Null where no word goes on. */
+  next: Map<number, Branch | null> | undefined;
+}
+
+interface Candidate {
+  word: SpeltEntry;
+  form: LexiconForm;
 }
 
 // IPADIC has many obscure words in kana (こうえん as 高遠) or half in kana (病が for 病臥), which hide everyday ones.
 const MAY_MISLEAD = /^[ぁ-ゖー]+$|^.[がにでとはをものか]$/;
 const UNLISTED_KANA_PENALTY = 2500;
+/** Past this the trie starts afresh, which bounds its memory. */
+const MOST_BRANCHES = 200_000;
+
+const emptyTrunk = (): Branch => ({
+  text: '',
+  forms: [],
+  isInIpadic: false,
+  misreading: undefined,
+  pending: [],
+  next: undefined,
+});
 
 /** Of the same length as the text: IPADIC knows only full-width forms, and nothing of surrogates and controls. */
 export function forIpadic(text: string): string {
@@ -41,51 +63,70 @@ function cheapest(forms: readonly Form[]): Form[] {
   return [...best.values()];
 }
 
-export function createVocabulary(ipadic: Ipadic, lexicon: LexiconIndex): Vocabulary {
-  const formsOf = createLexiconForms(ipadic);
+function merge(surface: string, listed: readonly Form[], own: readonly Candidate[], lexicon: LexiconIndex): Form[] {
+  const added = own.filter(({ word, form }) => {
+    const twins = listed.filter(other => isSameWord(other, form));
+    // IPADIC's own costs are better than a flat one, except for the kana that only beginners' text uses.
+    return !twins.length || (isBeginnersKana(word) && twins.every(isOpenClass));
+  });
+  const weighed = listed.map(form => {
+    const isObscure = MAY_MISLEAD.test(surface) && isOpenClass(form) && !lexicon.entriesSpelt(form.lemma).length;
+    return isObscure && !own.some(candidate => isSameWord(form, candidate.form))
+      ? { ...form, cost: form.cost + UNLISTED_KANA_PENALTY }
+      : form;
+  });
+  return cheapest([...weighed, ...added.map(({ form }) => form)]);
+}
 
-  function merged(surface: string): Form[] {
-    const listed = ipadic.formsSpelt(forIpadic(surface));
-    const vouchedFor = new Set<Form>();
-    const added = lexicon.spellingsAt(surface, 0).flatMap((word: SpeltEntry) =>
-      formsOf(word).filter(own => {
-        if (own.surface !== surface) return false;
-        const twins = listed.filter(form => isSameWord(form, own));
-        for (const twin of twins) vouchedFor.add(twin);
-        // IPADIC's own costs are better than a flat one, except for the kana that only beginners' text uses.
-        return !twins.length || (isBeginnersKana(word) && twins.every(isOpenClass));
-      }),
-    );
-    const weighed = listed.map(form => {
-      const isObscure =
-        MAY_MISLEAD.test(surface) &&
-        isOpenClass(form) &&
-        !vouchedFor.has(form) &&
-        !lexicon.entriesSpelt(form.lemma).length;
-      return isObscure ? { ...form, cost: form.cost + UNLISTED_KANA_PENALTY } : form;
-    });
-    return cheapest([...weighed, ...added]);
+export class Vocabulary {
+  readonly formsOf: FormsOf;
+  private trunk: Branch = emptyTrunk();
+  private size = 0;
+
+  constructor(
+    private readonly ipadic: Ipadic,
+    private readonly lexicon: LexiconIndex,
+  ) {
+    this.formsOf = createLexiconForms(ipadic);
   }
 
-  /** A stem's forms, by the character that follows the stem. */
-  const surfacesOf = memoizeByObject(({ text, words }: Stem) => {
-    const byNext = new Map<string, string[]>();
-    const surfaces = new Set(words.flatMap(word => formsOf(word).map(form => form.surface)));
-    for (const surface of surfaces) addTo(byNext, surface.charAt(text.length), surface);
-    return byNext;
-  });
+  get root(): Branch {
+    if (this.size > MOST_BRANCHES) [this.trunk, this.size] = [emptyTrunk(), 0];
+    return this.trunk;
+  }
 
-  return {
-    formsOf,
-    formsSpelt: memoize(merged),
-    addLexiconLengths(text, start, lengths) {
-      for (const stem of lexicon.stemsAt(text, start)) {
-        const byNext = surfacesOf(stem);
-        if (byNext.has('') && !lengths.includes(stem.text.length)) lengths.push(stem.text.length);
-        for (const surface of byNext.get(text.charAt(start + stem.text.length)) ?? []) {
-          if (!lengths.includes(surface.length) && text.startsWith(surface, start)) lengths.push(surface.length);
-        }
-      }
-    },
-  };
+  follow(branch: Branch, code: number): Branch | null {
+    let next = branch.next?.get(code);
+    if (next === undefined) {
+      (branch.next ??= new Map()).set(code, (next = this.grow(branch, branch.text + String.fromCharCode(code))));
+      this.size++;
+    }
+    return next;
+  }
+
+  private grow(parent: Branch, text: string): Branch | null {
+    const normal = forIpadic(text);
+    const stem = this.lexicon.stemSpelt(text);
+    const continued = parent.pending.filter(({ form }) => form.surface.startsWith(text));
+    const goesOnInIpadic = this.ipadic.hasWordStarting(normal);
+    if (!goesOnInIpadic && !stem && !continued.length) return null;
+
+    const candidates = continued.concat(
+      (stem?.words ?? []).flatMap(word => this.formsOf(word).map(form => ({ word, form }))),
+    );
+    const listed = goesOnInIpadic ? this.ipadic.formsSpelt(normal) : [];
+    return {
+      text: intern(text),
+      forms: merge(
+        text,
+        listed,
+        candidates.filter(({ form }) => form.surface === text),
+        this.lexicon,
+      ),
+      isInIpadic: listed.length > 0,
+      misreading: MISREADINGS.get(text),
+      pending: candidates.filter(({ form }) => form.surface.length > text.length),
+      next: undefined,
+    };
+  }
 }

@@ -9,6 +9,7 @@ import type { Match, Word } from './word';
 
 /** A known word ranked better than this is never given up for a longer unknown one. */
 const TRUSTED = 60;
+const PUNCTUATION = new Set('、。「」！？');
 
 /** Where a word may end: at `end` exactly if it is marked, and otherwise anywhere up to the next mark. */
 interface Bounds {
@@ -46,14 +47,16 @@ function longestFitting(
 function wordAt(sources: Sources, passage: Passage, head: Piece, bounds: Bounds, hint?: Hint): Word {
   const { text, pieces, endingAt } = passage;
   const { first, start } = bounds;
-  const candidates = matchesAt(sources, passage, first, bounds.isMarked);
-  let matches = longestFitting(candidates, passage, bounds);
-  if (hint || (matches[0]?.rank ?? TRUSTED) >= TRUSTED) {
+  const isPunctuation = !hint && PUNCTUATION.has(head.surface);
+  let matches = isPunctuation
+    ? []
+    : longestFitting(matchesAt(sources, passage, first, bounds.isMarked), passage, bounds);
+  if (hint || (!isPunctuation && (matches[0]?.rank ?? TRUSTED) >= TRUSTED)) {
     matches = longestFitting([...matches, ...unlistedForms(text, head)], passage, bounds);
   }
   const end = matches[0] ? start + matches[0].surface.length : (hint?.end ?? head.end);
   const covered = pieces.slice(first, (endingAt[end] ?? first) + 1);
-  const surface = text.slice(start, covered[covered.length - 1]?.end);
+  const surface = covered.length === 1 ? head.surface : text.slice(start, covered[covered.length - 1]?.end);
   const match = matches[0] ?? unlistedWord(surface, covered, head);
   const word = {
     start,

@@ -1,6 +1,7 @@
 import { isAnyOf, type Dictionary, type Entry } from '../dictionary/entry';
-import type { LexiconIndex, SpeltEntry } from '../dictionary/lexiconIndex';
-import { conjugationOf } from '../inflection/conjugation';
+import type { LexiconIndex, SpeltEntry, Stem } from '../dictionary/lexiconIndex';
+import { conjugationOf, paradigmOf } from '../inflection/conjugation';
+import { addTo, memoizeByObject } from '../memoize';
 import { amountsAt } from '../numbers/amounts';
 import type { Counter } from '../numbers/counters';
 import { functionWordsAt } from '../particles/functionWords';
@@ -28,6 +29,8 @@ export interface Passage {
 const MOST_PIECES_IN_A_WORD = 5;
 const GODAN_E_ROW = 'えけげせてねべめれ';
 const GODAN_U_ROW = 'うくぐすつぬぶむる';
+/** IPADIC tags these as auxiliaries even where they are the predicate. */
+const CAN_BE_A_VERB = /^(ある|ない|なる|ござる)$/;
 const STARTS_NUMBER = /[0-9０-９〇一二三四五六七八九十百千何数幾]/;
 
 /** The forms under which a dictionary may list a morpheme: 読める under 読む, 応ずる under 応じる, 愛す under 愛する. */
@@ -50,29 +53,31 @@ function isMixedSpelling(spelling: string, entry: Entry): boolean {
 }
 
 /** Entries found by the dictionary forms of one or more morphemes, where the lexicon's own spellings do not reach. */
-function entriesByMorphemes({ lexicon, jmdict }: Sources, pieces: readonly Piece[], first: number): SpeltEntry[] {
-  const found: SpeltEntry[] = [];
+function addEntriesByMorphemes(
+  { lexicon, jmdict }: Sources,
+  pieces: readonly Piece[],
+  first: number,
+  found: SpeltEntry[],
+): void {
   let written = '';
   let read = '';
   let hasParticle = false;
   for (let at = first, piece = pieces[at]; piece && at < first + MOST_PIECES_IN_A_WORD; piece = pieces[++at]) {
     if (isSymbol(piece) && piece.surface !== '々' && !isTagged(piece, 'アルファベット')) break;
     // JMdict's phrases are joined only across one particle, and never from one.
-    if (isGrammatical(piece) && at > first && (hasParticle || !jmdict) && piece.surface !== 'を') break;
-    hasParticle ||= isGrammatical(piece) && piece.surface !== 'を';
+    if (isGrammatical(piece) && (hasParticle || !jmdict)) break;
+    hasParticle ||= isGrammatical(piece);
     for (const lemma of lemmasOf(piece)) {
       const spelling = written + lemma;
       if (jmdict) for (const entry of jmdict.entriesSpelt(spelling)) found.push({ entry, spelling });
-      if (hasParticle || isHiragana(spelling) || lexicon.entriesSpelt(spelling).length) continue;
+      if (hasParticle || lexicon.entriesSpelt(spelling).length || isHiragana(spelling)) continue;
       for (const entry of lexicon.entriesSpelt(read + readingOfLemma(piece, lemma))) {
         if (isMixedSpelling(spelling, entry)) found.push({ entry, spelling });
       }
     }
-    if (at === first && isGrammatical(piece)) break;
     written += piece.surface;
     read += piece.reading;
   }
-  return found;
 }
 
 /** Counters that the table lacks, from the dictionaries. */
@@ -97,6 +102,23 @@ function otherCountersAt({ lexicon, jmdict }: Sources, { text, pieces, endingAt 
   });
 }
 
+/** A stem's words that must end with a morpheme, and the rest by the kana that can follow the stem ('' for any). */
+const sorted = memoizeByObject(({ text, words }: Stem) => {
+  const whole: SpeltEntry[] = [];
+  const byNextKana = new Map<string, SpeltEntry[]>();
+  for (const word of words) {
+    const conjugation = conjugationOf(word.entry);
+    if (!conjugation && !word.entry.pos.includes('na-adj')) whole.push(word);
+    else if (conjugation !== 'godan') addTo(byNextKana, '', word);
+    else {
+      const bases = Object.values(paradigmOf(word.spelling, conjugation).bases).flat();
+      for (const kana of new Set(bases.map(base => base.charAt(0))))
+        addTo(byNextKana, word.spelling === text ? '' : kana, word);
+    }
+  }
+  return { whole, byNextKana };
+});
+
 /** `isMarked` lifts the shortcuts, since a mark may ask for a word that the morphemes do not suggest. */
 function addDictionaryMatches(
   sources: Sources,
@@ -113,15 +135,21 @@ function addDictionaryMatches(
   const words: SpeltEntry[] = [];
   for (const stem of sources.lexicon.stemsAt(text, start)) {
     const stemEnd = start + stem.text.length;
-    if (!isMarked && head.pos[0] === '助詞' && stemEnd <= head.end && stem.text.length === 1) continue;
-    const endsMorpheme = endingAt[stemEnd] !== undefined;
-    for (const word of stem.words) {
-      if (isMarked || endsMorpheme || conjugationOf(word.entry) || word.entry.pos.includes('na-adj')) words.push(word);
-    }
+    if (
+      !isMarked &&
+      isGrammatical(head) &&
+      stemEnd <= head.end &&
+      stem.text.length === 1 &&
+      !CAN_BE_A_VERB.test(head.lemma)
+    )
+      continue;
+    const { whole, byNextKana } = sorted(stem);
+    if (isMarked || endingAt[stemEnd] !== undefined) for (const word of whole) words.push(word);
+    for (const word of byNextKana.get(text.charAt(stemEnd)) ?? []) words.push(word);
+    for (const word of byNextKana.get('') ?? []) words.push(word);
   }
   const firstOfWord = start === head.start ? first : start === head.end ? first + 1 : undefined;
-  if (firstOfWord !== undefined && head.pos[0] !== '助詞')
-    words.push(...entriesByMorphemes(sources, pieces, firstOfWord));
+  if (firstOfWord !== undefined && !isGrammatical(head)) addEntriesByMorphemes(sources, pieces, firstOfWord, words);
   for (const word of words) {
     for (const match of formsAt(text, start, word, prefix !== ''))
       matches.push(prefix ? withPrefix(prefix, match) : match);
@@ -137,7 +165,7 @@ export function matchesAt(sources: Sources, passage: Passage, first: number, isM
   addDictionaryMatches(sources, passage, first, '', isMarked, matches);
   if (initial === 'お' || initial === 'ご' || initial === '御')
     addDictionaryMatches(sources, passage, first, initial, isMarked, matches);
-  matches.push(...functionWordsAt(text, start));
+  for (const match of functionWordsAt(text, start)) matches.push(match);
   if (STARTS_NUMBER.test(initial)) {
     for (const amount of amountsAt(text, start, at => otherCountersAt(sources, passage, at)))
       matches.push(plainMatch(amount));

@@ -3,7 +3,7 @@ import { markLongVowels, romanize } from '../script/romaji';
 import type { Piece } from '../tokenizer/segment';
 import { isTagged, readingOf, type Match, type Word } from './word';
 
-const SPOKEN: Record<string, string> = { は: 'わ', へ: 'え' };
+const SPOKEN = new Map(Object.entries({ は: 'わ', へ: 'え' }));
 /** Set phrases that end in the particle は, which IPADIC keeps whole. */
 const endsInWa = (piece: Piece): boolean =>
   /[^は]は$/.test(piece.surface) &&
@@ -36,7 +36,7 @@ export function shareReading({ pieces, match }: Word): void {
 
 function soundOf(piece: Piece): string {
   const { surface, reading, sound } = piece;
-  if (isTagged(piece, '助詞') && SPOKEN[surface]) return SPOKEN[surface];
+  if (piece.pos[0] === '助詞' && surface.length === 1) return SPOKEN.get(surface) ?? reading;
   if (endsInWa(piece)) return `${markLongVowels(reading.slice(0, -1))}わ`;
   // The う of 追う and 食う is an ending of its own.
   if (piece.conjugationType.includes('ワ行') && reading.endsWith('う'))
@@ -71,6 +71,8 @@ function startsWord(piece: Piece, previous: Piece, { entry }: Match): boolean {
 export function romajiOf({ pieces, match }: Word): string {
   const { entry, reading } = match;
   if (entry.source === 'declared' || entry.source === 'number') return romanize(markLongVowels(reading));
+  const [only] = pieces;
+  if (only && pieces.length === 1 && only.pos[2] !== '連語') return romanize(soundOf(only));
   const sounds = pieces.map((piece, at) => {
     if (piece.surface === 'う' && isTagged(piece, '助動詞')) return 'ー';
     const previous = pieces[at - 1];
