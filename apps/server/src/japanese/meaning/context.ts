@@ -3,7 +3,7 @@ import type { Word } from '../words/word';
 import { stemsOf } from './english';
 import { compilePattern, EDGE, tagsOf, type Tags } from './tags';
 
-/** Each field but `english` is a pattern, as `compilePattern` reads it. `@edge` is punctuation or the end of the text. */
+/** Each field but `english` and `lacks` is a pattern, as `compilePattern` reads it. `@edge` is punctuation or the end of the text. */
 export interface Condition {
   self?: string;
   prev?: string;
@@ -17,6 +17,8 @@ export interface Condition {
   later?: string;
   /** English words, one of which the translation has. */
   english?: string;
+  /** English words, none of which the translation has. It fails where there is no translation. */
+  lacks?: string;
 }
 
 export type Rule<Outcome> = readonly [Outcome, Condition];
@@ -24,6 +26,7 @@ export type Rule<Outcome> = readonly [Outcome, Condition];
 type Test = (context: Context, at: number, governor: number) => boolean;
 
 const REACH = 14;
+const LONGEST_QUOTATION = 40;
 const MOST_PLACES = 8;
 const NO_WORD = -1;
 
@@ -31,6 +34,10 @@ function testOf(field: keyof Condition, pattern: string): Test {
   if (field === 'english') {
     const stems = stemsOf(pattern);
     return context => stems.some(stem => context.english.has(stem));
+  }
+  if (field === 'lacks') {
+    const has = testOf('english', pattern);
+    return (context, at, governor) => context.english.size > 0 && !has(context, at, governor);
   }
   const fits = compilePattern(pattern);
   if (field === 'self') return (context, at) => fits(context.tags(at));
@@ -44,7 +51,7 @@ function testOf(field: keyof Condition, pattern: string): Test {
 }
 
 /** Tests of a neighbour come first, since they are the cheapest and most often fail. */
-const FIELDS = ['self', 'prev', 'next', 'prev2', 'next2', 'english', 'verb', 'earlier', 'later'] as const;
+const FIELDS = ['self', 'prev', 'next', 'prev2', 'next2', 'english', 'lacks', 'verb', 'earlier', 'later'] as const;
 
 const compile = memoizeByObject((rules: readonly Rule<unknown>[]) => ({
   needsVerb: rules.some(([, { verb }]) => verb),
@@ -116,11 +123,19 @@ export class Context {
     return found;
   }
 
+  /** A quotation's predicates govern nothing outside it. */
+  private endOfQuotation(start: number): number {
+    for (let at = start; at < start + LONGEST_QUOTATION && this.word(at); at++)
+      if (this.word(at)?.match.surface === '」') return at;
+    return start;
+  }
+
   /** The predicates that a word may belong to, the likeliest first. One that only describes a noun may be passed over. */
   private governors(at: number): number[] {
     const found: number[] = [];
     const passedOver: number[] = [];
-    for (let other = at + 1; other <= at + REACH && !this.endsSentence(other); other++) {
+    for (let other = at + 1, left = REACH; left-- > 0 && !this.endsSentence(other); other++) {
+      if (this.is(other, '「')) other = this.endOfQuotation(other);
       if (!this.is(other, '@predicate') || this.is(other, '@adverbial')) continue;
       const describesNoun =
         this.is(other, '@attributive') || (this.is(other, '@plain') && this.is(this.beside(other, 1), '@noun'));

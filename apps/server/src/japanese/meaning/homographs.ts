@@ -73,6 +73,7 @@ function isSeriousRival(rival: Match, chosen: Match): boolean {
 
 function doubtBoundReading({ match, pieces, hint, doubts }: Word, previous?: Word): void {
   const [head] = pieces;
+  if (previous?.match.entry.source === 'declared') return;
   if (
     !head ||
     hint ||

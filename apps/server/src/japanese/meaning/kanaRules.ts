@@ -90,6 +90,13 @@ export const SHARED_FORM_RULES: readonly (readonly [RegExp, readonly ReadingRule
   [/^よ(く[なあて]|かっ|ければ|さそう)/, [usually('いい')]],
   [/^したが[っるり]/, [['する', { prev: 'を' }]]],
   [
+    /^なれ[なまる]/,
+    [
+      ['なる', { prev: 'は も', prev2: 'に' }],
+      ['なる', { prev: 'に', english: 'become be', lacks: 'used accustomed' }],
+    ],
+  ],
+  [
     /^降り/,
     [
       ['降る', { earlier: '雨 雪 大雨 大雪 小雨' }],

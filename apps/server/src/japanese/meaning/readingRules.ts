@@ -26,8 +26,8 @@ const TABLE: Record<string, readonly ReadingRule[]> = {
         next: '!へ&!を&!が',
       },
     ],
-    ['かた', { prev: 'の', prev2: '男 女 係 担当 年配' }],
-    ['ほう', { prev: 'の' }],
+    ['かた', { prev: 'の', prev2: '男 女 係 担当 年配 ご存じ ご存知 お住まい' }],
+    ['ほう', { prev: 'の', next: '!は&!の&!も' }],
     ['ほう', { next: 'が へ' }],
     ['かた', { prev: '@predicate', next: 'は も に です でした である の' }],
     ['かた', { english: 'person people lady gentleman those anyone' }],
@@ -61,6 +61,7 @@ const TABLE: Record<string, readonly ReadingRule[]> = {
         prev: '一日 一晩 一年 世界 日本 国 町 街 村 家 部屋 体 顔 学校 年 今日 今年 晩 夜 夏 冬 そこら 島 クラス 身体 @name @number&@duration&!@person',
       },
     ],
+    ['じゅう', { prev: '@place', next: 'が の を に から で' }],
     ['ちゅう', { prev: '@noun&!@pronoun' }],
     usually('なか'),
   ],
@@ -86,7 +87,7 @@ const TABLE: Record<string, readonly ReadingRule[]> = {
     usually('あいだ'),
   ],
   後: [
-    ['ご', { prev: '@noun&!@pronoun&!@adverb' }],
+    ['ご', { prev: '@noun&!@pronoun&!@adverb&!近く&!以上' }],
     ['ご', { prev: 'その', next: '!で&!に&!を&!から&!が' }],
     ['のち', { prev: '晴れ 曇り' }],
     ['のち', { prev: '@edge', next: 'に', next2: '!は&!する&!なる&!残る&!続く' }],
@@ -107,7 +108,7 @@ const TABLE: Record<string, readonly ReadingRule[]> = {
   側: [
     ['がわ', { prev: '@noun @determiner @predicate' }],
     ['そば', { prev: 'すぐ' }],
-    ['そば', { prev: 'の', next: 'に まで で を', verb: '!立つ&!つく&!回る' }],
+    ['そば', { prev: 'の', prev2: '@person @place', next: 'に まで で を', verb: '!立つ&!つく&!回る' }],
     ['そば', { english: 'beside near next close' }],
     ['がわ', { english: 'side' }],
   ],
@@ -143,6 +144,7 @@ const TABLE: Record<string, readonly ReadingRule[]> = {
   空: [
     ['から', { next: 'に の だ だった です で', english: 'empty' }],
     ['から', { next: 'に', next2: 'なる する' }],
+    ['から', { prev: 'が は も', next: '@copula なら' }],
     ['から', { next: 'の', next2: '箱 瓶 ビン 缶 コップ 皿' }],
     usually('そら'),
   ],
@@ -270,7 +272,7 @@ const TABLE: Record<string, readonly ReadingRule[]> = {
   ],
   ...Object.fromEntries(
     `明日:あした 明後日:あさって 昨夜:さくや 私:わたし 日本:にほん 毎年:まいとし 毎月:まいつき 言う:いう 魚:さかな 身体:からだ 皆:みな 音:おと 工場:こうじょう
-    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 玩具:おもちゃ 行き:いき 居る:いる 行く:いく 一言:ひとこと 円:えん 良い:よい`
+    打つ:うつ 梅雨:つゆ 文字:もじ 頬:ほお 床:ゆか 数:かず 背:せ 大家:おおや 方々:かたがた 年月:ねんげつ 上手:じょうず 下手:へた 実:み 輪:わ 玩具:おもちゃ 行き:いき 居る:いる 行く:いく 管:くだ 一言:ひとこと 円:えん 良い:よい`
       .split(/\s+/)
       .map(pair => pair.split(':'))
       .map(([spelling = '', reading = '']) => [spelling, [usually(reading)]]),

@@ -33,26 +33,29 @@ const TABLE: Record<string, readonly SenseRule[]> = {
   ],
   聞く: [
     ['ask', { prev: 'と', prev2: 'か ？' }],
+    ['ask', { prev2: '番号 道 名前 理由 値段', earlier: 'に' }],
     ['listen', { prev: 'を', prev2: '音楽 ラジオ 歌 曲' }],
   ],
   方: [
     ['way', { prev: '@verb&@linking' }],
     ['comparison', { next: 'が' }],
-    ['direction', { next: 'へ を に から で', prev: 'の' }],
+    ['direction', { next: 'へ を に から で', prev: 'の', verb: '@motion @existence 見る 向く 向ける' }],
   ],
   前: [
     ['before', { prev: '@verb&@plain' }],
     ['before', { prev: 'の', prev2: '@event @time @サ変接続&!@place&!@person', next: 'に は から まで' }],
     ['ago', { prev: '@number&@duration ずっと 少し ほど くらい', english: 'ago' }],
+    ['ago', { prev: '@number&@duration', lacks: 'before earlier previous' }],
     ['before', { prev: '@number' }],
     ['before', { next: 'から より', prev: '!の' }],
     ['front', { prev: 'の', prev2: '@place @person' }],
+    ['front', { prev: 'の', verb: '立つ 座る 置く 並ぶ 止まる 通る' }],
   ],
   もう: [
     ['already', { next: '@number&@time' }],
     ['another', { next: '@number&!@time 少し ちょっと 一度 一つ 一人 一回 一杯' }],
     ['any', { verb: '@negative ない' }],
-    ['already', { verb: '@past @ongoing' }],
+    ['already', { verb: '@past @ongoing @i-adj @copula 分かる' }],
   ],
   全く: [['completely', { verb: '!@negative&!ない' }]],
   後: [
@@ -72,9 +75,18 @@ const TABLE: Record<string, readonly SenseRule[]> = {
   早く: [['quickly', { verb: '@command @volitional @wanting @must' }]],
   出る: [
     ['leave', { prev: 'を', prev2: '@place&!大学' }],
-    ['appear', { prev: 'が は も', prev2: '@noun&!@person&!@means&!@time&!熱&!元気&!料理&!勇気' }],
+    ['appear', { prev: 'が は も', prev2: '@noun&!@person&!@vehicle&!@time&!熱&!元気&!料理&!勇気' }],
   ],
-  まだ: [['yet', { verb: '@negative' }]],
+  まだ: [
+    ['yet', { verb: '@negative' }],
+    ['still', { verb: '@predicate' }],
+  ],
+  すぐ: [['once', { next: '!@place' }]],
+  顔: [
+    ['face', { next: 'を', next2: '上げる 洗う 見る 出す 見合わせる のぞく' }],
+    ['face', { next: 'が に' }],
+  ],
+  持つ: [['have', { self: '@ongoing @dictionary @stem', lacks: 'hold carry bring take' }]],
   あまり: [['not', { verb: '@negative ない' }]],
   なかなか: [['not', { verb: '@negative' }]],
   いくら: [['matter', { verb: '@temo' }]],

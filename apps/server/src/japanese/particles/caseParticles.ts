@@ -1,7 +1,7 @@
 import { NOT_FIRST, type FunctionWord } from './functionWord';
 
 const ERRAND =
-  '買い物 散歩 旅行 食事 勉強 仕事 見学 見物 見舞い お見舞い 迎え 釣り 練習 相談 取材 手伝い 遊び お参り 花見 お花見 調査 修理 挨拶 あいさつ 応援 出張 キャンプ ハイキング スキー';
+  '漁 催促 買い物 散歩 旅行 食事 勉強 仕事 見学 見物 見舞い お見舞い 迎え 釣り 練習 相談 取材 手伝い 遊び お参り 花見 お花見 調査 修理 挨拶 あいさつ 応援 出張 キャンプ ハイキング スキー';
 const GOING =
   '行く 来る 出かける 帰る 戻る 出る 寄る いらっしゃる 参る 伺う 訪れる 通う やってくる 走る 向かう 誘う 連れていく 立ち寄る';
 const CONTRAST = 'but though although however yet while whereas still';
@@ -67,7 +67,15 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
     rules: [
       ['result', { next: 'なる する&!@passive 決める 決まる' }],
       ['purpose', { prev: 'ため の&@非自立' }],
+      ['destination', { prev: '@noun', next: '戻る' }],
       ['purpose', { prev: `@stem ${ERRAND}`, verb: GOING }],
+      [
+        'result',
+        {
+          prev: '@number&!@time&!@place&!@person 半分 倍',
+          verb: '上げる 下げる 上がる 下がる 増やす 減らす 増える 減る 改定 縮める できる',
+        },
+      ],
       ['per', { prev: '@number&@duration 週 月 年 日', next: '@number&!@time 一度 一回 一日 何度' }],
       [
         'as',
@@ -148,7 +156,7 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
         'is',
         {
           next: '@comma',
-          prev: '!@place&!@manner&!@cause&!@means&!@number&!@event&!@time&!こと&!だけ',
+          prev: '!@place&!@manner&!@cause&!@means&!@vehicle&!@number&!@event&!@time&!こと&!だけ',
           earlier: 'は が も',
         },
       ],
@@ -156,11 +164,19 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
       ['is', { next: 'は も', next2: 'ある ない' }],
       ['is', { next: 'ある ございます いる', prev: '!@place&!@event&!@manner' }],
       ['state', { prev: '@manner' }],
-      ['place', { prev: '@place @event 途中' }],
+      ['means', { prev: '@vehicle', verb: '@motion @going @coming 送る 迎える' }],
+      ['place', { prev: '@place @event @vehicle 途中' }],
       ['means', { prev: '@means' }],
       ['cause', { prev: '@cause' }],
-      ['cause', { next: 'いっぱい 有名 忙しい @feeling' }],
-      ['limit', { prev: '@number @time 少し' }],
+      [
+        'cause',
+        {
+          prev: '!@number&!@time',
+          next: 'いっぱい 満員 有名 忙しい @feeling もめる 汚れる 壊れる けんか 倒れる 亡くなる 死ぬ 遅れる',
+        },
+      ],
+      ['limit', { prev: '@duration @time @price 少し' }],
+      ['with', { prev: '@number' }],
       ['is', { self: '@助動詞', prev: '!だけ&!こと&!これ&!それ' }],
       ['means', { verb: '作る 書く 切る 洗う 包む 払う 拭く できる 調べる 送る 描く 測る' }],
     ],
@@ -178,25 +194,33 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
       result: 'as (what it becomes or is taken to be)',
       manner: '(makes an adverb: how it is done)',
       intent: '(marks what one intends or tries to do)',
+      define: '(with は: marks what is being defined)',
     },
     rules: [
-      ['intent', { prev: '@volitional&!@polite', next: '!言う&!@comma&!誘う' }],
-      ['manner', { prev: '@adverb&!@noun&!@person&!そう&!どう' }],
+      ['intent', { prev: '@volitional&!@polite まい', next: '!言う&!@comma&!誘う' }],
+      ['intent', { prev: '@volitional&!@polite まい', next: '@comma', lacks: 'say tell suggest ask let' }],
+      ['manner', { prev: '@adverb&!@noun&!@person&!そう&!どう', next: '!@comparing' }],
       ['and', { prev: '」 』', next: '「 『' }],
       ['quote', { prev: '」 』 か かな よ ね な ぞ ？ ！ @command @interjection @past でしょう だろう' }],
       ['result', { next: 'なる する 化す', prev: '@noun' }],
       ['quote', { prev: '@edge' }],
       ['when', { prev: '@finite', next: '@comma', english: 'when if whenever once' }],
       ['quote', { prev: '@copula @auxiliary @i-adj @na-adj @wanting @must', next: '@comma', later: '@quoting' }],
+      ['quote', { prev: '@copula&!@negative のだ', next: '@comma', lacks: 'when if whenever' }],
       ['when', { prev: '@finite', next: '@comma いい' }],
       ['quote', { next: '@quoting&!話す&!約束&!笑う&!見る&!読む' }],
       ['quote', { prev: '@finite', next: '@quoting する は も の' }],
       ['quote', { prev: '@finite', verb: '言う 思う 考える 伝える 頼む 答える 教える 説明 信じる 感じる 書く 告げる' }],
+      ['quote', { prev: '@finite', verb: '@quoting&!見る&!見える&!笑う&!分かる&!読む', lacks: 'when if whenever' }],
       ['when', { prev: '@finite', self: '@接続助詞' }],
       ['quote', { prev: '@finite @auxiliary @copula' }],
       ['compare', { next: '@comparing' }],
       ['compare', { next: 'は', verb: '@comparing' }],
-      ['with', { next: '一緒 一緒に 二人 @verb @comma の は も' }],
+      ['define', { prev: '@noun&!@person', next: 'は', verb: '@copula' }],
+      ['quote', { prev: 'から こと', next: '@verb は' }],
+      ['and', { prev: '@noun&!@person', next: '@comma' }],
+      ['with', { next: '一緒 一緒に 二人 @verb @comma の は も 関係 無関係 食事 相談 結婚 けんか 約束 仲 仲良く' }],
+      ['with', { next: '@person', next2: 'に', verb: 'なる' }],
       ['and', { prev: '@person', next: '@person', next2: '!の&!を&!に&!へ' }],
       ['with', { prev: '@person', next: '!@person' }],
       ['and', { prev: '@noun', next: '@noun @determiner @i-adj @na-adj @prefix' }],
@@ -218,9 +242,18 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
       ['question', { prev: '@finite な', next: '？ ? か かな かしら' }],
       ['question', { prev: '@finite な', next: '@end', earlier: '@question' }],
       ['explain', { prev: '@finite な', next: '@end よ ね さ @copula かもしれない' }],
-      ['one', { prev: '@i-adj&@dictionary&!ない @na-adj&@attributive', next: 'を も' }],
+      ['one', { prev: '@i-adj&@dictionary&!ない @na-adj&@attributive', next: 'を', next2: 'ください' }],
+      [
+        'one',
+        {
+          prev: '@i-adj&@dictionary&!ない @na-adj&@attributive',
+          next: 'を も が',
+          verb: 'ある 買う 選ぶ ほしい 欲しい 使う 見せる いい 食べる 持つ',
+        },
+      ],
+      ['of', { prev: '@na-adj&@dictionary' }],
       ['nominal', { prev: '@finite な という' }],
-      ['one', { next: 'を が は も しか @copula' }],
+      ['one', { next: 'を が は も しか なら に @copula' }],
       ['subject', { prev: '@noun', next: '@verb&@plain ない いい 多い 少ない', next2: '@noun' }],
       ['subject', { prev: '背 髪 気 頭 仲 色 天気 足 目', next: '@i-adj', next2: '@noun' }],
       [
@@ -255,7 +288,8 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
     roles: { to: 'as far as, up to', until: 'until', even: 'even, so far as' },
     rules: [
       ['until', { prev: '@time @plain&@verb 遅く 遅い さっき' }],
-      ['even', { prev: '@te に @person' }],
+      ['even', { prev: '@te に と @person' }],
+      ['even', { prev: '!@place&!@number', verb: '!@motion', english: 'even' }],
       ['even', { next: 'が', prev: '!@place&!@number' }],
     ],
   },
@@ -306,7 +340,7 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
       ['even', { prev: '@te @adverbial ながら つつ' }],
       ['both', { next: '@noun', next2: 'も' }],
       ['both', { prev2: 'も', prev: '@noun' }],
-      ['either', { next: '@negative ない' }],
+      ['either', { next: '@negative', next2: '!か' }],
       ['even', { english: 'even' }],
     ],
   },
@@ -322,6 +356,7 @@ export const CASE_PARTICLES: readonly FunctionWord[] = [
     },
     rules: [
       ['question', { next: '@end と って ね' }],
+      ['whether', { prev: '@question', next: '知る 分かる 存じる 教える' }],
       ['some', { prev: '@question' }],
       ['perhaps', { prev: 'せい ため おかげ から' }],
       ['perhaps', { prev: 'の', next: '@comma', english: 'perhaps maybe probably apparently' }],

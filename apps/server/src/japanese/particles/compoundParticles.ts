@@ -18,6 +18,8 @@ export const COMPOUND_PARTICLES: readonly FunctionWord[] = [
     rules: [
       ['say', { next: '@end' }],
       ['that', { prev: '@predicate @particle' }],
+      ['that', { prev: '」', prev2: '@predicate' }],
+      ['called', { next: 'もの' }],
       ['that', { next: 'こと の もの わけ 意味 より' }],
     ],
   },
@@ -81,6 +83,7 @@ export const COMPOUND_PARTICLES: readonly FunctionWord[] = [
   simple('に先立って=にさきだって に先立ち=にさきだち', 'N2', 'ahead of, before'),
   simple('につれて につれ', 'N3', 'as, in step with', { before: /^(?!.*\/動詞,非自立|[行来い])/ }),
   simple('にしたがって にしたがい', 'N3', 'as, in line with'),
+  simple('にまつわる', 'N1', 'connected with'),
   simple('に伴って=にともなって に伴い=にともない に伴う=にともなう にともなって', 'N2', 'along with, as a result of'),
   simple('に応じて=におうじて に応じた=におうじた', 'N2', 'according to, to suit', {
     ...AFTER_NOUN,

@@ -66,12 +66,21 @@ export const COPULA_AND_AUXILIARIES: readonly FunctionWord[] = [
     spellings,
     level: spellings.startsWith('で') ? 'N5' : 'N4',
     pos: 'auxiliary',
-    roles: { probably: 'probably, I suppose', wonder: 'I wonder, could it be', right: "right? isn't it?" },
+    roles: { probably: 'probably, surely, I suppose', wonder: 'I wonder, could it be', right: "right? isn't it?" },
     rules: [
       ['wonder', { next: 'か' }],
       ['wonder', { earlier: '@question', next: '@end と' }],
       ['right', { next: '？ ?' }],
-      ['right', { self: 'でしょ だろ', english: 'right' }],
+      [
+        'right',
+        {
+          next: '@end',
+          english: 'you not right',
+          lacks:
+            'probably suppose must will perhaps maybe would surely think expect guess may should likely imagine doubt',
+        },
+      ],
+      ['right', { self: 'でしょ だろ' }],
     ],
   })),
   auxiliary(explaining('だ である'), 'N4', 'it is that, you see (explains)', EXPLAINS),

@@ -27,7 +27,7 @@ export const FORMAL_NOUNS: readonly FunctionWord[] = [
       [
         'thing',
         {
-          prev: '@wanting 言う 思う 考える&@past 聞く&@past 起こる 起きる&@past できる 知る&@negative 分かる&@negative やる ある&@past 書く&@done 習う&@past',
+          prev: '@wanting @must 言う 思う 考える&@past 聞く&@past 起こる 起きる&@past できる 知る&@negative 分かる&@negative やる ある&@past 書く&@done 習う&@past',
         },
       ],
       ['occasion', { prev: '@verb', next: 'が も', next2: 'ある 多い' }],
@@ -75,7 +75,7 @@ export const FORMAL_NOUNS: readonly FunctionWord[] = [
       ['when', { prev: '@verb&@past', next: '@comma' }],
       ['even', { prev: '@verb&@past', next: 'で', english: 'even matter' }],
       ['place', { english: 'place where somewhere spot' }],
-      ['moment', { prev: '@verb&@ongoing @verb&@past', next: 'を に へ で' }],
+      ['moment', { prev: '@verb&@ongoing&!@negative @verb&@past', next: 'を に へ で' }],
       ['point', { prev: 'いい 良い 悪い 似る 違う 分かる 面白い 好き 難しい 大切 大事 そういう 正直 実際' }],
       ['point', { prev: 'の', prev2: '今 実際 結局 本当' }],
     ],
@@ -122,7 +122,8 @@ export const FORMAL_NOUNS: readonly FunctionWord[] = [
     },
     rules: [
       ['better', { prev: '@verb', next: 'が', next2: 'いい 良い' }],
-      ['direction', { next: 'へ に を から で の' }],
+      ['direction', { next: 'へ から' }],
+      ['direction', { next: 'に を で', verb: '@motion @existence 見る 向く 向ける 指す 振り向く 眺める' }],
     ],
   },
   {

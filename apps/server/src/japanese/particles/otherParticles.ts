@@ -133,7 +133,7 @@ export const OTHER_PARTICLES: readonly FunctionWord[] = [
     rules: [
       ['about', { prev: '@number 半分' }],
       ['more', { prev2: '@conditional' }],
-      ['as', { prev: '@noun @past', verb: '@negative ない' }],
+      ['as', { prev: '@noun&!あれ&!これ @past', verb: '@negative ない' }],
     ],
   },
   {

@@ -4,7 +4,7 @@ import { conjugationOf } from '../inflection/conjugation';
 import { isHiragana } from '../script/kana';
 import type { DeclaredName, Range } from '../types';
 import type { Form, Guesses, Ipadic, Lattice } from './ipadic';
-import { holdsAround } from './misreadings';
+import { isMisread } from './misreadings';
 import { forIpadic, Vocabulary, type Branch } from './vocabulary';
 
 /** A range that no morpheme may cross, with the words that its author may mean. */
@@ -120,11 +120,9 @@ export class PathFinder {
       end <= text.length && (branch = this.vocabulary.follow(branch, text.charCodeAt(end - 1)));
       end++
     ) {
-      const { misreading } = branch;
-      const mayBeMisread = misreading && holdsAround(misreading, text, start, end);
       for (const form of branch.forms) {
-        const isMisread = mayBeMisread && (!misreading.pos || misreading.pos === form.pos[0]);
-        candidates.add(start, end - start, form, form.cost + (isMisread ? LAST_RESORT : 0), branch.text);
+        const penalty = branch.misreadings && isMisread(branch.misreadings, form, text, start, end) ? LAST_RESORT : 0;
+        candidates.add(start, end - start, form, form.cost + penalty, branch.text);
       }
       isInIpadic ||= branch.isInIpadic;
     }
@@ -135,7 +133,14 @@ export class PathFinder {
     if (!surface || !text.startsWith(surface, start)) return;
     // A short name is often also a word or part of one.
     const cost = surface.length > (isHiragana(surface) ? 2 : 1) ? NAME_COST : SHORT_NAME_COST;
-    candidates.add(start, surface.length, { ...this.nameForm, lemma: surface, reading, sound: '' }, cost);
+    const listed = this.ipadic.formsSpelt(forIpadic(surface)).filter(form => form.pos[1] === '固有名詞');
+    const { pos } = listed.sort((a, b) => a.cost - b.cost)[0] ?? this.nameForm;
+    candidates.add(
+      start,
+      surface.length,
+      { ...this.nameForm, pos: pos.includes('地域') ? pos : this.nameForm.pos, lemma: surface, reading, sound: '' },
+      cost,
+    );
   }
 
   /** Favours the words that a mark may mean, and keeps a way open up to each fence and through it. */

@@ -1,3 +1,6 @@
+import { addTo } from '../memoize';
+import type { Form } from './ipadic';
+
 export interface Misreading {
   spellings: string;
   /** The text on either side, and the morpheme's part of speech, in which it cannot be meant. */
@@ -14,6 +17,13 @@ const ROWS: Misreading[] = [
   { spellings: 'か', before: /[いなのる]$/, after: /^さ(?:[をがはのにもでと、。]|$)/ },
   { spellings: 'それで', after: /^(いい|よ[いかろ]|良[いか]|十分|大丈夫|終わり|おしまい)/ },
   { spellings: 'それに', after: /^(は|も、|気づ|気が|答え|対し|ついて)/ },
+  { spellings: 'それで それに そこで それでは', before: /[^。「！？\s]$/, after: /^[^、]/ },
+  { spellings: '何と なんと', after: /^(言|書|読|答|呼|お読|お呼|い[ういっ])/ },
+  { spellings: 'どうか 何か', before: /[はて]$/, after: /^[。」]/ },
+  { spellings: 'ね', pos: '動詞', before: /[がはもにでとてら]$/, after: /^[、。」]/ },
+  { spellings: 'もやせ もやし もやさ', before: /(少し|すこし|ちっと)$/ },
+  { spellings: 'ほどい ほどき', before: /[こそあど]れ$/ },
+  { spellings: 'きた いた おく', pos: '名詞', before: /(て|[んい]で)$/, after: /^[^のへにをがは]/ },
   { spellings: 'の', before: /を\s?$/ },
   { spellings: 'じゃ', before: /[んい]$/, after: /^(う|った|って|いま|わな)/ },
   { spellings: 'でしょ', after: /^うがな[いかく]/ },
@@ -24,11 +34,18 @@ const ROWS: Misreading[] = [
   { spellings: 'しろ', pos: '名詞', before: /を$/, after: /^[。！」よと]/ },
 ];
 
-export const MISREADINGS: ReadonlyMap<string, Misreading> = new Map(
-  ROWS.flatMap(row => row.spellings.split(' ').map(spelling => [spelling, row])),
-);
+export const MISREADINGS = new Map<string, Misreading[]>();
+for (const row of ROWS) for (const spelling of row.spellings.split(' ')) addTo(MISREADINGS, spelling, row);
 
-export function holdsAround({ before, after }: Misreading, text: string, start: number, end: number): boolean {
-  const fitsBefore = before?.test(text.slice(Math.max(0, start - 4), start)) ?? true;
-  return fitsBefore && (after?.test(text.slice(end, end + 6)) ?? true);
+export function isMisread(
+  rows: readonly Misreading[],
+  { pos }: Form,
+  text: string,
+  start: number,
+  end: number,
+): boolean {
+  const [before, after] = [text.slice(Math.max(0, start - 4), start), text.slice(end, end + 6)];
+  return rows.some(
+    row => (row.pos ?? pos[0]) === pos[0] && (row.before?.test(before) ?? true) && (row.after?.test(after) ?? true),
+  );
 }

@@ -11,7 +11,7 @@ export interface Branch {
   /** The morphemes spelt exactly so. */
   forms: readonly Form[];
   isInIpadic: boolean;
-  misreading: Misreading | undefined;
+  misreadings: readonly Misreading[] | undefined;
   /** The lexicon's longer forms that begin so, from stems passed on the way here. */
   pending: readonly Candidate[];
   /** By character code. Null where no word goes on. */
@@ -25,6 +25,7 @@ interface Candidate {
 
 // IPADIC has many obscure words in kana (こうえん as 高遠) or half in kana (病が for 病臥), which hide everyday ones.
 const MAY_MISLEAD = /^[ぁ-ゖー]+$|^.[がにでとはをものか]$/;
+const POINTER_WITH_PARTICLE = /^[こそあど][れの](だけ|ほど|[くぐ]らい|では|でも|まで)$/;
 const UNLISTED_KANA_PENALTY = 2500;
 /** Past this the trie starts afresh, which bounds its memory. */
 const MOST_BRANCHES = 200_000;
@@ -33,7 +34,7 @@ const emptyTrunk = (): Branch => ({
   text: '',
   forms: [],
   isInIpadic: false,
-  misreading: undefined,
+  misreadings: undefined,
   pending: [],
   next: undefined,
 });
@@ -70,7 +71,9 @@ function merge(surface: string, listed: readonly Form[], own: readonly Candidate
     return !twins.length || (isBeginnersKana(word) && twins.every(isOpenClass));
   });
   const weighed = listed.map(form => {
-    const isObscure = MAY_MISLEAD.test(surface) && isOpenClass(form) && !lexicon.entriesSpelt(form.lemma).length;
+    const isObscure =
+      ((MAY_MISLEAD.test(surface) && isOpenClass(form)) || POINTER_WITH_PARTICLE.test(surface)) &&
+      !lexicon.entriesSpelt(form.lemma).length;
     return isObscure && !own.some(candidate => isSameWord(form, candidate.form))
       ? { ...form, cost: form.cost + UNLISTED_KANA_PENALTY }
       : form;
@@ -124,7 +127,7 @@ export class Vocabulary {
         this.lexicon,
       ),
       isInIpadic: listed.length > 0,
-      misreading: MISREADINGS.get(text),
+      misreadings: MISREADINGS.get(text),
       pending: candidates.filter(({ form }) => form.surface.length > text.length),
       next: undefined,
     };

@@ -55,7 +55,12 @@ function asFrozenForm({ entry, spelling, steps }: Match, head: Piece, { after }:
 
 function asNominal(match: Match, head: Piece, { before, after }: Place): number {
   const { entry } = match;
-  if (head.pos[1] === '接尾') {
+  // IPADIC also tags a noun as a suffix after a clause, where it cannot be one: 返ってきた紙.
+  if (
+    head.pos[1] === '接尾' &&
+    !/基本形|体言接続/.test(before?.conjugationForm ?? '') &&
+    !isTagged(before, '連体化', '連体詞')
+  ) {
     if (isBoundReading(match, head, before)) return WRONG_CLASS;
     return isAnyOf(entry, 'suffix') ? 0 : isAnyOf(entry, 'counter') ? NEIGHBOURING_CLASS / 2 : NEIGHBOURING_CLASS;
   }

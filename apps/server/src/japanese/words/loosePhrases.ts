@@ -1,3 +1,4 @@
+import { addTo } from '../memoize';
 import { isTagged, type Match, type Place } from './word';
 
 const followedBy =
@@ -21,6 +22,8 @@ const ORDINARY_SYNTAX: [spellings: string, when: (place: Place) => boolean][] = 
       /^(は|も|気づく|気|答える|対する|ついて|乗る|合わせる|同じ|似る|比べる|する|触れる|加える|応える|従う)$/,
     ),
   ],
+  ['それで それに そこで それでは', ({ before, after }) => isTagged(before, '読点') && !isTagged(after, '読点')],
+  ['どうか 何か', ({ before, after }) => isTagged(before, '係助詞') && isTagged(after, '句点', '括弧閉')],
   ['それから', followedBy(/^(の)$/)],
   ['後で あとで 先に 初めに 次に 今に 別に 共に 仮に 上に 前に 最後に 最初に 今では', isModified],
   ['そのため そのうえ その上 そのほか', place => isTagged(place.after, '格助詞', '連体化', '助動詞')],
@@ -37,10 +40,10 @@ const ORDINARY_SYNTAX: [spellings: string, when: (place: Place) => boolean][] = 
   ['いけない', ({ before }) => /^(に|へ|まで)$/.test(before?.surface ?? '')],
 ];
 
-const TESTS = new Map(
-  ORDINARY_SYNTAX.flatMap(([spellings, when]) => spellings.split(' ').map(spelling => [spelling, when])),
-);
+const TESTS = new Map<string, ((place: Place) => boolean)[]>();
+for (const [spellings, when] of ORDINARY_SYNTAX)
+  for (const spelling of spellings.split(' ')) addTo(TESTS, spelling, when);
 
 export function isLoosePhrase({ spelling }: Match, place: Place): boolean {
-  return TESTS.get(spelling)?.(place) ?? false;
+  return TESTS.get(spelling)?.some(when => when(place)) ?? false;
 }
