@@ -68,10 +68,14 @@ test.describe('on the real server', () => {
     await phone.context().setOffline(false);
     await expect.poll(() => wordsOn(phone)).toEqual(['傘', '猫']);
 
+    const otherTab = await tablet.context().newPage();
+    await otherTab.goto('/profile');
+    await expect(otherTab.getByText('hana@example.com')).toBeVisible();
     await tab(tablet, 'Profile');
     await button(tablet, 'Sign out').click();
     await button(tablet, 'Sync and sign out').click();
-    await expect(button(tablet, 'Choose a level')).toBeVisible();
+    for (const page of [tablet, otherTab]) await expect(button(page, 'Choose a level')).toBeVisible();
+    await otherTab.close();
     expect(await tablet.evaluate(() => Object.keys(localStorage).filter(key => /word|session/.test(key)))).toEqual([]);
 
     await button(tablet, 'I already have an account').click();

@@ -28,7 +28,8 @@ export function currentUser(): User | undefined {
 
 /** The iOS Keychain outlives an uninstall, so its token counts only while the records name a user. */
 export async function readToken(): Promise<string | undefined> {
-  return currentUser() && tokenVault.read();
+  // An unreadable keychain means signing in again, and must not keep daily stories from loading.
+  return currentUser() && tokenVault.read().catch(() => undefined);
 }
 
 export async function keepSession({ token, user }: Session): Promise<void> {

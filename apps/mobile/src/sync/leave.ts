@@ -19,8 +19,8 @@ export async function signOut(): Promise<void> {
   await clearDevice();
 }
 
-/** The device is cleared only once the server has confirmed. */
-export async function deleteEverything(): Promise<void> {
-  if (currentUser()) await deleteAccount();
+/** The device is cleared only once the server has confirmed. With no account, the server may still hold a guest. */
+export async function deleteEverything({ withAccount }: { withAccount: boolean }): Promise<void> {
+  if (withAccount || currentUser()) await deleteAccount();
   await clearDevice();
 }

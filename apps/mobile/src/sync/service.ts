@@ -5,6 +5,7 @@ import { pull, push } from '../api/sync';
 import { currentUser, getSessionHolder, sessionHolder } from '../store/session';
 import { createSignal, type Unsubscribe } from '../store/signal';
 import { forgetCursor, ledgerFor } from './ledger';
+import { followOtherTabs } from './otherTabs';
 import { onLocalChange, syncedStores } from './stores';
 
 const AFTER_CHANGE_MS = 2000;
@@ -81,6 +82,7 @@ export function useSyncService(): void {
   useEffect(() => {
     void syncNow();
     const subscriptions = [
+      followOtherTabs(),
       sessionHolder.subscribe(syncNow),
       focusManager.subscribe(() => void syncNow()),
       onlineManager.subscribe(online => void (online && syncNow())),

@@ -27,7 +27,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   // Fixed when the sheet opens, so that a session which ends meanwhile cannot change what is being confirmed.
   const [asking, setAsking] = useState<typeof WITH_ACCOUNT>();
   const deletion = useMutation({
-    mutationFn: deleteEverything,
+    mutationFn: () => deleteEverything({ withAccount: asking === WITH_ACCOUNT }),
     onSuccess() {
       showToast(asking!.done);
       navigation.popTo('Tabs');

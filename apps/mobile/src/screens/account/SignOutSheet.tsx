@@ -16,8 +16,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
 
   const footer = unsynced ? (
     <>
-      <Button label="Stay signed in" onPress={onClose} />
       <Button label="Sign out anyway" variant="destructive" onPress={leave} />
+      {/* Last, where a second tap on "Sync and sign out" would land. */}
+      <Button label="Stay signed in" onPress={onClose} />
     </>
   ) : (
     <Button label="Sync and sign out" busy={!sync.isIdle} onPress={syncAndLeave} />

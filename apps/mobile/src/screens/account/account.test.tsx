@@ -4,8 +4,9 @@ import { renderApp } from '../../../jest/renderApp';
 import { Refusal, serve } from '../../../jest/server';
 import { ensureSession } from '../../api/session';
 import { tokenVault } from '../../device/keychain';
+import { clearAllRecords } from '../../store/collection';
 import { randomId } from '../../store/randomId';
-import { keepSession, readToken } from '../../store/session';
+import { expireSession, keepSession, readToken } from '../../store/session';
 import { getSetting, setSetting } from '../../store/settings';
 
 const mockAskApple = jest.fn();
@@ -45,6 +46,7 @@ async function openSignedIn(path: string, answers: Record<string, unknown>) {
 }
 
 beforeEach(() => void setSetting('level', 'N3'));
+afterEach(() => act(async () => clearAllRecords()));
 
 test('with no account, or as a guest, no record leaves the device', async () => {
   const calls = serve({ ...SYNC, '/v1/auth/guest': { ...session, user: { ...session.user, guest: true } } });
@@ -126,6 +128,15 @@ test.each([
 ])('deleting an account %s deletes nothing on the device', async (_name, answer) => {
   await openSignedIn('/delete-account', { ...SYNC, '/v1/account': answer });
   await press('Delete account and data');
+  await press('Delete for good');
+  await screen.findByText(/^Nothing on this device was deleted/);
+  expect(getSetting('level')).toBe('N3');
+});
+
+test('a session that ends while deletion is being confirmed is not taken for a deleted account', async () => {
+  await openSignedIn('/delete-account', { ...SYNC, '/v1/account': ENDED });
+  await press('Delete account and data');
+  await act(() => expireSession(session.token));
   await press('Delete for good');
   await screen.findByText(/^Nothing on this device was deleted/);
   expect(getSetting('level')).toBe('N3');
