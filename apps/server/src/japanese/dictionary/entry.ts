@@ -31,6 +31,8 @@ export interface Entry {
   spellings: readonly string[];
   /** JMdict only: among the language's everyday words. */
   common?: boolean;
+  /** JMdict only: not the first of the word's readings. */
+  variant?: boolean;
 }
 
 export interface Dictionary {

@@ -82,6 +82,7 @@ function entriesOfRecord({ kanji, readings, senses }: JmdictRecord, spelling: st
         word: spelt && !isRare(spelt) ? spelling : isUsuallyKana ? reading.text : usualKanji.text,
         reading: toHiragana(reading.text).replace(/[・＝]/g, ''),
         pos,
+        variant: nth > 0,
         senses: own.map(senseOf),
         spellings: [...forms.map(({ text }) => text), ...(isKanaSpelling ? [reading.text] : [])],
         common: isCommon(reading) && (!spelt || isCommon(spelt) || !isRare(spelt)),

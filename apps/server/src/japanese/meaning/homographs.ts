@@ -35,8 +35,8 @@ function matchChosenBy(choice: string, { match, matches, hint }: Word): Match | 
   const found = known.find(({ entry }) => entry.reading === choice);
   if (found) return found;
   // A suffix that is voiced, such as the び of 記念日, is still the same word.
-  const voiced = known.find(({ entry, steps }) => entry.reading === unvoice(choice) && !steps.length);
-  if (voiced) return { ...voiced, reading: choice };
+  const voiced = known.find(({ entry }) => entry.reading === unvoice(choice));
+  if (voiced) return { ...voiced, reading: choice.charAt(0) + voiced.reading.slice(1) };
   return match.steps.length || hint
     ? undefined
     : { ...match, reading: choice, entry: { ...match.entry, reading: choice } };

@@ -207,6 +207,7 @@ const TABLE: Record<string, readonly ReadingRule[]> = {
     ['あく', { english: 'free vacant available hole' }],
   ],
   止める: [
+    ['とめる', { self: '@passive' }],
     ['やめる', { english: 'quit give' }],
     ['やめる', { prev2: 'の たばこ タバコ 酒 こと 仕事 学校 会社 喫煙' }],
     usually('とめる'),

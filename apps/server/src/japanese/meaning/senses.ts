@@ -65,8 +65,8 @@ export function chooseSense(entry: Entry, usage: Usage, context: Context, at: nu
   const called = context.decide(at, SENSE_RULES.get(entry.word));
   const ruled = called && senseNamed(senses, called);
   if (ruled) return ruled;
-  // A number's senses are already ordered by its context.
-  if (entry.source === 'number' && !entry.word.endsWith('日')) return senses[0];
+  // The senses of 何人 and 1990年 are already ordered by the words around them.
+  if (entry.source === 'number' && /^何|年$/.test(entry.word)) return senses[0];
 
   const twin =
     context.english.size && entry.source === 'lexicon' && !SENSE_RULES.has(entry.word)

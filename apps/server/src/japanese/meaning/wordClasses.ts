@@ -21,7 +21,8 @@ const NOUN_CLASSES: Record<string, WordClass> = {
       辺り あたり 右 左 北 南 東 西 側 ところ 所 庭 道 通り 橋 坂 海 山 川 森 林 池 湖 島 空 畑 田んぼ 丘 浜 岸 谷 町 街 村 国 都会 田舎 世界 外国 海外
       会社 大学 部屋 台所 玄関 廊下 階段 屋上 風呂 お風呂 トイレ 席 窓口 受付 改札 ホーム 交番 銀行 寺 お寺 神社 市場 港 宿 寮 故郷 ふるさと 地元 現地
       ベッド ベンチ ソファ テーブル カウンター レジ ベランダ 縁側 舞台 教会 温泉 近所 自宅 実家 頂上 地下 交差点 店先 工房 食堂 陰 入り口 出口 小屋 終点 土手 浜辺 海辺 川辺 広間 居間 茶の間 床 畳 屋根 門 棚 机 列 ふもと 峠 沖 都 里 職場 日本 底 物置 傍ら 枕元 玄関先 暗がり 地点 北側 元 もと 目の前`,
-    ending: /(駅|屋|店|館|場|所|室|園|院|校|局|地|港|街|堂|署|庫|停|県|市|町|村|国|島|内|沿い|階|口|海岸|道|路)$/,
+    ending:
+      /(駅|屋|店|館|場|所|室|園|院|校|局|地|港|街|堂|署|庫|停|県|市|町|村|国|島|内|沿い|階|[入り出窓東西南北裏戸]口|海岸|道|路)$/,
     meaning:
       /^[^,;(]*\b(room|shop|store|station|restaurant|caf[eé]|hotel|park|supermarket|building|flat|apartment|office|pool|hall|centre|lobby|kitchen|court|gym|beach|corner|village|town|city|area|place|house|garden|field|site)\b/i,
   },

@@ -24,6 +24,11 @@ test('一日 is a date after a month, and otherwise a day', () => {
   expect(tokenIn('20日かかった。', '20日').gloss).toBe('20 days');
 });
 
+test('the translation tells the two キロ apart', () => {
+  expect(tokenIn('十二キロある。', '十二キロ', 'It is twelve kilometres away.').gloss).toBe('12 kilometres');
+  expect(tokenIn('十二キロある。', '十二キロ', 'It weighs twelve kilos.').gloss).toBe('12 kilos (kilograms)');
+});
+
 test('an amount spelt in kana is found', () => {
   expect(tokenIn('しちじにおきます。', 'しちじ')).toMatchObject({ lemma: '七時', gloss: "7 o'clock", pos: 'number' });
 });

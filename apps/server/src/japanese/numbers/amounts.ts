@@ -46,7 +46,7 @@ function fill(template: string, numeral: Numeral): string {
 
 function describe(numeral: Numeral, counter: Counter, before: string, after: string): string[] {
   const { value = NaN, text } = numeral;
-  const amount = fill(counter.english, numeral);
+  const [amount = '', ...others] = counter.english.split('; ').map(sense => fill(sense, numeral));
   if (text === '何') {
     const asked = { 時: 'what time', 月: 'what month', 歳: 'how old', 階: 'which floor', 番: 'what number' }[
       counter.spelling
@@ -66,7 +66,7 @@ function describe(numeral: Numeral, counter: Counter, before: string, after: str
   ) {
     return [`the year ${numeral.english}`, amount];
   }
-  if (counter.spelling !== '日' || !(value <= 31)) return [amount];
+  if (counter.spelling !== '日' || !(value <= 31)) return [amount, ...others];
   const date = `the ${ordinal(numeral)} (of the month)`;
   return /月の?$/.test(before) ? [date, amount] : [amount, date];
 }
@@ -87,7 +87,7 @@ function entryOf(word: string, reading: string, glosses: string[], counter?: Cou
 function suffixed(amount: Entry, numeral: Numeral, counter: Counter, rest: string): Entry[] {
   return COUNTER_SUFFIXES.filter(suffix => rest.startsWith(suffix.spelling) && suffix.after.test(amount.word)).map(
     suffix => {
-      let gloss = suffix.english.replace('#', fill(counter.english, numeral));
+      let gloss = suffix.english.replace('#', fill(counter.english.replace(/;.*/, ''), numeral));
       if (suffix.spelling === '目') gloss = `the ${ordinal(numeral)} ${/(\w+)\//.exec(counter.english)?.[1] ?? 'one'}`;
       if (suffix.spelling === '半' && counter.spelling === '時') gloss = `half past ${numeral.english}`;
       return entryOf(amount.word + suffix.spelling, readAmount(numeral, counter) + suffix.reading, [gloss], counter);

@@ -3,7 +3,7 @@ import type { Level } from '@core/level';
 export interface Counter {
   spelling: string;
   reading: string;
-  /** `#` is the number, and `one/many` gives a singular and a plural. */
+  /** `#` is the number, and `one/many` gives a singular and a plural, and `;` parts senses. */
   english: string;
   level?: Level;
   /** Whole readings by number, such as ひとり. */
@@ -79,7 +79,7 @@ const ROWS: Row[] = [
   ['杯', 'はい', '# cup/cups (or bowls, glasses)', 'N5', { afterN: 'ばい' }],
   ['回', 'かい', '# time/times', 'N5'],
   ['回戦', 'かいせん', 'round #', 'N2'],
-  ['度', 'ど', '# time/times (or degrees)', 'N5'],
+  ['度', 'ど', '# time/times; # degree/degrees', 'N5'],
   ['階', 'かい', 'floor #', 'N5', { afterN: 'がい' }],
   ['番', 'ばん', 'number #', 'N5'],
   ['番線', 'ばんせん', 'platform #', 'N4'],
@@ -122,7 +122,7 @@ const ROWS: Row[] = [
   ['桁', 'けた', '# digit/digits', 'N2', native('けた')],
   ['ページ 頁', 'ぺーじ', 'page #, or # page/pages', 'N5'],
   ['パーセント % ％', 'ぱーせんと', '# percent', 'N4'],
-  ['キロ', 'きろ', '# kilometre/kilometres (or kilos)', 'N5'],
+  ['キロ', 'きろ', '# kilometre/kilometres; # kilo/kilos (kilograms)', 'N5'],
   ['キロメートル km', 'きろめーとる', '# kilometre/kilometres', 'N5'],
   ['キログラム kg', 'きろぐらむ', '# kilogram/kilograms', 'N5'],
   ['メートル', 'めーとる', '# metre/metres', 'N5'],

@@ -12,12 +12,11 @@ export const COMPOUND_PARTICLES: readonly FunctionWord[] = [
   {
     spellings: 'という っていう',
     level: 'N4',
-    after: NOT_FIRST,
     before: /\/名詞|\/記号,(句点|読点)|^(の|ん|より|か)\/|\/(形容詞|連体詞|接頭詞)/,
     roles: { called: 'called, named', that: 'that (says what the next word consists of)', say: 'they say, it is said' },
     rules: [
       ['say', { next: '@end' }],
-      ['that', { prev: '@predicate @particle' }],
+      ['that', { prev: '@predicate @particle @comma' }],
       ['that', { prev: '」', prev2: '@predicate' }],
       ['called', { next: 'もの' }],
       ['that', { next: 'こと の もの わけ 意味 より' }],

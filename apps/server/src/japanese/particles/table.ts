@@ -3,10 +3,12 @@ import { COMPOUND_PARTICLES } from './compoundParticles';
 import { COPULA_AND_AUXILIARIES } from './copula';
 import { FORMAL_NOUNS } from './formalNouns';
 import type { FunctionWord } from './functionWord';
+import { NI_AND_DE } from './niAndDe';
 import { OTHER_PARTICLES } from './otherParticles';
 
 export const FUNCTION_WORDS: readonly FunctionWord[] = [
   ...CASE_PARTICLES,
+  ...NI_AND_DE,
   ...OTHER_PARTICLES,
   ...COMPOUND_PARTICLES,
   ...COPULA_AND_AUXILIARIES,

@@ -20,6 +20,8 @@ export interface PlacedForm extends Range {
 
 const STRONG_PREFERENCE = -15_000;
 const LAST_RESORT = 30_000;
+/** IPADIC prices an unknown run the same at any length, so one could swallow a whole clause in kana. */
+const COST_PER_UNKNOWN_KANA = 2500;
 const NAME_COST = -2000;
 const SHORT_NAME_COST = 2500;
 
@@ -70,11 +72,12 @@ class Candidates {
   }
 }
 
-function addGuesses(candidates: Candidates, guesses: readonly Guesses[], start: number): void {
+function addGuesses(candidates: Candidates, guesses: readonly Guesses[], text: string, start: number): void {
   const kind = guesses[start];
   let end = start + 1;
   while (kind?.spansRun && guesses[end] === kind) end++;
-  for (const form of kind?.forms ?? []) candidates.add(start, end - start, form, form.cost);
+  const penalty = isHiragana(text.charAt(start)) ? (end - start - 1) * COST_PER_UNKNOWN_KANA : 0;
+  for (const form of kind?.forms ?? []) candidates.add(start, end - start, form, form.cost + penalty);
 }
 
 export class PathFinder {
@@ -104,7 +107,7 @@ export class PathFinder {
     for (let start = 0; start < text.length; start++) {
       if (!candidates.isReached(start)) continue;
       const startsWord = this.addWords(candidates, text, start, root);
-      if (!startsWord || guesses[start]?.isAlwaysTried) addGuesses(candidates, guesses, start);
+      if (!startsWord || guesses[start]?.isAlwaysTried) addGuesses(candidates, guesses, text, start);
       for (const name of names) this.addName(candidates, text, start, name);
       if (fences.length) this.addFenced(candidates, text, start, fences);
     }

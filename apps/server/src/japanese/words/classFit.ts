@@ -49,6 +49,7 @@ function asConjugating({ entry, steps, prefix }: Match, head: Piece, { covered }
 /** 早く and 決して are adverbs of their own, except in 早くなる. */
 function asFrozenForm({ entry, spelling, steps }: Match, head: Piece, { after }: Place): number {
   if (steps.length) return hasKanji(head.surface) || head.surface.length > 2 ? WRONG_CLASS : IMPLAUSIBLE;
+  if (entry.source === 'jmdict' && head.pos[0] === '動詞') return WRONG_CLASS;
   if (!isAnyOf(entry, 'adverb', 'expression', 'interjection') || !isListedSpelling(entry, spelling)) return WRONG_CLASS;
   return after?.lemma === 'なる' || after?.lemma === 'する' ? 8 : -4;
 }

@@ -1,4 +1,4 @@
-import { isAnyOf, type Dictionary, type Entry } from '../dictionary/entry';
+import { isAnyOf, isVerb, type Dictionary, type Entry } from '../dictionary/entry';
 import type { LexiconIndex, SpeltEntry, Stem } from '../dictionary/lexiconIndex';
 import { conjugationOf, paradigmOf } from '../inflection/conjugation';
 import { addTo, memoizeByObject } from '../memoize';
@@ -151,6 +151,8 @@ function addDictionaryMatches(
   const firstOfWord = start === head.start ? first : start === head.end ? first + 1 : undefined;
   if (firstOfWord !== undefined && !isGrammatical(head)) addEntriesByMorphemes(sources, pieces, firstOfWord, words);
   for (const word of words) {
+    // A verb takes お, never ご: ご存じ is a word of its own.
+    if (prefix === 'ご' && isVerb(word.entry)) continue;
     for (const match of formsAt(text, start, word, prefix !== ''))
       matches.push(prefix ? withPrefix(prefix, match) : match);
   }

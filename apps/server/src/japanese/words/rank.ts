@@ -22,6 +22,8 @@ const OTHER_LEMMA = 2;
 const OTHER_SPELLING = 2;
 const OTHER_READING = 8;
 const KANA_FOR_KANJI = 8;
+/** Just over OTHER_READING: JMdict knows better than IPADIC which of a word's readings is usual. */
+const VARIANT_READING = 9;
 const UNCOMMON = 10;
 const BUILT_VERB = 4;
 const POTENTIAL_VERB = 12;
@@ -82,9 +84,7 @@ function lastEndingPenalty({ entry, steps }: Match, { covered, after }: Place): 
 function spellingPenalty({ entry, spelling }: Match): number {
   const rarity =
     entry.source === 'jmdict'
-      ? entry.common
-        ? 0
-        : UNCOMMON
+      ? (entry.common ? 0 : UNCOMMON) + (entry.variant ? VARIANT_READING : 0)
       : levelsAbove(entry.level, 'N5') * (hasKanji(spelling) ? 1 : 3);
   if (entry.word === spelling) return rarity;
   if (!isListedSpelling(entry, spelling)) return rarity + KANA_FOR_KANJI;
