@@ -56,6 +56,8 @@ function describe(numeral: Numeral, counter: Counter, before: string, after: str
       ? [after.startsWith('も') ? many : many.replace('many', 'several'), amount]
       : [asked ?? amount, many];
   }
+  const isTemperature = counter.spelling === '度' && (value >= 10 || /(零下|点下|ナス|温度?[はが]?)$/.test(before));
+  if (isTemperature) return [...others, amount];
   if (counter.spelling === '月') return [MONTHS[value - 1] ?? amount];
   if (counter.spelling === '階' || counter.spelling === '世紀' || counter.spelling === '位') {
     return [`${ordinal(numeral)} ${counter.english.split(' ')[0]}`];
