@@ -65,6 +65,7 @@ const TABLE: Record<string, readonly SenseRule[]> = {
   ],
   必要: [['necessary', { self: '@na-adj' }]],
   よく: [
+    ['often', { english: 'often frequently' }],
     [
       'well',
       {
@@ -79,8 +80,11 @@ const TABLE: Record<string, readonly SenseRule[]> = {
   ],
   まだ: [
     ['yet', { verb: '@negative' }],
+    ['yet', { english: 'yet never' }],
     ['still', { verb: '@predicate' }],
   ],
+  用: [['for', { prev: '@noun&!@time' }]],
+  結構: [['no', { self: '@polite', prev: 'で もう @comma' }]],
   すぐ: [['once', { next: '!@place' }]],
   顔: [
     ['face', { next: 'を', next2: '上げる 洗う 見る 出す 見合わせる のぞく' }],

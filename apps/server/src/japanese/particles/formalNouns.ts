@@ -89,6 +89,7 @@ export const FORMAL_NOUNS: readonly FunctionWord[] = [
       ['because', { prev: '@past @i-adj @na-adj @ongoing @copula ある いる できる @potential @passive' }],
       ['because', { prev: 'の', prev2: '@cause&!仕事' }],
       ['because', { next: '@comma か', english: 'because due since owing' }],
+      ['because', { prev: 'の', prev2: '!@person', next: '!の', english: 'because due owing' }],
       ['purpose', { prev: '@verb' }],
     ],
   },

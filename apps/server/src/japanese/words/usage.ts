@@ -31,7 +31,7 @@ export function usageOf(word: Word, previous?: Word, next?: Word): Usage {
     ['interjection', isTagged(head, '感動詞') || (standsAlone && !isTagged(head, '副詞', '接続詞'))],
     ['conjunction', isTagged(head, '接続詞')],
     ['determiner', isTagged(head, '連体詞')],
-    ['noun', isCaseMarked],
+    ['noun', isCaseMarked || (isAnyOf(entry, 'na-adj') && isTagged(following, '係助詞'))],
     ['adverb', !isTagged(following, '助詞', '助動詞')],
   ];
   const fitting = candidates.find(([pos, applies]) => applies && isAnyOf(entry, pos))?.[0];
