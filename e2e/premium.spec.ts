@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
+import { LEVELS } from '@core/level';
 import { type DemoState, FRESH_DEMO } from '@core/premiumDemo';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page, test as realServerTest } from '@playwright/test';
 import { premiumClient, STORY_REQUEST } from '../apps/server/src/testing/premiumClient';
 import { startServer } from '../apps/server/src/testing/serverProcess';
 import { openStory, readerSettled, seedSettings, storyOf, wordSheet } from './support/app';
@@ -32,7 +33,7 @@ async function expectAccessible(page: Page) {
   expect(violations.map(({ id, nodes }) => [id, nodes[0]?.html])).toEqual([]);
 }
 
-test('on the real server, a browser is told where subscriptions are bought', async ({ page }) => {
+realServerTest('on the real server, a browser is told where subscriptions are bought', async ({ page }) => {
   await openCreateStory(page);
   await expect(paywall(page)).toContainText('Subscriptions are bought in the phone app.');
   await expect(page.getByText(/^Demo:/)).toHaveCount(0);
@@ -41,7 +42,7 @@ test('on the real server, a browser is told where subscriptions are bought', asy
 });
 
 // Each worker has a demo of its own, since its store has one customer.
-const demoTest = test.extend<object, { demo: string }>({
+const test = realServerTest.extend<object, { demo: string }>({
   demo: [
     async ({ browserName: _ }, give) => {
       const { address, stop } = await startServer({}, 'apps/server/src/demo/main.ts');
@@ -54,7 +55,7 @@ const demoTest = test.extend<object, { demo: string }>({
 });
 
 test.describe('the demo', () => {
-  const test = demoTest;
+  test.use({ serviceWorkers: 'block' });
   test.describe.configure({ mode: 'default' });
   let address: string;
   const setDemo = (state: Partial<DemoState>) =>
@@ -68,10 +69,12 @@ test.describe('the demo', () => {
     await setDemo(FRESH_DEMO);
   });
 
-  async function alreadySubscribed() {
+  async function subscribeElsewhere() {
     const subscription = { id: randomUUID(), plan: 'monthly' as const, expiresAt: Date.now() + 86_400_000 };
     await setDemo({ subscription });
-    return subscription;
+    const phone = await premiumClient(address);
+    await phone.call('POST', '/v1/purchases', { store: 'local', token: subscription.id });
+    return phone;
   }
 
   async function subscribeAndType(page: Page, text: string) {
@@ -94,9 +97,7 @@ test.describe('the demo', () => {
   });
 
   test('acceptance 8: after 30 generations the quota message shows and the form keeps its input', async ({ page }) => {
-    const subscription = await alreadySubscribed();
-    const otherPhone = await premiumClient(address);
-    await otherPhone.call('POST', '/v1/purchases', { store: 'local', token: subscription.id });
+    const otherPhone = await subscribeElsewhere();
     for (let nth = 0; nth < 30; nth++) expect((await otherPhone.generate('story', STORY_REQUEST)).status).toBe(200);
 
     await openCreateStory(page);
@@ -164,6 +165,14 @@ test.describe('the demo', () => {
     await expect(topic(page)).toHaveValue('A night train');
   });
 
+  test('has a canned story at every level', async () => {
+    const phone = await subscribeElsewhere();
+    for (const level of LEVELS) {
+      const { body } = await phone.generate('story', { ...STORY_REQUEST, level });
+      expect(body).toMatchObject({ result: { story: { kind: 'custom', level } } });
+    }
+  });
+
   test('a refused topic and an outage each have their own message, and cost nothing', async ({ page }) => {
     await subscribeAndType(page, 'A night train');
     for (const [fault, message] of [
@@ -226,8 +235,9 @@ test.describe('the demo', () => {
       ['pending', /Your payment is pending/],
       ['cancelled', /Billed \$39\.99/],
     ] as const) {
-      await setDemo({ checkout, storeDelayMs: 300 });
+      await setDemo({ checkout, storeDelayMs: 1000 });
       await button(page, 'Subscribe').click();
+      await expect(button(page, 'Restore Purchases')).toBeDisabled();
       await expect(button(page, 'Subscribe')).toBeEnabled();
       await expect(page.getByText(message)).toBeVisible();
     }

@@ -10,12 +10,19 @@ const letters = countOf(/\p{L}/gu);
 
 /** Chinese shares the kanji, so it is the kana that tell. */
 export function isJapaneseProse(text: string): boolean {
-  return japaneseLetters(text) > 0.7 * letters(text) && kana(text) > 0.2 * letters(text);
+  return japaneseLetters(text) > 0.5 * letters(text) && kana(text) > 0.1 * letters(text);
 }
 
 /** It may quote Japanese. */
 export function isEnglishProse(text: string): boolean {
   return latin(text) > 0.4 * letters(text);
+}
+
+const ENOUGH_LETTERS_TO_JUDGE = 20;
+
+/** Of the whole, and of each sentence that is long enough to judge: 「本当？」 has no kana, and "OK." is in any language. */
+export function throughout(isInLanguage: (text: string) => boolean, sentences: string[]): boolean {
+  return [sentences.join(''), ...sentences.filter(one => letters(one) >= ENOUGH_LETTERS_TO_JUDGE)].every(isInLanguage);
 }
 
 // Lengths are refinements, which stay out of the JSON Schema: llama.cpp expands a maxLength into a huge grammar.

@@ -91,6 +91,16 @@ describe('a custom story', () => {
     },
   );
 
+  it('may hold a line with no kana, foreign letters, braces and emoji', async () => {
+    const lines = proseOf(
+      ['「本当？」', 'Really?'],
+      ['「OK！」', 'OK!'],
+      ['タマは{ねこ}です🐱🐱。とてもかわいいです。', 'Tama is a very cute cat.'],
+    );
+    const { learner } = await setUp({ answers: { story: () => lines } });
+    expect(paragraphsIn(await learner.generate())).toEqual(textOf(lines));
+  });
+
   it('is asked for again after a bad answer, with the reason', async () => {
     const { learner, model } = await setUp({ answers: { story: (_, nth) => (nth === 1 ? CUT_OFF : EASY_PROSE) } });
     expect((await learner.generate()).status).toBe(200);
@@ -140,6 +150,18 @@ describe('a model at fault', () => {
     ['returns prose', { story: () => 'Once upon a time there was a cat.' }],
     ['returns the wrong JSON', { story: () => ({ story: 'ねこ' }) }],
     ['writes English', { story: () => twice('The cat ate.', 'The cat ate.') }],
+    [
+      'slips into English',
+      {
+        story: () => ({
+          ...EASY_PROSE,
+          paragraphs: [
+            ...EASY_PROSE.paragraphs,
+            ...twice('Then the little cat went to sleep.', 'She slept.').paragraphs.slice(1),
+          ],
+        }),
+      },
+    ],
     ['writes Chinese', { story: () => twice('小猫每天在家里吃鱼。', 'The cat eats fish.') }],
     ['does not translate', { story: () => twice('ねこがいます。', 'ねこがいます。') }],
     ['writes too few questions', { lessons: () => ({ grammar: [], notes: [], questions: questionsOn(2) }) }],

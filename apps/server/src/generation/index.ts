@@ -20,7 +20,7 @@ export async function addPremium(app: Api, parts: AppParts, sessions: Sessions, 
   const { settings, db, now, log } = parts;
   const entitlements = new Entitlements(db, now, log, parts.verifiers ?? (await openStores(settings, now)));
   const model = parts.model ?? (await connectModel(settings));
-  const writer = model && createWriter(model, parts.language ?? lazyLanguage(settings.JMDICT_PATH), now);
+  const writer = model && createWriter(model, parts.language ?? lazyLanguage(settings), now);
   const store = new JobStore(db, now);
   const generation = new Generation(store, entitlements, writer, now, log);
 

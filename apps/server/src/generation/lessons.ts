@@ -2,6 +2,7 @@ import { levelsAbove } from '@core/level';
 import { OPTIONS_PER_QUESTION, type Story } from '@core/story';
 import { plainText, quote, surfaceOf } from '@core/storyText';
 import type { StoryContent } from '../stories/draft';
+import { isEnglishProse } from './answerText';
 import type { Lessons } from './tasks';
 
 const MOST_PATTERNS_OFFERED = 12;
@@ -37,7 +38,7 @@ export function briefFor(story: Story): LessonBrief {
   };
 }
 
-/** Leaves out whatever points at nothing in the story. */
+/** Leaves out whatever points at nothing in the story, and notes that aren't in English. */
 export function placeLessons(
   lessons: Lessons,
   brief: LessonBrief,
@@ -45,9 +46,11 @@ export function placeLessons(
   const textOf = (number = 0): string | undefined => brief.sentences[number - 1]?.text;
   const grammar = lessons.grammar.flatMap(point => {
     const at = textOf(brief.patterns.find(({ id }) => id === point.id)?.sentence);
-    return at ? { ...point, at } : [];
+    return at && isEnglishProse(point.note) ? { ...point, at } : [];
   });
-  const notes = lessons.notes.flatMap(({ phrase, heading, text }) => (phrase ? { at: phrase, heading, text } : []));
+  const notes = lessons.notes.flatMap(({ phrase, heading, text }) =>
+    phrase && isEnglishProse(text) ? { at: phrase, heading, text } : [],
+  );
   const questions = lessons.questions.flatMap(({ sentence, wrong, ...question }) => {
     const at = textOf(sentence);
     return at ? { ...question, at, wrong: wrong.slice(0, OPTIONS_PER_QUESTION - 1) } : [];

@@ -1,6 +1,6 @@
 import { SENTENCE_LENGTH } from '@core/premiumGeneration';
 import { z } from 'zod';
-import { anyText, english, isEnglishProse, isJapaneseProse, japanese, text } from './answerText';
+import { anyText, english, isEnglishProse, isJapaneseProse, japanese, text, throughout } from './answerText';
 import type { Task } from './model';
 
 // Each prompt spells out its answer's shape, because llama.cpp doesn't show the schema to the model.
@@ -28,14 +28,28 @@ const proseSchema = z
     paragraphs: z.array(z.array(sentenceSchema).min(1)).min(2),
     summary: english,
   })
-  .refine(({ paragraphs }) => paragraphs.every(all => isJapaneseProse(all.map(one => one.text).join(''))), {
-    path: ['paragraphs'],
-    error: 'every text must be in Japanese',
-  })
-  .refine(({ paragraphs }) => paragraphs.every(all => isEnglishProse(all.map(one => one.translation).join(''))), {
-    path: ['paragraphs'],
-    error: 'every translation must be in English',
-  });
+  .refine(
+    ({ paragraphs }) =>
+      throughout(
+        isJapaneseProse,
+        paragraphs.flat().map(one => one.text),
+      ),
+    {
+      path: ['paragraphs'],
+      error: 'every text must be in Japanese',
+    },
+  )
+  .refine(
+    ({ paragraphs }) =>
+      throughout(
+        isEnglishProse,
+        paragraphs.flat().map(one => one.translation),
+      ),
+    {
+      path: ['paragraphs'],
+      error: 'every translation must be in English',
+    },
+  );
 export type Prose = z.infer<typeof proseSchema>;
 
 export const STORY: Task<Prose> = {
@@ -62,9 +76,9 @@ Shape: {"words": [{"number": the item's number, "reading": hiragana for the word
 };
 
 const lessonsSchema = z.object({
-  grammar: z.array(z.object({ id: anyText, note: english })),
-  notes: z.array(z.object({ phrase: anyText, heading: text, text: english })),
-  questions: z.array(z.object({ sentence: z.int(), ask: text, right: text, wrong: z.array(text), why: english })),
+  grammar: z.array(z.object({ id: anyText, note: text })),
+  notes: z.array(z.object({ phrase: anyText, heading: text, text })),
+  questions: z.array(z.object({ sentence: z.int(), ask: text, right: text, wrong: z.array(text), why: text })),
 });
 export type Lessons = z.infer<typeof lessonsSchema>;
 
@@ -72,7 +86,7 @@ export const LESSONS: Task<Lessons> = {
   name: 'lessons',
   schema: lessonsSchema,
   instructions: `You teach Japanese. The data is a story for a learner at the JLPT "level", as numbered "sentences", and the grammar "patterns" found in it.
-Choose the three to five patterns most worth teaching at that level. Write two or three notes on a phrase's usage or cultural background. Write four comprehension questions that only the story answers, each with one right and exactly three wrong options of similar length, all different. Questions and options are in the "quizLanguage". Everything else is in English.
+Choose the three to five patterns most worth teaching at that level. Write two or three notes on a phrase's usage or cultural background. Write four comprehension questions that only the story answers, each with one right and exactly three wrong options of similar length, all different. Questions, options and "why" are in the "quizLanguage". Everything else is in English.
 Shape: {"grammar": [{"id": a pattern's id, "note": a sentence or two on why it is used in its sentence}],
 "notes": [{"phrase": a few words copied exactly from one sentence, "heading": one line, "text": two sentences}],
 "questions": [{"sentence": the number of the sentence that settles it, "ask": the question, "right": an option, "wrong": [three options], "why": why that is right}]}`,

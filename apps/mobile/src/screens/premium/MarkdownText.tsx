@@ -35,7 +35,7 @@ function block(token: MarkedToken, key: number): ReactNode {
       {inline(token.tokens)}
     </Text>
   ) : (
-    <Text key={key} className="mt-1">
+    <Text key={key} className="mt-2">
       {inline([token])}
     </Text>
   );

@@ -54,7 +54,7 @@ function PlanChoice({
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
-      className={`min-h-row flex-row flex-wrap items-center gap-x-3 rounded-button border px-4 py-3 ${look}`}
+      className={`min-h-row flex-row flex-wrap content-center items-center gap-x-3 rounded-button border px-4 py-3 ${look}`}
     >
       <Text variant="label" className="grow">
         {capitalised(offer.plan)}
@@ -98,7 +98,7 @@ function StorePaywall({ store }: { store: NonNullable<typeof billing> }): ReactE
     },
   });
   const doing = action.isPending ? action.variables : undefined;
-  const run = (choice: Plan | 'restore'): void => (doing ? undefined : action.mutate(choice));
+  const buying = doing !== undefined && doing !== 'restore';
 
   const footer = (
     <>
@@ -108,16 +108,17 @@ function StorePaywall({ store }: { store: NonNullable<typeof billing> }): ReactE
       )}
       <Button
         label="Subscribe"
-        disabled={!offer}
-        busy={doing !== undefined && doing !== 'restore'}
-        onPress={() => offer && run(offer.plan)}
+        disabled={!offer || doing === 'restore'}
+        busy={buying}
+        onPress={() => offer && action.mutate(offer.plan)}
       />
       <Button
         label="Restore Purchases"
         variant="secondary"
         size="small"
+        disabled={buying}
         busy={doing === 'restore'}
-        onPress={() => run('restore')}
+        onPress={() => action.mutate('restore')}
       />
     </>
   );

@@ -23,7 +23,12 @@ export function WritingScreen({ title, action, onSubmit, isOwn, children }: Writ
   const online = useIsOnline();
   const entitlement = useEntitlement();
   const { running, error } = useJob(isOwn, result => {
-    if ('story' in result) navigation.dispatch(StackActions.replace('Reader', { storyId: result.story.id }));
+    if (!('story' in result)) return;
+    // Without a target, it would replace whichever screen is on top.
+    navigation.dispatch({
+      ...StackActions.replace('Reader', { storyId: result.story.id }),
+      target: navigation.getState()?.key,
+    });
   });
 
   if (running) {
