@@ -9,6 +9,7 @@ import { entriesOf } from './entries';
 import { buildIndex, DictionaryError, INDEX_SIGNATURE, readIndex } from './indexFile';
 
 const SPELLINGS_KEPT = 10_000;
+const NONE: readonly Entry[] = [];
 
 /** Where `npm run dictionary` puts the index. */
 export const installedIndexIn = (dataDirectory: string): string => path.join(dataDirectory, 'jmdict.index');
@@ -43,8 +44,9 @@ export async function openJmdict(
     entriesSpelt(spelling) {
       let entries = recent.get(spelling);
       if (entries) return entries;
-      entries = entriesOf(recordsSpelt(spelling), spelling);
-      if (entries.length) recent.set(spelling, entries);
+      const records = recordsSpelt(spelling);
+      if (!records.length) return NONE;
+      recent.set(spelling, (entries = entriesOf(records, spelling)));
       return entries;
     },
   };

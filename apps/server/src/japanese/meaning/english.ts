@@ -47,14 +47,16 @@ export const PHRASAL_PARTICLES: ReadonlySet<string> = new Set(
   stemsOf('on in at for with to up out off down over away back through into around along about from'),
 );
 
+function spellOutNot(text: string): string {
+  return text
+    .replace(/\bcan['’]t/g, 'can not')
+    .replace(/\bwon['’]t/g, 'will not')
+    .replace(/n['’]t\b/g, ' not');
+}
+
 /** The words of English text, reduced so that "hung" meets "hang" and "calling" meets "call". */
 export function stemsOf(text: string): string[] {
-  const words =
-    text
-      .toLowerCase()
-      .replace(/n['’]t\b/g, ' not')
-      .replace(/\bca not\b/g, 'can not')
-      .replace(/\bwo not\b/g, 'will not')
-      .match(/[a-z]+/g) ?? [];
+  const lower = text.toLowerCase();
+  const words = (/n['’]t/.test(lower) ? spellOutNot(lower) : lower).match(/[a-z]+/g) ?? [];
   return words.map(stemOf);
 }

@@ -52,6 +52,11 @@ const cluesOf = memoizeByObject(({ gloss, cues, synonyms = [] }: Sense): Clues =
   };
 });
 
+function hasAny({ english }: Context, stems: readonly string[]): boolean {
+  for (const stem of stems) if (english.has(stem)) return true;
+  return false;
+}
+
 function findOwners({ words, english }: Context): Map<string, number[]> {
   const owners = new Map<string, number[]>();
   words.forEach(({ match: { entry } }, at) => {
@@ -88,7 +93,6 @@ export function overlap(a: Sense, b: Sense): boolean {
 }
 
 function phraseEvidence({ words, particles }: Phrase, hasAside: boolean, context: Context, at: number): number {
-  if (!words.some(stem => context.english.has(stem))) return 0;
   if (!standTogether(words, context)) {
     const telling = words.filter(stem => !isLight(stem));
     return (
@@ -109,9 +113,10 @@ export function translationEvidence(sense: Sense, context: Context, at: number):
   const { phrases, englishCues, asides } = cluesOf(sense);
   let translated = 0;
   for (const phrase of phrases)
-    translated = Math.max(translated, phraseEvidence(phrase, asides.length > 0, context, at));
+    if (hasAny(context, phrase.words))
+      translated = Math.max(translated, phraseEvidence(phrase, asides.length > 0, context, at));
   for (const stem of englishCues) translated = Math.max(translated, ENGLISH_CUE * weightOf(stem, context, at));
-  return translated + (asides.some(stem => context.english.has(stem)) ? ASIDE : 0);
+  return translated + (hasAny(context, asides) ? ASIDE : 0);
 }
 
 function neighbourEvidence(sense: Sense, context: Context, at: number): number {

@@ -11,7 +11,7 @@ import type { Piece } from '../tokenizer/segment';
 import type { DeclaredName } from '../types';
 import { formsAt, plainMatch, withPrefix } from './forms';
 import { readingOfLemma } from './unlisted';
-import { isGrammatical, isSymbol, isTagged, type Match } from './word';
+import { isGrammatical, isPredicate, isSymbol, isTagged, type Match } from './word';
 
 export interface Sources {
   lexicon: LexiconIndex;
@@ -27,6 +27,7 @@ export interface Passage {
 }
 
 const MOST_PIECES_IN_A_WORD = 5;
+const LAST_HIRAGANA = 0x3096;
 const GODAN_E_ROW = 'えけげせてねべめれ';
 const GODAN_U_ROW = 'うくぐすつぬぶむる';
 /** IPADIC tags these as auxiliaries even where they are the predicate. */
@@ -69,8 +70,13 @@ function addEntriesByMorphemes(
     hasParticle ||= isGrammatical(piece);
     for (const lemma of lemmasOf(piece)) {
       const spelling = written + lemma;
-      if (jmdict) for (const entry of jmdict.entriesSpelt(spelling)) found.push({ entry, spelling });
-      if (hasParticle || lexicon.entriesSpelt(spelling).length || isHiragana(spelling)) continue;
+      const listed = lexicon.entriesSpelt(spelling);
+      // The many homophones of する or いる could never beat the lexicon's own word.
+      const isOwnKana = listed.some(({ word }) => word === spelling) && isHiragana(spelling);
+      for (const entry of jmdict?.entriesSpelt(spelling) ?? []) {
+        if (!isOwnKana || entry.word === spelling) found.push({ entry, spelling });
+      }
+      if (hasParticle || listed.length || isHiragana(spelling)) continue;
       for (const entry of lexicon.entriesSpelt(read + readingOfLemma(piece, lemma))) {
         if (isMixedSpelling(spelling, entry)) found.push({ entry, spelling });
       }
@@ -143,6 +149,8 @@ function addDictionaryMatches(
       !CAN_BE_A_VERB.test(head.lemma)
     )
       continue;
+    // Inside a noun, only an ending in hiragana can follow a stem.
+    if (!isMarked && !isPredicate(head) && stemEnd < head.end && text.charCodeAt(stemEnd) > LAST_HIRAGANA) continue;
     const { whole, byNextKana } = sorted(stem);
     if (isMarked || endingAt[stemEnd] !== undefined) for (const word of whole) words.push(word);
     for (const word of byNextKana.get(text.charAt(stemEnd)) ?? []) words.push(word);
