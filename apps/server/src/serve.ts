@@ -18,7 +18,7 @@ Serves the JLPT Reading app and its API. Settings are environment variables:
   DATA_DIR      where the embedded database is kept (default: your data folder)
   DATABASE_URL  a PostgreSQL database to use instead
 
-docs/operating.md lists the rest.`;
+The README lists the rest.`;
 
 function readFlags(): { help?: boolean; version?: boolean } {
   try {
