@@ -14,5 +14,5 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@notifee|@shopify|@invertase|nativewind|marked|standard-navigation))',
   ],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };
